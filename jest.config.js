@@ -1,0 +1,28 @@
+const ES_MODULE_PACKAGES = [
+  '@?react-native',
+  '@react-navigation',
+  '@reduxjs',
+  '@shopify/flash-list',
+  '@hookform',
+  'i18next',
+  'immer',
+  'lucide-react-native',
+  'p-limit',
+  'react-error-boundary',
+  'react-i18next',
+  'react-redux',
+  'standard-navigation',
+  'uuid',
+  'yocto-queue',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/src'],
+  resolver: '<rootDir>/src/testing/jestResolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/src/testing/jestSetup.js'],
+  testTimeout: 60_000,
+  transform: {'\\.mjs$': 'babel-jest'},
+  transformIgnorePatterns: [`node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
+};
