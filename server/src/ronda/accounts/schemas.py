@@ -1,0 +1,36 @@
+"""Requests and responses of accounts."""
+
+from uuid import UUID
+
+from pydantic import AwareDatetime
+
+from ronda.billing.schemas import EntitlementRecord
+from ronda.members.schemas import MembershipSummary
+from ronda.schemas import ApiModel, Language
+
+
+class UserRecord(ApiModel):
+    id: UUID
+    email: str
+    display_name: str
+    language: Language
+    is_email_verified: bool
+
+
+class Account(ApiModel):
+    """The response of `GET /me`."""
+
+    user: UserRecord
+    memberships: list[MembershipSummary]
+    entitlement: EntitlementRecord
+    server_time: AwareDatetime
+    epoch: UUID
+    """Changes when the server is restored from a backup."""
+    templates_version: str
+
+
+class SessionResponse(ApiModel):
+    """The response of sign-up, sign-in and confirm-reset."""
+
+    token: str
+    account: Account

@@ -1,0 +1,1 @@
+"""Entitlements, trials and orders."""

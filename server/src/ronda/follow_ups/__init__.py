@@ -1,0 +1,1 @@
+"""Follow-ups opened by bad results."""

@@ -1,0 +1,1 @@
+"""Forms, their versions, their rules and the templates."""

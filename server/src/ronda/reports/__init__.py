@@ -1,0 +1,1 @@
+"""PDF reports and their delivery to customers."""

@@ -1,0 +1,40 @@
+"""The base class and scalar types that every API schema shares."""
+
+import re
+from typing import Annotated, Literal
+
+from pydantic import BaseModel, BeforeValidator, ConfigDict, Field, StringConstraints
+from pydantic.alias_generators import to_camel
+from typing_extensions import TypeAliasType
+
+_UNSTORABLE_CHARACTERS = re.compile("[\x00\ud800-\udfff]")
+
+
+def remove_unstorable_characters(value: object) -> object:
+    """Remove U+0000 and unpaired surrogates, which PostgreSQL rejects, from a string."""
+    return _UNSTORABLE_CHARACTERS.sub("", value) if isinstance(value, str) else value
+
+
+class ApiModel(BaseModel):
+    """A schema with snake_case attributes in Python and camelCase keys in JSON."""
+
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        serialize_by_alias=True,
+        allow_inf_nan=False,
+        use_attribute_docstrings=True,
+    )
+
+
+_STORABLE = BeforeValidator(remove_unstorable_characters)
+
+Language = TypeAliasType("Language", Literal["en", "es"])
+Name = Annotated[
+    str, StringConstraints(strip_whitespace=True, min_length=1, max_length=200), _STORABLE
+]
+ShortText = Annotated[str, StringConstraints(max_length=500), _STORABLE]
+LongText = Annotated[str, StringConstraints(max_length=10_000), _STORABLE]
+Latitude = Annotated[float, Field(ge=-90, le=90)]
+Longitude = Annotated[float, Field(ge=-180, le=180)]
+RevisionNumber = Annotated[int, Field(ge=0, le=1_000_000)]

@@ -1,0 +1,1 @@
+"""The push, pull and event stream endpoints."""
