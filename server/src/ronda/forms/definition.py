@@ -59,7 +59,7 @@ class OneOfRule(ApiModel):
 
 
 class LimitRule(ApiModel):
-    """Compares a number with `value`, which is in nanometers for a measure field."""
+    """Compares a number with `value`, which is in nanometers for a length."""
 
     op: Literal["lt", "gt", "gte"]
     value: float
@@ -105,6 +105,8 @@ class Calculation(ApiModel):
     """The repeating step that `repeatSum` and `repeatCount` aggregate."""
     where: Condition | None = None
     """Restricts `repeatSum` and `repeatCount` to the matching instances."""
+    subtract_when: Condition | None = None
+    """Negates the result, so that a `repeatSum` subtracts this instance."""
 
 
 class ChoiceOption(ApiModel):
@@ -139,6 +141,7 @@ class NumberField(BaseField):
 
     type: Literal["number"]
     unit: ShortText | None = None
+    unit_es: ShortText | None = None
     min: float | None = None
     max: float | None = None
     is_integer: bool = False
@@ -183,6 +186,8 @@ class CalculatedField(BaseField):
     type: Literal["calculated"]
     calculation: Calculation
     unit: ShortText | None = None
+    """Makes the result a plain number with this label, instead of a length, area or volume."""
+    unit_es: ShortText | None = None
 
 
 FormField = TypeAliasType(
