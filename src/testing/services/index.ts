@@ -1,0 +1,2 @@
+export * from './createTestServices';
+export type {TestDisk} from './testFiles';
