@@ -3,7 +3,15 @@
 import re
 from typing import Annotated, Literal
 
-from pydantic import BaseModel, BeforeValidator, ConfigDict, Field, StringConstraints
+from pydantic import (
+    AfterValidator,
+    BaseModel,
+    BeforeValidator,
+    ConfigDict,
+    EmailStr,
+    Field,
+    StringConstraints,
+)
 from pydantic.alias_generators import to_camel
 from typing_extensions import TypeAliasType
 
@@ -35,6 +43,7 @@ Name = Annotated[
 ]
 ShortText = Annotated[str, StringConstraints(max_length=500), _STORABLE]
 LongText = Annotated[str, StringConstraints(max_length=10_000), _STORABLE]
+EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]
 RevisionNumber = Annotated[int, Field(ge=0, le=1_000_000)]

@@ -1,0 +1,62 @@
+"""The API application. Run it as `uvicorn --factory ronda.app:create_app`."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+from fastapi import FastAPI
+from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES, GZipMiddleware
+
+import ronda.models  # noqa: F401  Foreign keys resolve only when every table is registered.
+from ronda.body_limit import BodyLimitMiddleware
+from ronda.error_handlers import ERROR_RESPONSES, register_error_handlers
+from ronda.forms.router import router as forms_router
+from ronda.health import router as health_router
+from ronda.logs import RequestLogMiddleware, configure_logging
+from ronda.settings import get_settings
+
+ROUTERS = (
+    forms_router,
+    health_router,
+)
+
+# Starlette's defaults cover event streams and images.
+GZIP_EXCLUDED_CONTENT_TYPES = (
+    *DEFAULT_EXCLUDED_CONTENT_TYPES,
+    "application/pdf",
+    "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
+)
+
+
+@asynccontextmanager
+async def lifespan(_app: FastAPI) -> AsyncIterator[None]:
+    configure_logging()
+    # Invalid settings must stop the process at start-up, not fail its first request.
+    get_settings()
+    yield
+
+
+def create_app() -> FastAPI:
+    app = FastAPI(
+        title="Ronda",
+        version=version("ronda"),
+        lifespan=lifespan,
+        responses=ERROR_RESPONSES,
+        separate_input_output_schemas=False,
+        generate_unique_id_function=lambda route: route.name,
+        # Both documentation pages load their scripts from a third-party host.
+        docs_url=None,
+        redoc_url=None,
+    )
+    register_error_handlers(app)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(
+        GZipMiddleware,
+        minimum_size=1400,
+        compresslevel=1,
+        exclude_content_types=GZIP_EXCLUDED_CONTENT_TYPES,
+    )
+    app.add_middleware(RequestLogMiddleware)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app

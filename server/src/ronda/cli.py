@@ -1,0 +1,22 @@
+"""The `ronda` command."""
+
+import json
+
+import typer
+
+from ronda.app import create_app
+from ronda.migration import migrate_database
+
+app = typer.Typer(
+    help="Operate a Ronda server.",
+    no_args_is_help=True,
+    add_completion=False,
+    pretty_exceptions_enable=False,
+)
+app.command("migrate")(migrate_database)
+
+
+@app.command("openapi")
+def print_openapi() -> None:
+    """Print the API's OpenAPI schema."""
+    typer.echo(json.dumps(create_app().openapi(), indent=2))

@@ -1,0 +1,70 @@
+"""The declarative base, the engine and transactions."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from datetime import datetime
+from functools import cache
+from typing import Annotated, Any, ClassVar, Literal
+
+from fastapi import Depends
+from sqlalchemy import DateTime, Engine, MetaData, Text, create_engine, make_url
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import DeclarativeBase, Session
+
+from ronda.settings import DatabaseSettings
+
+MAX_REQUEST_SESSIONS = 16
+# Rate limit counters and the event poller use connections outside any request's session.
+EXTRA_CONNECTIONS = 4
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+        }
+    )
+    type_annotation_map: ClassVar[dict[Any, Any]] = {
+        str: Text,
+        Literal: Text,
+        datetime: DateTime(timezone=True),
+        dict[str, Any]: JSONB(none_as_null=True),
+    }
+
+
+@cache
+def get_engine() -> Engine:
+    url = make_url(DatabaseSettings().database_url.get_secret_value())
+    return create_engine(
+        url.set(drivername="postgresql+psycopg"),
+        pool_size=MAX_REQUEST_SESSIONS,
+        max_overflow=EXTRA_CONNECTIONS,
+        pool_use_lifo=True,
+        # Keeps password hashes, codes and users' text out of logged exceptions.
+        hide_parameters=True,
+        connect_args={"connect_timeout": 5, "options": "-c timezone=UTC"},
+    )
+
+
+@contextmanager
+def open_transaction() -> Iterator[Session]:
+    """Yield a session that commits on exit and rolls back on an exception."""
+    with Session(get_engine(), expire_on_commit=False) as session:
+        yield session
+        session.commit()
+
+
+def provide_session() -> Iterator[Session]:
+    with open_transaction() as session:
+        yield session
+
+
+# The function scope commits before the response is sent. The concurrency limit queues requests on
+# the event loop; if they waited in the pool, they would take the threads that release connections.
+DatabaseSession = Annotated[
+    Session, Depends(provide_session, scope="function", max_concurrency=MAX_REQUEST_SESSIONS)
+]

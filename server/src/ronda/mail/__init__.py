@@ -1,0 +1,1 @@
+"""The mail outbox, its one layout and its delivery by SMTP."""

@@ -1,0 +1,48 @@
+"""The Celery application. Run it as `celery -A ronda.worker:celery_app worker --beat`."""
+
+from typing import Any
+
+from celery import Celery, signals
+
+import ronda.models  # noqa: F401  Foreign keys resolve only when every table is registered.
+from ronda.logs import configure_logging
+from ronda.settings import get_settings
+
+DRAIN_OUTBOX_TASK = "ronda.mail.tasks.drain_outbox"
+OUTBOX_DRAIN_INTERVAL_SECONDS = 15
+CLEANUP_INTERVAL_SECONDS = 3600
+BROKER_TIMEOUT_SECONDS = 2
+
+
+def _build_configuration() -> dict[str, Any]:
+    settings = get_settings()
+    return {
+        "broker_url": settings.redis_url.get_secret_value(),
+        "broker_connection_max_retries": None,
+        "broker_transport_options": {"socket_connect_timeout": BROKER_TIMEOUT_SECONDS},
+        "task_default_queue": settings.task_queue,
+        "task_ignore_result": True,
+        "worker_enable_remote_control": False,
+        # Periodic tasks are idempotent, so beat needs no schedule file and may run in every worker.
+        "beat_scheduler": "celery.beat:Scheduler",
+        "beat_schedule": {
+            "drain_outbox": {
+                "task": DRAIN_OUTBOX_TASK,
+                "schedule": OUTBOX_DRAIN_INTERVAL_SECONDS,
+            },
+            "delete_expired_rows": {
+                "task": "ronda.accounts.tasks.delete_expired_rows",
+                "schedule": CLEANUP_INTERVAL_SECONDS,
+            },
+        },
+    }
+
+
+celery_app = Celery("ronda", include=["ronda.accounts.tasks", "ronda.mail.tasks"])
+# Celery calls the function on first use, so importing this module needs no settings.
+celery_app.add_defaults(_build_configuration)
+
+
+@signals.setup_logging.connect
+def _configure_worker_logging(**_arguments: object) -> None:
+    configure_logging()
