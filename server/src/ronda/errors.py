@@ -39,6 +39,7 @@ ErrorCode = TypeAliasType(
         "checksumMismatch",
         "unsupportedFile",
         "fileTooLarge",
+        "unbalancedQuote",
     ],
 )
 

@@ -1,0 +1,1 @@
+"""The reader of .csv and .xlsx files that every import shares."""
