@@ -6,6 +6,7 @@ import typer
 
 from ronda.app import create_app
 from ronda.migration import migrate_database
+from ronda.sync.epoch import start_new_epoch
 
 app = typer.Typer(
     help="Operate a Ronda server.",
@@ -14,6 +15,7 @@ app = typer.Typer(
     pretty_exceptions_enable=False,
 )
 app.command("migrate")(migrate_database)
+app.command("new-epoch")(start_new_epoch)
 
 
 @app.command("openapi")

@@ -3,9 +3,14 @@
 import ronda.accounts.models
 import ronda.billing.models
 import ronda.companies.models
+import ronda.customers.models
+import ronda.follow_ups.models
+import ronda.forms.models
 import ronda.mail.models
 import ronda.members.models
-import ronda.rate_limits  # noqa: F401
+import ronda.rate_limits
+import ronda.sync.models
+import ronda.visits.models  # noqa: F401
 from ronda.database import Base
 
 metadata = Base.metadata

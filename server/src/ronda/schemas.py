@@ -1,10 +1,12 @@
 """The base class and scalar types that every API schema shares."""
 
 import re
+from datetime import UTC, datetime
 from typing import Annotated, Literal
 
 from pydantic import (
     AfterValidator,
+    AwareDatetime,
     BaseModel,
     BeforeValidator,
     ConfigDict,
@@ -47,3 +49,7 @@ EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]
 RevisionNumber = Annotated[int, Field(ge=0, le=1_000_000)]
+# Wide enough for a wrong clock, and narrow enough that correcting one never overflows.
+DeviceTime = Annotated[
+    AwareDatetime, Field(ge=datetime(1900, 1, 1, tzinfo=UTC), le=datetime(3000, 1, 1, tzinfo=UTC))
+]

@@ -2,9 +2,7 @@
 
 from uuid import UUID
 
-from pydantic import AwareDatetime
-
-from ronda.schemas import ApiModel, Latitude, Longitude, Name, RevisionNumber, ShortText
+from ronda.schemas import ApiModel, DeviceTime, Latitude, Longitude, Name, RevisionNumber, ShortText
 
 
 class CustomerCreatePayload(ApiModel):
@@ -27,7 +25,7 @@ class CustomerChanges(ApiModel):
 class CustomerEditPayload(ApiModel):
     customer_id: UUID
     base_revision: RevisionNumber
-    edited_at: AwareDatetime
+    edited_at: DeviceTime
     changes: CustomerChanges
 
 
@@ -52,7 +50,7 @@ class SiteChanges(ApiModel):
 class SiteEditPayload(ApiModel):
     site_id: UUID
     base_revision: RevisionNumber
-    edited_at: AwareDatetime
+    edited_at: DeviceTime
     changes: SiteChanges
 
 

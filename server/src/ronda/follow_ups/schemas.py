@@ -8,11 +8,14 @@ from pydantic import AwareDatetime, Field
 from typing_extensions import TypeAliasType
 
 from ronda.media.schemas import Photo
-from ronda.schemas import ApiModel, LongText, RevisionNumber
+from ronda.schemas import ApiModel, DeviceTime, LongText, RevisionNumber
 
 MAX_NOTE_PHOTO_COUNT = 30
 
 FollowUpState = TypeAliasType("FollowUpState", Literal["open", "in_progress", "closed"])
+FollowUpNoteKind = Literal[
+    "note", "state", "assigneeId", "dueDate", "answerTurnedGood", "answerTurnedBad"
+]
 
 
 class FollowUpChanges(ApiModel):
@@ -27,7 +30,7 @@ class FollowUpEditPayload(ApiModel):
     follow_up_id: UUID
     visit_id: UUID
     base_revision: RevisionNumber
-    edited_at: AwareDatetime
+    edited_at: DeviceTime
     changes: FollowUpChanges
 
 
@@ -37,7 +40,7 @@ class FollowUpNotePayload(ApiModel):
     visit_id: UUID
     text: LongText
     photos: list[Photo] = Field(max_length=MAX_NOTE_PHOTO_COUNT)
-    created_at: AwareDatetime
+    created_at: DeviceTime
 
 
 class FollowUpNoteRecord(ApiModel):
@@ -45,7 +48,7 @@ class FollowUpNoteRecord(ApiModel):
 
     id: UUID
     user_id: UUID
-    kind: Literal["note", "state", "assigneeId", "dueDate", "answerTurnedGood", "answerTurnedBad"]
+    kind: FollowUpNoteKind
     text: str | None
     """A note's text, or the new state, assignee id or due date."""
     is_applied: bool

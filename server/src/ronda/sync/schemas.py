@@ -1,28 +1,63 @@
 """Requests and responses of push and pull."""
 
-from typing import Literal
+from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field
+from pydantic import Field, PlainValidator, TypeAdapter, ValidationError
 
 from ronda.companies.schemas import CompanyRecord
 from ronda.customers.schemas import CustomerRecord, SiteRecord
-from ronda.errors import ErrorBody
+from ronda.errors import ErrorBody, describe_validation_errors
 from ronda.follow_ups.schemas import FollowUpRecord
 from ronda.forms.schemas import FormRecord, FormVersionRecord
 from ronda.members.schemas import MemberRecord
-from ronda.schemas import ApiModel
+from ronda.schemas import ApiModel, DeviceTime
 from ronda.sync.operations import Operation
 from ronda.visits.schemas import VisitRecord
 
 MAX_BATCH_SIZE = 50
 
+_LIMIT_ERROR_TYPES = ("too_long", "string_too_long")
+_operation_adapter: TypeAdapter[Operation] = TypeAdapter(Operation)
+
+
+class _OperationIdentity(ApiModel):
+    id: UUID
+
+
+class MalformedOperation(_OperationIdentity):
+    error: ErrorBody
+
+
+def _parse_operation(value: object) -> Operation | MalformedOperation:
+    """Validate one operation. Only a missing id, which leaves no way to answer, fails the batch."""
+    try:
+        return _operation_adapter.validate_python(value)
+    except ValidationError as error:
+        details = error.errors(include_url=False, include_input=False)
+    is_over_limit = any(detail["type"] in _LIMIT_ERROR_TYPES for detail in details)
+    return MalformedOperation(
+        id=_OperationIdentity.model_validate(value).id,
+        error=ErrorBody(
+            code="limitExceeded" if is_over_limit else "invalidRequest",
+            message=describe_validation_errors(details),
+        ),
+    )
+
+
+ReceivedOperation = Annotated[
+    Operation | MalformedOperation,
+    PlainValidator(_parse_operation, json_schema_input_type=Operation),
+]
+
 
 class PushRequest(ApiModel):
     device_id: UUID
-    sent_at: AwareDatetime
+    sent_at: DeviceTime
     """The device's clock when it sent the request, from which the server derives its offset."""
-    operations: list[Operation] = Field(max_length=MAX_BATCH_SIZE)
+    operations: list[ReceivedOperation] = Field(max_length=MAX_BATCH_SIZE)
+    resent_operation_ids: list[UUID] = Field(default=[], max_length=MAX_BATCH_SIZE)
+    """The operations of this batch that were acknowledged under an earlier epoch."""
 
 
 class OperationResult(ApiModel):
@@ -53,8 +88,10 @@ class ChangePage(ApiModel):
     has_more: bool
     is_reset: bool
     """This page restarts from the beginning, so earlier pulled records are obsolete."""
+    is_backfilling: bool
+    """Only visits older than the delivered ones remain to be pulled."""
     change_counter: int
-    """Once `has_more` is false, every change up to this counter value has been delivered."""
+    """Every change up to this counter value has been delivered, except visits still to backfill."""
     company: CompanyRecord | None
     members: list[MemberRecord]
     forms: list[FormRecord]

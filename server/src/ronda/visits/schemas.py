@@ -7,7 +7,7 @@ from pydantic import AwareDatetime, Field
 from typing_extensions import TypeAliasType
 
 from ronda.reports.schemas import ReportDeliveryRecord
-from ronda.schemas import ApiModel, Latitude, Longitude, RevisionNumber, ShortText
+from ronda.schemas import ApiModel, DeviceTime, Latitude, Longitude, RevisionNumber, ShortText
 from ronda.visits.changes import VisitChange
 from ronda.visits.content import MAX_ANSWER_COUNT, VisitContent
 
@@ -22,8 +22,8 @@ class VisitSubmitPayload(ApiModel):
     customer_id: UUID | None
     site_id: UUID | None
     work_order: ShortText | None
-    started_at: AwareDatetime
-    submitted_at: AwareDatetime
+    started_at: DeviceTime
+    submitted_at: DeviceTime
     lat: Latitude | None
     lng: Longitude | None
     gps_accuracy_m: float | None = Field(ge=0)
@@ -33,7 +33,7 @@ class VisitSubmitPayload(ApiModel):
 class VisitEditPayload(ApiModel):
     visit_id: UUID
     base_revision: RevisionNumber
-    edited_at: AwareDatetime
+    edited_at: DeviceTime
     changes: list[VisitChange] = Field(min_length=1, max_length=MAX_ANSWER_COUNT)
 
 
