@@ -10,6 +10,21 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "applied_operations",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("operation_id", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint(
+            "user_id", "company_id", "operation_id", name=op.f("pk_applied_operations")
+        ),
+    )
+    op.create_table(
+        "epochs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_epochs")),
+    )
+    op.create_table(
         "outbox_mails",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("key", sa.Text(), nullable=False),
@@ -126,6 +141,56 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_session_tokens_user_id"), "session_tokens", ["user_id"], unique=False)
     op.create_table(
+        "customers",
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("contact_name", sa.Text(), nullable=True),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("merged_into_id", sa.Uuid(), nullable=True),
+        sa.Column("revision", sa.Integer(), server_default="1", nullable=False),
+        sa.Column(
+            "last_writes",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            server_default="{}",
+            nullable=False,
+        ),
+        sa.Column("change_counter", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "merged_into_id"],
+            ["customers.company_id", "customers.id"],
+            name=op.f("fk_customers_company_id_merged_into_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_customers_company_id")
+        ),
+        sa.PrimaryKeyConstraint("company_id", "id", name=op.f("pk_customers")),
+    )
+    op.create_index(
+        op.f("ix_customers_company_id_change_counter_id"),
+        "customers",
+        ["company_id", "change_counter", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "forms",
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("template_key", sa.Text(), nullable=True),
+        sa.Column("current_version", sa.Integer(), nullable=False),
+        sa.Column("is_archived", sa.Boolean(), nullable=False),
+        sa.Column("change_counter", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_forms_company_id")),
+        sa.PrimaryKeyConstraint("company_id", "id", name=op.f("pk_forms")),
+    )
+    op.create_index(
+        op.f("ix_forms_company_id_change_counter_id"),
+        "forms",
+        ["company_id", "change_counter", "id"],
+        unique=False,
+    )
+    op.create_table(
         "memberships",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -160,9 +225,286 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'invited'"),
     )
     op.create_index(op.f("ix_memberships_user_id"), "memberships", ["user_id"], unique=False)
+    op.create_table(
+        "form_versions",
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("form_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column(
+            "definition", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("published_by", sa.Uuid(), nullable=False),
+        sa.Column("change_counter", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "form_id"],
+            ["forms.company_id", "forms.id"],
+            name=op.f("fk_form_versions_company_id_form_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "published_by"],
+            ["memberships.company_id", "memberships.user_id"],
+            name=op.f("fk_form_versions_company_id_published_by"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_form_versions_company_id")
+        ),
+        sa.PrimaryKeyConstraint("company_id", "id", name=op.f("pk_form_versions")),
+        sa.UniqueConstraint(
+            "company_id",
+            "form_id",
+            "version",
+            name=op.f("uq_form_versions_company_id_form_id_version"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_form_versions_company_id_change_counter_id"),
+        "form_versions",
+        ["company_id", "change_counter", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "sites",
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=True),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("merged_into_id", sa.Uuid(), nullable=True),
+        sa.Column("revision", sa.Integer(), server_default="1", nullable=False),
+        sa.Column(
+            "last_writes",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            server_default="{}",
+            nullable=False,
+        ),
+        sa.Column("change_counter", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "customer_id"],
+            ["customers.company_id", "customers.id"],
+            name=op.f("fk_sites_company_id_customer_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "merged_into_id"],
+            ["sites.company_id", "sites.id"],
+            name=op.f("fk_sites_company_id_merged_into_id"),
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_sites_company_id")),
+        sa.PrimaryKeyConstraint("company_id", "id", name=op.f("pk_sites")),
+    )
+    op.create_index(
+        op.f("ix_sites_company_id_change_counter_id"),
+        "sites",
+        ["company_id", "change_counter", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "visits",
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("form_id", sa.Uuid(), nullable=False),
+        sa.Column("form_version_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=True),
+        sa.Column("site_id", sa.Uuid(), nullable=True),
+        sa.Column("work_order", sa.Text(), nullable=True),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("clock_offset_seconds", sa.BigInteger(), server_default="0", nullable=False),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("gps_accuracy_m", sa.Double(), nullable=True),
+        sa.Column("bad_result_count", sa.Integer(), nullable=False),
+        sa.Column("flags", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("void_reason", sa.Text(), nullable=True),
+        sa.Column(
+            "content", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column(
+            "received_media_ids", postgresql.ARRAY(sa.Uuid()), server_default="{}", nullable=False
+        ),
+        sa.Column("revision", sa.Integer(), server_default="1", nullable=False),
+        sa.Column(
+            "last_writes",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            server_default="{}",
+            nullable=False,
+        ),
+        sa.Column("change_counter", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "customer_id"],
+            ["customers.company_id", "customers.id"],
+            name=op.f("fk_visits_company_id_customer_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "form_version_id"],
+            ["form_versions.company_id", "form_versions.id"],
+            name=op.f("fk_visits_company_id_form_version_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "site_id"],
+            ["sites.company_id", "sites.id"],
+            name=op.f("fk_visits_company_id_site_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "user_id"],
+            ["memberships.company_id", "memberships.user_id"],
+            name=op.f("fk_visits_company_id_user_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_visits_company_id")
+        ),
+        sa.PrimaryKeyConstraint("company_id", "id", name=op.f("pk_visits")),
+    )
+    op.create_index(
+        op.f("ix_visits_company_id_change_counter_id"),
+        "visits",
+        ["company_id", "change_counter", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_visits_company_id_submitted_at_id"),
+        "visits",
+        ["company_id", "submitted_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "follow_ups",
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("visit_id", sa.Uuid(), nullable=False),
+        sa.Column("field_id", sa.Text(), nullable=False),
+        sa.Column("instance_id", sa.Uuid(), nullable=True),
+        sa.Column("state", sa.Text(), nullable=False),
+        sa.Column("assignee_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "former_assignee_ids", postgresql.ARRAY(sa.Uuid()), server_default="{}", nullable=False
+        ),
+        sa.Column("due_date", sa.Date(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "received_media_ids", postgresql.ARRAY(sa.Uuid()), server_default="{}", nullable=False
+        ),
+        sa.Column("revision", sa.Integer(), server_default="1", nullable=False),
+        sa.Column(
+            "last_writes",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            server_default="{}",
+            nullable=False,
+        ),
+        sa.Column("change_counter", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "assignee_id"],
+            ["memberships.company_id", "memberships.user_id"],
+            name=op.f("fk_follow_ups_company_id_assignee_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "visit_id"],
+            ["visits.company_id", "visits.id"],
+            name=op.f("fk_follow_ups_company_id_visit_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_follow_ups_company_id")
+        ),
+        sa.PrimaryKeyConstraint("company_id", "id", name=op.f("pk_follow_ups")),
+    )
+    op.create_index(
+        op.f("ix_follow_ups_company_id_assignee_id"),
+        "follow_ups",
+        ["company_id", "assignee_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_follow_ups_company_id_change_counter_id"),
+        "follow_ups",
+        ["company_id", "change_counter", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_follow_ups_company_id_visit_id"),
+        "follow_ups",
+        ["company_id", "visit_id"],
+        unique=False,
+    )
+    op.create_table(
+        "visit_revisions",
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("visit_id", sa.Uuid(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("edited_by", sa.Uuid(), nullable=False),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("clock_offset_seconds", sa.BigInteger(), nullable=False),
+        sa.Column("entries", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "edited_by"],
+            ["memberships.company_id", "memberships.user_id"],
+            name=op.f("fk_visit_revisions_company_id_edited_by"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "visit_id"],
+            ["visits.company_id", "visits.id"],
+            name=op.f("fk_visit_revisions_company_id_visit_id"),
+        ),
+        sa.PrimaryKeyConstraint(
+            "company_id", "visit_id", "revision", name=op.f("pk_visit_revisions")
+        ),
+    )
+    op.create_table(
+        "follow_up_notes",
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("follow_up_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=True),
+        sa.Column("is_applied", sa.Boolean(), nullable=False),
+        sa.Column("photos", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "follow_up_id"],
+            ["follow_ups.company_id", "follow_ups.id"],
+            name=op.f("fk_follow_up_notes_company_id_follow_up_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "user_id"],
+            ["memberships.company_id", "memberships.user_id"],
+            name=op.f("fk_follow_up_notes_company_id_user_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_follow_up_notes_company_id")
+        ),
+        sa.PrimaryKeyConstraint("company_id", "id", name=op.f("pk_follow_up_notes")),
+    )
+    op.create_index(
+        op.f("ix_follow_up_notes_company_id_follow_up_id"),
+        "follow_up_notes",
+        ["company_id", "follow_up_id"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_follow_up_notes_company_id_follow_up_id"), table_name="follow_up_notes")
+    op.drop_table("follow_up_notes")
+    op.drop_table("visit_revisions")
+    op.drop_index(op.f("ix_follow_ups_company_id_visit_id"), table_name="follow_ups")
+    op.drop_index(op.f("ix_follow_ups_company_id_change_counter_id"), table_name="follow_ups")
+    op.drop_index(op.f("ix_follow_ups_company_id_assignee_id"), table_name="follow_ups")
+    op.drop_table("follow_ups")
+    op.drop_index(op.f("ix_visits_company_id_submitted_at_id"), table_name="visits")
+    op.drop_index(op.f("ix_visits_company_id_change_counter_id"), table_name="visits")
+    op.drop_table("visits")
+    op.drop_index(op.f("ix_sites_company_id_change_counter_id"), table_name="sites")
+    op.drop_table("sites")
+    op.drop_index(op.f("ix_form_versions_company_id_change_counter_id"), table_name="form_versions")
+    op.drop_table("form_versions")
     op.drop_index(op.f("ix_memberships_user_id"), table_name="memberships")
     op.drop_index(
         op.f("ix_memberships_invited_email_company_id"),
@@ -171,6 +513,10 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_memberships_company_id_change_counter"), table_name="memberships")
     op.drop_table("memberships")
+    op.drop_index(op.f("ix_forms_company_id_change_counter_id"), table_name="forms")
+    op.drop_table("forms")
+    op.drop_index(op.f("ix_customers_company_id_change_counter_id"), table_name="customers")
+    op.drop_table("customers")
     op.drop_index(op.f("ix_session_tokens_user_id"), table_name="session_tokens")
     op.drop_table("session_tokens")
     op.drop_index(
@@ -190,3 +536,5 @@ def downgrade() -> None:
         postgresql_where=sa.text("state = 'pending'"),
     )
     op.drop_table("outbox_mails")
+    op.drop_table("epochs")
+    op.drop_table("applied_operations")
