@@ -1,111 +1,141 @@
-import {type Database, Q, type Query} from '@nozbe/watermelondb';
-import type {Operation} from '../../types';
-import {MediaFile, MediaUpload, type UploadState} from './models';
-
-interface MediaReference {
-  mediaId: string;
-  ownerId: string;
-}
-
-function toReferences(
-  ownerId: string,
-  files: {id: string}[],
-): MediaReference[] {
-  return files.map(file => ({mediaId: file.id, ownerId}));
-}
-
-function listMediaReferences({
-  type,
-  payload,
-  companyId,
-}: Operation): MediaReference[] {
-  switch (type) {
-    case 'visit.submit':
-      return toReferences(payload.visitId, [
-        ...payload.content.photos,
-        ...payload.content.attachments,
-      ]);
-    case 'visit.edit':
-      return toReferences(
-        payload.visitId,
-        payload.changes.flatMap(({kind, value}) =>
-          (kind === 'photo' || kind === 'attachment') && value ? [value] : [],
-        ),
-      );
-    case 'followUp.addNote':
-      return toReferences(payload.followUpId, payload.photos);
-    case 'company.edit': {
-      const mediaId = payload.changes.logoMediaId;
-      return mediaId ? [{mediaId, ownerId: companyId}] : [];
-    }
-    default:
-      return [];
-  }
-}
-
-/** Returns the rows to write in the same batch as `operation`. */
-export function prepareUploads(
-  database: Database,
-  operation: Operation,
-): MediaUpload[] {
-  return listMediaReferences(operation).map(({mediaId, ownerId}) =>
-    database.get<MediaUpload>(MediaUpload.table).prepareCreate(upload => {
-      upload.mediaId = mediaId;
-      upload.ownerId = ownerId;
-      upload.operationId = operation.id;
-    }),
-  );
-}
-
-/** Returns the rows to destroy with an operation that is replaced or discarded. */
-export function findUploads(
-  database: Database,
-  operationId: string,
-): Promise<MediaUpload[]> {
-  return queryUploads(database, Q.where('operation_id', operationId)).fetch();
-}
-
-export function queryUploads(
-  database: Database,
-  ...clauses: Q.Clause[]
-): Query<MediaUpload> {
-  return database.get<MediaUpload>(MediaUpload.table).query(clauses);
-}
-
-export function queryMediaFiles(
-  database: Database,
-  ...clauses: Q.Clause[]
-): Query<MediaFile> {
-  return database.get<MediaFile>(MediaFile.table).query(clauses);
-}
-
-/** Queries the files in `states` that an operation names, oldest first. */
-export function queryQueuedFiles(
-  database: Database,
-  states: UploadState[],
-): Query<MediaFile> {
-  return queryMediaFiles(
-    database,
-    Q.where('upload_state', Q.oneOf(states)),
-    Q.on(MediaUpload.table, 'operation_id', Q.notEq(null)),
-    Q.sortBy('stored_at'),
-  );
-}
+import {Q} from '@nozbe/watermelondb';
+import type {Operation, VisitContent} from '../../types';
+import type {Batch} from '../Batch';
+import type {LocalDatabase} from '../LocalDatabase';
+import {mediaFilesTable, uploadsTable} from './tables';
+import type {MediaFile, Upload} from './tables';
 
 export type UploadOutcome = Pick<
   MediaFile,
   'uploadState' | 'errorCode' | 'confirmedAt'
 >;
 
-export function saveUploadOutcome(
-  query: Query<MediaFile>,
-  outcome: UploadOutcome,
+export const PENDING_OUTCOME: UploadOutcome = {
+  uploadState: 'pending',
+  errorCode: null,
+  confirmedAt: null,
+};
+
+export const IS_UNCONFIRMED = Q.where(
+  'uploadState',
+  Q.oneOf(['pending', 'failed']),
+);
+
+export function listMediaIds({photos, attachments}: VisitContent): string[] {
+  return [...photos, ...attachments].map(file => file.id);
+}
+
+function findNamedMedia({type, payload, companyId}: Operation): {
+  ownerId: string;
+  mediaIds: string[];
+} {
+  switch (type) {
+    case 'visit.submit':
+      return {
+        ownerId: payload.visitId,
+        mediaIds: listMediaIds(payload.content),
+      };
+    case 'visit.edit':
+      return {
+        ownerId: payload.visitId,
+        mediaIds: payload.changes.flatMap(({kind, value}) =>
+          (kind === 'photo' || kind === 'attachment') && value ? value.id : [],
+        ),
+      };
+    case 'followUp.addNote':
+      return {
+        ownerId: payload.followUpId,
+        mediaIds: payload.photos.map(photo => photo.id),
+      };
+    case 'company.edit': {
+      const {logoMediaId} = payload.changes;
+      return {ownerId: companyId, mediaIds: logoMediaId ? [logoMediaId] : []};
+    }
+    default:
+      return {ownerId: companyId, mediaIds: []};
+  }
+}
+
+/** Queues each of this phone's files that `operation` names, in its own batch. */
+export async function queueUploads(
+  batch: Batch,
+  operation: Operation,
 ): Promise<void> {
-  const {database} = query.collection;
-  return database.write(async () => {
-    const files = await query.fetch();
-    await database.batch(
-      files.map(file => file.prepareUpdate(() => Object.assign(file, outcome))),
-    );
+  const {ownerId, mediaIds} = findNamedMedia(operation);
+  const files = await batch.database.fetchRowsById(mediaFilesTable, mediaIds);
+  for (const mediaId of files.keys()) {
+    batch.putRow(uploadsTable, {
+      id: `${operation.id}.${mediaId}`,
+      mediaId,
+      operationId: operation.id,
+      companyId: operation.companyId,
+      ownerId,
+    });
+  }
+}
+
+/** Withdraws the uploads of an operation that is replaced or discarded. */
+export function deleteUploads(
+  batch: Batch,
+  operationId: string,
+): Promise<void> {
+  return batch.deleteRows(uploadsTable, Q.where('operationId', operationId));
+}
+
+export function fetchUploads(
+  database: LocalDatabase,
+  files: MediaFile[],
+): Promise<Upload[]> {
+  const mediaIds = files.map(file => file.id);
+  return database.fetchRows(
+    uploadsTable,
+    Q.where('mediaId', Q.oneOf(mediaIds)),
+  );
+}
+
+/** Returns the files that match `clauses` and that no operation names. */
+export async function fetchUnqueuedFiles(
+  database: LocalDatabase,
+  ...clauses: Q.Clause[]
+): Promise<MediaFile[]> {
+  const files = await database.fetchRows(
+    mediaFilesTable,
+    IS_UNCONFIRMED,
+    ...clauses,
+  );
+  const uploads = await fetchUploads(database, files);
+  const queuedIds = new Set(uploads.map(upload => upload.mediaId));
+  return files.filter(file => !queuedIds.has(file.id));
+}
+
+export function whereFileOf(uploads: Upload[]): Q.Clause {
+  return Q.where('id', Q.oneOf(uploads.map(upload => upload.mediaId)));
+}
+
+export async function hasUnconfirmedUploads(
+  database: LocalDatabase,
+  operationId: string,
+): Promise<boolean> {
+  const uploads = await database.fetchRows(
+    uploadsTable,
+    Q.where('operationId', operationId),
+  );
+  const fileCount = await database.countRows(
+    mediaFilesTable,
+    whereFileOf(uploads),
+    IS_UNCONFIRMED,
+  );
+  return fileCount > 0;
+}
+
+export function updateMediaFiles(
+  database: LocalDatabase,
+  clause: Q.Clause,
+  changes: Partial<MediaFile>,
+): Promise<void> {
+  return database.writeBatch(async batch => {
+    for (const file of await database.fetchRows(mediaFilesTable, clause)) {
+      batch.putRow(mediaFilesTable, {...file, ...changes});
+    }
   });
 }

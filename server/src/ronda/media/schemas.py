@@ -41,3 +41,7 @@ class Photo(ApiModel):
     source: Literal["camera", "library"]
     caption: ShortText
     markup: list[MarkupShape] = Field(max_length=100)
+
+
+class UploadResponse(ApiModel):
+    remote_key: str

@@ -1,0 +1,68 @@
+"""The object store: a directory or an S3-compatible bucket, selected by `RONDA_MEDIA_STORE`."""
+
+import os
+from collections.abc import Iterator
+from contextlib import suppress
+from functools import cache
+from pathlib import Path
+from typing import IO
+
+from fastapi.responses import Response, StreamingResponse
+from obstore.store import LocalStore, S3Store
+
+from ronda.settings import get_settings
+
+STREAM_CHUNK_BYTES = 1024 * 1024
+
+
+@cache
+def _open_store(location: str) -> LocalStore | S3Store:
+    if location.startswith("s3://"):
+        # The endpoint and the credentials come from the standard AWS_* variables.
+        return S3Store.from_url(location)
+    return LocalStore(Path(location).resolve(), mkdir=True)
+
+
+def get_store() -> LocalStore | S3Store:
+    return _open_store(get_settings().media_store)
+
+
+def _flush_to_disk(path: Path) -> None:
+    descriptor = os.open(path, os.O_RDONLY)
+    try:
+        os.fsync(descriptor)
+    finally:
+        os.close(descriptor)
+
+
+def write_object(key: str, content: bytes | IO[bytes]) -> None:
+    """Store `content` atomically and durably, replacing any object at `key`."""
+    store = get_store()
+    store.put(key, content)
+    # obstore renames a local file into position without flushing it or its directory.
+    if isinstance(store, LocalStore) and store.prefix is not None:
+        path = store.prefix / key
+        _flush_to_disk(path)
+        _flush_to_disk(path.parent)
+
+
+def read_object(key: str) -> bytes:
+    """Return the content at `key`, or raise `FileNotFoundError`."""
+    return get_store().get(key).bytes().to_bytes()
+
+
+def delete_object(key: str) -> None:
+    with suppress(FileNotFoundError):
+        get_store().delete(key)
+
+
+def build_object_response(key: str, *, media_type: str, headers: dict[str, str]) -> Response:
+    """Return a response with the content at `key`, or raise `FileNotFoundError`."""
+    result = get_store().get(key)
+    size_bytes = result.meta["size"]
+    if size_bytes <= STREAM_CHUNK_BYTES:
+        return Response(result.bytes().to_bytes(), media_type=media_type, headers=headers)
+    chunks: Iterator[bytes] = map(bytes, result.stream(min_chunk_size=STREAM_CHUNK_BYTES))
+    return StreamingResponse(
+        chunks, media_type=media_type, headers={**headers, "Content-Length": str(size_bytes)}
+    )
