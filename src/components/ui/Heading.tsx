@@ -1,0 +1,31 @@
+import type {ReactElement} from 'react';
+import {Column} from './Column';
+import {Text} from './Text';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  variant?: 'page' | 'section';
+  numberOfLines?: number;
+}
+
+/** The title and subtitle in a header row. */
+export function Heading({
+  title,
+  subtitle,
+  variant = 'section',
+  numberOfLines,
+}: Props): ReactElement {
+  return (
+    <Column isFlexible>
+      <Text role="heading" variant={variant} numberOfLines={numberOfLines}>
+        {title}
+      </Text>
+      {subtitle ? (
+        <Text variant="caption" numberOfLines={numberOfLines}>
+          {subtitle}
+        </Text>
+      ) : null}
+    </Column>
+  );
+}

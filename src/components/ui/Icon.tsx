@@ -1,0 +1,26 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {colors} from '../../theme';
+import * as icons from './icons';
+
+export type IconName = keyof typeof icons;
+
+interface Props {
+  name: IconName;
+  size?: number;
+  color?: string;
+}
+
+/** Decorative: the control or the text beside it carries the meaning. */
+export function Icon({
+  name,
+  size = 20,
+  color = colors.text,
+}: Props): ReactElement {
+  const Glyph = icons[name];
+  return (
+    <View aria-hidden>
+      <Glyph size={size} color={color} />
+    </View>
+  );
+}

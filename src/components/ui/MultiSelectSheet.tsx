@@ -1,0 +1,57 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {BottomSheet, type SheetProps} from './BottomSheet';
+import {Button} from './Button';
+import type {Option} from './option';
+import {OptionList} from './OptionList';
+
+interface Props<Value> extends SheetProps {
+  options: readonly Option<Value>[];
+  values: readonly Value[];
+  /** Called on each tap, so closing the sheet in any way keeps the selection. */
+  onChange: (values: Value[]) => void;
+}
+
+export function MultiSelectSheet<Value>({
+  options,
+  values,
+  onChange,
+  ...sheetProps
+}: Props<Value>): ReactElement {
+  const {t} = useTranslation();
+
+  function toggleValue(value: Value): void {
+    onChange(
+      values.includes(value)
+        ? values.filter(other => other !== value)
+        : [...values, value],
+    );
+  }
+
+  return (
+    <BottomSheet
+      {...sheetProps}
+      footer={
+        <>
+          <Button
+            variant="secondary"
+            label={t('common.clear')}
+            onPress={() => onChange([])}
+          />
+          <Button
+            isFlexible
+            label={t('common.done')}
+            onPress={sheetProps.onClose}
+          />
+        </>
+      }>
+      <OptionList
+        isMultiple
+        label={sheetProps.title}
+        options={options}
+        selectedValues={values}
+        onPress={toggleValue}
+      />
+    </BottomSheet>
+  );
+}

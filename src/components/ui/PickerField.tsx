@@ -1,0 +1,69 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {colors, spacing} from '../../theme';
+import {FieldFrame, type FieldFrameProps} from './FieldFrame';
+import {Icon, type IconName} from './Icon';
+import {IconButton} from './IconButton';
+import {Row} from './Row';
+import {surfaces} from './surfaces';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+interface Props extends FieldFrameProps {
+  /** The current value, as shown. */
+  text?: string | null;
+  placeholder?: string;
+  icon?: IconName;
+  onPress: () => void;
+  onClear?: () => void;
+}
+
+/** A button that looks like an input and opens a picker. */
+export function PickerField({
+  text,
+  placeholder,
+  icon,
+  onPress,
+  onClear,
+  ...frameProps
+}: Props): ReactElement {
+  const {t} = useTranslation();
+  const {label, error} = frameProps;
+  return (
+    <FieldFrame {...frameProps}>
+      <Row gap="none">
+        <Touchable
+          aria-label={text ? `${label}: ${text}` : label}
+          onPress={() => onPress()}
+          style={[
+            surfaces.input,
+            styles.button,
+            Boolean(error) && surfaces.invalid,
+          ]}>
+          {icon && <Icon name={icon} />}
+          <Text
+            variant="input"
+            color={text ? colors.text : colors.textSecondary}
+            style={styles.text}>
+            {text || (placeholder ?? t('common.choose'))}
+          </Text>
+          <Icon name="chevronDown" />
+        </Touchable>
+        {text && onClear ? (
+          <IconButton
+            variant="plain"
+            icon="x"
+            label={t('common.clearField', {label})}
+            onPress={onClear}
+          />
+        ) : null}
+      </Row>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {flex: 1, paddingVertical: spacing.sm},
+  text: {flex: 1, paddingHorizontal: spacing.xxs},
+});

@@ -1,0 +1,66 @@
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useState,
+} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {KeyboardStickyView} from 'react-native-keyboard-controller';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {colors, spacing} from '../../theme';
+import {PageBackground} from './PageBackground';
+import {Row} from './Row';
+import {surfaces} from './surfaces';
+
+/** The height of the screen's bottom bar above the safe area, or 0 without one. */
+export const FooterHeightContext = createContext(0);
+
+interface Props {
+  header?: ReactNode;
+  /** A row in the bottom bar, which stays above the keyboard and the home indicator. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+export function Screen({header, footer, children}: Props): ReactElement {
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  return (
+    <View style={styles.screen}>
+      <PageBackground />
+      <View
+        style={[
+          styles.body,
+          {
+            paddingTop: insets.top,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+          },
+        ]}>
+        {header}
+        <FooterHeightContext value={footer ? footerHeight : 0}>
+          {children}
+        </FooterHeightContext>
+      </View>
+      {footer ? (
+        <KeyboardStickyView offset={{opened: insets.bottom}}>
+          <View style={[surfaces.bar, {paddingBottom: insets.bottom}]}>
+            <Row
+              onLayout={event =>
+                setFooterHeight(event.nativeEvent.layout.height)
+              }
+              style={styles.footer}>
+              {footer}
+            </Row>
+          </View>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {flex: 1, backgroundColor: colors.page},
+  body: {flex: 1},
+  footer: {paddingHorizontal: spacing.lg, paddingVertical: spacing.md},
+});

@@ -1,0 +1,36 @@
+import type {ReactElement} from 'react';
+import {Text as NativeText, StyleSheet, type TextProps} from 'react-native';
+import {type TextVariant, textVariants} from '../../theme';
+
+interface Props extends TextProps {
+  variant?: TextVariant;
+  color?: string;
+  align?: 'left' | 'center' | 'right';
+}
+
+export function Text({
+  variant = 'body',
+  color,
+  align,
+  style,
+  ...textProps
+}: Props): ReactElement {
+  return (
+    <NativeText
+      {...textProps}
+      style={[
+        styles[variant],
+        styles.shrinkable,
+        color !== undefined && {color},
+        align !== undefined && {textAlign: align},
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...textVariants,
+  // Text in a row wraps instead of pushing its neighbors off the screen.
+  shrinkable: {flexShrink: 1},
+});

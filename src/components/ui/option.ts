@@ -1,0 +1,18 @@
+import type {Tone} from '../../types';
+import type {IconName} from './Icon';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  description?: string;
+  icon?: IconName;
+  tone?: Tone;
+}
+
+/** The props of a control that picks one of several options. */
+export interface ChoiceProps<Value> {
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value | null | undefined;
+  onChange: (value: NoInfer<Value>) => void;
+}

@@ -1,0 +1,7 @@
+export type AuthRoutes = {
+  SignIn: undefined;
+  SignUp: {email: string};
+  ForgotPassword: {email: string};
+  ResetPassword: {email: string};
+  SessionExpired: undefined;
+};

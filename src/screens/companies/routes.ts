@@ -1,0 +1,6 @@
+export type CompanyRoutes = {
+  Companies: undefined;
+  CreateCompany: undefined;
+  JoinCompany: undefined;
+  AcceptInvitation: {membershipId: string};
+};

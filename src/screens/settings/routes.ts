@@ -1,0 +1,6 @@
+export type SettingsRoutes = {
+  Settings: undefined;
+  ChangeName: undefined;
+  ChangePassword: undefined;
+  DeleteAccount: undefined;
+};

@@ -1,0 +1,3 @@
+export type SyncStatusRoutes = {
+  SyncStatus: undefined;
+};
