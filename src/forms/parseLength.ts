@@ -21,6 +21,8 @@ const SUBUNITS: Partial<Record<LengthUnit, LengthUnit[]>> = {
   cm: ['mm'],
 };
 
+/** `120 ft2` and `12m2`, whose last digit is an exponent. */
+const AREA_OR_VOLUME = /( ft|m)[23]$/;
 /** `12-6`, `12 6` and `12 6 1/2`. */
 const UNMARKED_FEET_AND_INCHES = /^(\d+)[ -](\d+(?:[.,]\d+|[ -]\d+\/\d+)?)$/;
 /** `12.6`, `12.10` and `35-1/4`, whose second part may be inches. */
@@ -47,9 +49,9 @@ export function parseLength(
       mayGroupWithPoint: hasDecimalComma,
     }).map(amount => Math.round(amount * NANOMETERS_PER_UNIT[unit]));
 
-  const [first, second, ...extraTerms] =
-    splitLengthTerms(normalizeNumberText(text)) ?? [];
-  if (!first || extraTerms.length > 0) {
+  const normalized = normalizeNumberText(text);
+  const [first, second, ...extraTerms] = splitLengthTerms(normalized) ?? [];
+  if (!first || extraTerms.length > 0 || AREA_OR_VOLUME.test(normalized)) {
     return INVALID;
   }
   if (second) {
