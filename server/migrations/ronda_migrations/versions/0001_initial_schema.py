@@ -44,7 +44,6 @@ def upgrade() -> None:
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_mails")),
-        sa.UniqueConstraint("key", name=op.f("uq_outbox_mails_key")),
     )
     op.create_index(
         op.f("ix_outbox_mails_next_attempt_at"),
@@ -87,7 +86,7 @@ def upgrade() -> None:
         sa.Column("created_by", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("change_counter", sa.BigInteger(), nullable=False),
-        sa.Column("settings_change_counter", sa.BigInteger(), nullable=False),
+        sa.Column("record_change_counter", sa.BigInteger(), nullable=False),
         sa.ForeignKeyConstraint(["created_by"], ["users.id"], name=op.f("fk_companies_created_by")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_companies")),
         sa.UniqueConstraint("join_code", name=op.f("uq_companies_join_code")),
@@ -98,7 +97,6 @@ def upgrade() -> None:
         sa.Column("plan", sa.Text(), nullable=False),
         sa.Column("active_until", sa.DateTime(timezone=True), nullable=True),
         sa.Column("source", sa.Text(), nullable=True),
-        sa.Column("trial_started_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_entitlements_user_id")),
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_entitlements")),
     )
