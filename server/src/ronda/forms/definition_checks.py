@@ -105,8 +105,7 @@ def _check_step(step: FormStep, position: int, checker: ReferenceChecker) -> Ite
         yield "missingItemLabel", None
     if not step.fields:
         yield "emptyStep", None
-    if step.visible_when:
-        yield checker.check_condition(step.visible_when, step, position), "visibleWhen"
+    yield checker.check_condition(step.visible_when, position), "visibleWhen"
 
 
 def _check_field(location: FieldLocation, checker: ReferenceChecker) -> Iterator[_Finding]:
@@ -119,8 +118,7 @@ def _check_field(location: FieldLocation, checker: ReferenceChecker) -> Iterator
         yield _check_options(field), None
     if isinstance(field, NumberField) and _has_inverted_limits(field):
         yield "invalidRange", None
-    if field.visible_when:
-        yield checker.check_condition(field.visible_when, step, position), "visibleWhen"
+    yield checker.check_condition(field.visible_when, position), "visibleWhen"
     if field.bad_when:
         yield check_rule(field.bad_when, field), "badWhen"
     if field.type == "calculated":

@@ -25,6 +25,8 @@ ReferenceErrorCode = Literal[
 ]
 
 _NUMERIC_TYPES = frozenset({"number", "measure", "calculated"})
+# A rule on photos or attachments compares their count.
+_COMPARABLE_TYPES = _NUMERIC_TYPES | {"photos", "attachment"}
 _TWO_OPERAND_OPERATORS = frozenset({"perimeter", "addPercent", "divideRoundUp"})
 _BINARY_VALUES = {"yesNo": ["yes", "no"], "passFail": ["pass", "fail"]}
 
@@ -42,7 +44,7 @@ def check_rule(rule: Rule, field: FormField) -> ReferenceErrorCode | None:
         return _check_values(rule.values, field)
     if rule.op == "equals" and isinstance(rule.value, str):
         return _check_values([rule.value], field)
-    if field.type not in _NUMERIC_TYPES:
+    if field.type not in _COMPARABLE_TYPES:
         return "typeMismatch"
     return "invalidRange" if rule.op == "notBetween" and rule.min > rule.max else None
 
@@ -65,14 +67,13 @@ def _has_valid_operand_count(calculation: Calculation) -> bool:
         return operand_count == 1
     if calculation.operator in _TWO_OPERAND_OPERATORS:
         return operand_count == 2
-    return operand_count >= 2
+    return operand_count >= (1 if calculation.operator in ("sum", "min") else 2)
 
 
 class ReferenceChecker:
     """Resolves the ids in one definition.
 
-    A reference is checked from a `scope` (the step whose instance is being evaluated) and a
-    `position` (the number of fields that come before the reference).
+    Every `position` is the number of fields that come before the reference.
     """
 
     def __init__(self, definition: FormDefinition) -> None:
@@ -88,23 +89,27 @@ class ReferenceChecker:
             self._step_end_positions.setdefault(step.id, position)
 
     def check_condition(
-        self, condition: Condition, scope: FormStep, position: int
+        self, condition: Condition | None, position: int
     ) -> ReferenceErrorCode | None:
-        return self._check_source(condition.field_id, scope, position) or check_rule(
+        if condition is None:
+            return None
+        return self._check_source(condition.field_id, position) or check_rule(
             condition.rule, self.fields[condition.field_id].field
         )
 
     def check_calculation(
-        self, calculation: Calculation, scope: FormStep, position: int
+        self, calculation: Calculation, step: FormStep, position: int
     ) -> ReferenceErrorCode | None:
         if not _has_valid_operand_count(calculation):
             return "incomplete"
         if calculation.operator in ("repeatSum", "repeatCount"):
-            return self._check_aggregate(calculation, scope, position)
-        return self._check_operands(calculation, scope, position)
+            error = self._check_aggregate(calculation, position)
+        else:
+            error = self._check_operands(calculation, step, position)
+        return error or self.check_condition(calculation.subtract_when, position)
 
     def _check_aggregate(
-        self, calculation: Calculation, scope: FormStep, position: int
+        self, calculation: Calculation, position: int
     ) -> ReferenceErrorCode | None:
         if calculation.step_id is None:
             return "incomplete"
@@ -113,40 +118,32 @@ class ReferenceChecker:
             return "sourceDeleted"
         if step.repeat is None:
             return "sourceNotRepeating"
-        if step is not scope and self._step_end_positions[step.id] > position:
+        if self._step_end_positions[step.id] > position:
             return "sourceNotEarlier"
-        if operand_error := self._check_operands(calculation, step, position):
-            return operand_error
-        if any(source.step is not step for source in self._list_operand_sources(calculation)):
-            return "sourceOutOfScope"
-        return (
-            self.check_condition(calculation.where, step, position) if calculation.where else None
+        return self._check_operands(calculation, step, position) or self.check_condition(
+            calculation.where, position
         )
 
     def _check_operands(
-        self, calculation: Calculation, scope: FormStep, position: int
+        self, calculation: Calculation, step: FormStep, position: int
     ) -> ReferenceErrorCode | None:
+        """Check that each operand has exactly one number for an instance of `step`."""
         for operand in calculation.operands:
-            if isinstance(operand, str) and (error := self._check_source(operand, scope, position)):
+            if not isinstance(operand, str):
+                continue
+            if error := self._check_source(operand, position):
                 return error
-        sources = self._list_operand_sources(calculation)
-        return (
-            "typeMismatch"
-            if any(source.field.type not in _NUMERIC_TYPES for source in sources)
-            else None
-        )
+            source = self.fields[operand]
+            if source.step is not step and (
+                source.step.repeat or calculation.operator == "repeatSum"
+            ):
+                return "sourceOutOfScope"
+            if source.field.type not in _NUMERIC_TYPES:
+                return "typeMismatch"
+        return None
 
-    def _list_operand_sources(self, calculation: Calculation) -> list[FieldLocation]:
-        return [
-            self.fields[operand] for operand in calculation.operands if isinstance(operand, str)
-        ]
-
-    def _check_source(
-        self, field_id: str, scope: FormStep, position: int
-    ) -> ReferenceErrorCode | None:
+    def _check_source(self, field_id: str, position: int) -> ReferenceErrorCode | None:
         source = self.fields.get(field_id)
         if source is None:
             return "sourceDeleted"
-        if source.position >= position:
-            return "sourceNotEarlier"
-        return "sourceOutOfScope" if source.step.repeat and source.step is not scope else None
+        return "sourceNotEarlier" if source.position >= position else None

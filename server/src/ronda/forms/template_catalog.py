@@ -8,7 +8,15 @@ from ronda.forms.definition import FormDefinition
 from ronda.forms.schemas import Template, TemplateList
 
 # In the order of the gallery.
-TEMPLATE_KEYS = ("safetyWalk",)
+TEMPLATE_KEYS = (
+    "qualityInspection",
+    "punchList",
+    "safetyWalk",
+    "dailyJobLog",
+    "vehicleCheck",
+    "customerVisit",
+    "measure",
+)
 
 
 @cache

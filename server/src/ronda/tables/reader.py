@@ -21,4 +21,9 @@ def read_sheets(content: bytes, limits: TableLimits) -> list[Sheet]:
     require_size(len(content), max_bytes=limits.max_bytes)
     if is_workbook(content):
         return read_workbook(content, limits)
-    return collect_sheets([("", read_delimited_rows(decode_text(content)))], limits)
+    return read_text_sheets(decode_text(content), limits)
+
+
+def read_text_sheets(text: str, limits: TableLimits) -> list[Sheet]:
+    """Return what `read_sheets` does, for delimited text that is already decoded."""
+    return collect_sheets([("", read_delimited_rows(text))], limits)

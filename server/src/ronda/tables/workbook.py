@@ -51,7 +51,7 @@ def _load_sheets(content: bytes, limits: TableLimits) -> list[Sheet]:
         sources = []
         for worksheet in workbook.worksheets:
             if worksheet.sheet_state == "visible":
-                # Explicit bounds replace the sheet's declared ones, which some programs write wrong.
+                # Some programs declare wrong bounds for a sheet, so these replace them.
                 values = worksheet.iter_rows(
                     max_row=MAX_ROW, max_col=MAX_COLUMN_COUNT + 1, values_only=True
                 )

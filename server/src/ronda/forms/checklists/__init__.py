@@ -1,0 +1,1 @@
+"""Turns a pasted or uploaded checklist into the steps of a form."""
