@@ -8,14 +8,22 @@ from fastapi import FastAPI
 from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES, GZipMiddleware
 
 import ronda.models  # noqa: F401  Foreign keys resolve only when every table is registered.
+from ronda.accounts.router import router as accounts_router
+from ronda.billing.router import router as billing_router
 from ronda.body_limit import BodyLimitMiddleware
+from ronda.companies.router import router as companies_router
 from ronda.error_handlers import ERROR_RESPONSES, register_error_handlers
 from ronda.forms.router import router as forms_router
 from ronda.health import router as health_router
 from ronda.logs import RequestLogMiddleware, configure_logging
+from ronda.members.router import router as members_router
 from ronda.settings import get_settings
 
 ROUTERS = (
+    accounts_router,
+    companies_router,
+    members_router,
+    billing_router,
     forms_router,
     health_router,
 )

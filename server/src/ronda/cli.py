@@ -5,6 +5,7 @@ import json
 import typer
 
 from ronda.app import create_app
+from ronda.billing.cli import app as billing_app
 from ronda.migration import migrate_database
 from ronda.sync.epoch import start_new_epoch
 
@@ -14,6 +15,7 @@ app = typer.Typer(
     add_completion=False,
     pretty_exceptions_enable=False,
 )
+app.add_typer(billing_app, name="billing")
 app.command("migrate")(migrate_database)
 app.command("new-epoch")(start_new_epoch)
 

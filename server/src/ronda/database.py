@@ -7,6 +7,7 @@ from functools import cache
 from typing import Annotated, Any, ClassVar, Literal
 
 from fastapi import Depends
+from pydantic_core import from_json, to_json
 from sqlalchemy import DateTime, Engine, MetaData, Text, create_engine, make_url
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import DeclarativeBase, Session
@@ -44,6 +45,8 @@ def get_engine() -> Engine:
         pool_size=MAX_REQUEST_SESSIONS,
         max_overflow=EXTRA_CONNECTIONS,
         pool_use_lifo=True,
+        json_serializer=to_json,
+        json_deserializer=from_json,
         # Keeps password hashes, codes and users' text out of logged exceptions.
         hide_parameters=True,
         connect_args={"connect_timeout": 5, "options": "-c timezone=UTC"},

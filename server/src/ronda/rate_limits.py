@@ -10,6 +10,7 @@ from datetime import datetime, timedelta
 from http import HTTPStatus
 from uuid import UUID
 
+from fastapi import Depends, Request
 from sqlalchemy import case, delete
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Mapped, Session, mapped_column
@@ -17,6 +18,7 @@ from sqlalchemy.orm import Mapped, Session, mapped_column
 from ronda.clock import get_current_time
 from ronda.database import Base, open_transaction
 from ronda.errors import ApiError
+from ronda.settings import get_settings
 
 
 @dataclass(frozen=True)
@@ -76,3 +78,11 @@ def reset_count(session: Session, *, limit: RateLimit, subject: str | UUID) -> N
     session.execute(
         delete(RateLimitCounter).where(RateLimitCounter.key == _build_key(limit, subject))
     )
+
+
+def _count_ip_attempt(request: Request) -> None:
+    limit = RateLimit("attempts_per_ip", get_settings().ip_rate_limit, timedelta(minutes=15))
+    count_attempt(limit=limit, subject=request.client.host if request.client else "")
+
+
+IP_RATE_LIMIT = Depends(_count_ip_attempt)

@@ -25,14 +25,14 @@ _SELECT_TOKEN_OWNER = select(SessionToken.user_id).where(
 )
 
 
-def _hash_token(token: str) -> bytes:
+def hash_token(token: str) -> bytes:
     return hashlib.sha256(token.encode()).digest()
 
 
 def issue_token(session: Session, *, user_id: UUID) -> str:
     token = secrets.token_urlsafe(32)
     expires_at = get_current_time() + TOKEN_LIFETIME
-    session.add(SessionToken(token_hash=_hash_token(token), user_id=user_id, expires_at=expires_at))
+    session.add(SessionToken(token_hash=hash_token(token), user_id=user_id, expires_at=expires_at))
     return token
 
 
@@ -42,7 +42,7 @@ def renew_token(session: Session, *, token: str) -> None:
     session.execute(
         update(SessionToken)
         .where(
-            SessionToken.token_hash == _hash_token(token),
+            SessionToken.token_hash == hash_token(token),
             SessionToken.expires_at < expires_at - TOKEN_RENEWAL_INTERVAL,
         )
         .values(expires_at=expires_at)
@@ -50,13 +50,13 @@ def renew_token(session: Session, *, token: str) -> None:
 
 
 def revoke_token(session: Session, *, token: str) -> None:
-    session.execute(delete(SessionToken).where(SessionToken.token_hash == _hash_token(token)))
+    session.execute(delete(SessionToken).where(SessionToken.token_hash == hash_token(token)))
 
 
 def revoke_user_tokens(session: Session, *, user_id: UUID, except_token: str | None = None) -> None:
     statement = delete(SessionToken).where(SessionToken.user_id == user_id)
     if except_token is not None:
-        statement = statement.where(SessionToken.token_hash != _hash_token(except_token))
+        statement = statement.where(SessionToken.token_hash != hash_token(except_token))
     session.execute(statement)
 
 
@@ -79,7 +79,7 @@ BearerToken = Annotated[str, Depends(read_bearer_token)]
 
 def authenticate_token(token: BearerToken, session: DatabaseSession) -> UUID:
     """Return the id of the token's user, with one primary key lookup."""
-    user_id = session.connection().scalar(_SELECT_TOKEN_OWNER, {"token_hash": _hash_token(token)})
+    user_id = session.connection().scalar(_SELECT_TOKEN_OWNER, {"token_hash": hash_token(token)})
     if user_id is None:
         raise ApiError(
             HTTPStatus.UNAUTHORIZED, "unauthenticated", "The bearer token is unknown or expired."

@@ -6,7 +6,49 @@ from pydantic import AwareDatetime
 
 from ronda.billing.schemas import EntitlementRecord
 from ronda.members.schemas import MembershipSummary
-from ronda.schemas import ApiModel, Language
+from ronda.schemas import ApiModel, EmailAddress, Language, LongText, Name, ShortText
+
+
+class SignUpRequest(ApiModel):
+    email: EmailAddress
+    password: LongText
+    display_name: Name
+    language: Language
+
+
+class SignInRequest(ApiModel):
+    email: EmailAddress
+    password: LongText
+
+
+class ResetRequest(ApiModel):
+    email: EmailAddress
+
+
+class ResetConfirmation(ApiModel):
+    email: EmailAddress
+    code: ShortText
+    password: LongText
+
+
+class EmailConfirmation(ApiModel):
+    code: ShortText
+
+
+class ProfileChanges(ApiModel):
+    """A key that is absent or null keeps its value."""
+
+    display_name: Name | None = None
+    language: Language | None = None
+
+
+class PasswordChangeRequest(ApiModel):
+    current_password: LongText
+    new_password: LongText
+
+
+class AccountDeleteRequest(ApiModel):
+    password: LongText
 
 
 class UserRecord(ApiModel):

@@ -20,10 +20,10 @@ class Entitlement(Base):
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
     plan: Mapped[Plan] = mapped_column(default="none")
+    """The latest plan. It outlives `active_until`, so `none` means that the trial is unused."""
     active_until: Mapped[datetime | None]
     source: Mapped[str | None]
     """What granted the current plan: `trial`, `operator` or `order:<id>`."""
-    trial_started_at: Mapped[datetime | None]
 
 
 class Order(Base):

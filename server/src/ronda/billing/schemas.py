@@ -16,3 +16,15 @@ class EntitlementRecord(ApiModel):
     active_until: AwareDatetime | None
     is_trial_available: bool
     pending_order_plan: PaidPlan | None
+
+
+class OrderRequest(ApiModel):
+    plan: PaidPlan
+
+
+class PriceList(ApiModel):
+    currency: str
+    """An ISO 4217 code. Prices are in its major unit."""
+    monthly: float
+    yearly: float
+    trial_days: int

@@ -28,5 +28,5 @@ class Company(Base):
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
     change_counter: Mapped[int] = mapped_column(BigInteger, default=1)
     """Incremented by every write to the company's data."""
-    settings_change_counter: Mapped[int] = mapped_column(BigInteger, default=1)
+    record_change_counter: Mapped[int] = mapped_column(BigInteger, default=1)
     """The value of `change_counter` when this row's own columns last changed."""

@@ -2,7 +2,7 @@
 
 from datetime import datetime
 from typing import Any, Literal
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy import Index, text
 from sqlalchemy.orm import Mapped, mapped_column
@@ -19,9 +19,9 @@ class OutboxMail(Base):
     __tablename__ = "outbox_mails"
     __table_args__ = (Index(None, "next_attempt_at", postgresql_where=text("state = 'pending'")),)
 
-    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
-    """Also the local part of the Message-ID, which is therefore the same on every attempt."""
-    key: Mapped[str] = mapped_column(unique=True)
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    """Derived from `key`. It is also the Message-ID, which is thus the same on every attempt."""
+    key: Mapped[str]
     recipient: Mapped[str]
     reply_to: Mapped[str | None]
     content: Mapped[dict[str, Any] | None]

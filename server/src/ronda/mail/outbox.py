@@ -3,7 +3,7 @@
 from concurrent.futures import ThreadPoolExecutor
 from datetime import datetime
 from threading import Event
-from uuid import UUID
+from uuid import UUID, uuid5
 
 import structlog
 from kombu.exceptions import OperationalError
@@ -15,9 +15,10 @@ from ronda.mail.content import MailAttachment, MailContent
 from ronda.mail.models import OutboxMail
 from ronda.worker import DRAIN_OUTBOX_TASK, celery_app
 
+_MAIL_ID_NAMESPACE = UUID("b6f1c0de-5a47-4c1e-9d38-72e0a4f3c915")
 _HAS_NEW_MAIL = "has_new_mail"
 _INSERT_MAIL = (
-    insert(OutboxMail).on_conflict_do_nothing(index_elements=["key"]).returning(OutboxMail.id)
+    insert(OutboxMail).on_conflict_do_nothing(index_elements=["id"]).returning(OutboxMail.id)
 )
 
 _logger = structlog.get_logger()
@@ -43,6 +44,7 @@ def enqueue_mail(
     return session.connection().scalar(
         _INSERT_MAIL,
         {
+            "id": uuid5(_MAIL_ID_NAMESPACE, key),
             "key": key,
             "recipient": recipient,
             "reply_to": reply_to,

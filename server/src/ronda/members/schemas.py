@@ -3,10 +3,10 @@
 from typing import Literal
 from uuid import UUID
 
-from pydantic import AwareDatetime, EmailStr
+from pydantic import AwareDatetime
 from typing_extensions import TypeAliasType
 
-from ronda.schemas import ApiModel
+from ronda.schemas import ApiModel, EmailAddress, ShortText
 
 Role = TypeAliasType("Role", Literal["admin", "manager", "viewer", "field"])
 MembershipStatus = TypeAliasType(
@@ -32,11 +32,16 @@ Permission = TypeAliasType(
 )
 
 
+class JoinRequest(ApiModel):
+    join_code: ShortText
+    """Accepted in any case, with any spaces or dashes."""
+
+
 class MemberInvitePayload(ApiModel):
     """Inviting an address again resends its invitation."""
 
     membership_id: UUID
-    email: EmailStr
+    email: EmailAddress
     role: Role
 
 

@@ -1,0 +1,15 @@
+"""The codes with which people ask to join a company."""
+
+import secrets
+
+JOIN_CODE_LENGTH = 8
+# Omits the look-alikes 0/O/Q, 1/I/L, 2/Z, 5/S, 8/B and U/V.
+JOIN_CODE_ALPHABET = "34679ACDEFGHJKMNPRTWXY"
+
+
+def generate_join_code() -> str:
+    return "".join(secrets.choice(JOIN_CODE_ALPHABET) for _ in range(JOIN_CODE_LENGTH))
+
+
+def normalize_join_code(text: str) -> str:
+    return "".join(character for character in text.upper() if character.isalnum())
