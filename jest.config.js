@@ -4,6 +4,7 @@ const ES_MODULE_PACKAGES = [
   '@reduxjs',
   '@shopify/flash-list',
   '@hookform',
+  'exifreader',
   'i18next',
   'immer',
   'lucide-react-native',

@@ -16,6 +16,7 @@ from ronda.error_handlers import ERROR_RESPONSES, register_error_handlers
 from ronda.forms.router import router as forms_router
 from ronda.health import router as health_router
 from ronda.logs import RequestLogMiddleware, configure_logging
+from ronda.media.router import router as media_router
 from ronda.members.router import router as members_router
 from ronda.settings import get_settings
 
@@ -26,6 +27,7 @@ ROUTERS = (
     billing_router,
     forms_router,
     health_router,
+    media_router,
 )
 
 # Starlette's defaults cover event streams and images.

@@ -7,6 +7,7 @@ import ronda.customers.models
 import ronda.follow_ups.models
 import ronda.forms.models
 import ronda.mail.models
+import ronda.media.models
 import ronda.members.models
 import ronda.rate_limits
 import ronda.sync.models

@@ -10,6 +10,7 @@ from ronda.settings import get_settings
 
 DRAIN_OUTBOX_TASK = "ronda.mail.tasks.drain_outbox"
 OUTBOX_DRAIN_INTERVAL_SECONDS = 15
+THUMBNAIL_INTERVAL_SECONDS = 3
 CLEANUP_INTERVAL_SECONDS = 3600
 BROKER_TIMEOUT_SECONDS = 2
 
@@ -30,6 +31,11 @@ def _build_configuration() -> dict[str, Any]:
                 "task": DRAIN_OUTBOX_TASK,
                 "schedule": OUTBOX_DRAIN_INTERVAL_SECONDS,
             },
+            "render_thumbnails": {
+                "task": "ronda.media.tasks.render_thumbnails",
+                "schedule": THUMBNAIL_INTERVAL_SECONDS,
+                "options": {"expires": THUMBNAIL_INTERVAL_SECONDS},
+            },
             "delete_expired_rows": {
                 "task": "ronda.accounts.tasks.delete_expired_rows",
                 "schedule": CLEANUP_INTERVAL_SECONDS,
@@ -38,7 +44,9 @@ def _build_configuration() -> dict[str, Any]:
     }
 
 
-celery_app = Celery("ronda", include=["ronda.accounts.tasks", "ronda.mail.tasks"])
+celery_app = Celery(
+    "ronda", include=["ronda.accounts.tasks", "ronda.mail.tasks", "ronda.media.tasks"]
+)
 # Celery calls the function on first use, so importing this module needs no settings.
 celery_app.add_defaults(_build_configuration)
 

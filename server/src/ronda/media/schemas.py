@@ -3,9 +3,9 @@
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field, StringConstraints
+from pydantic import Field, StringConstraints
 
-from ronda.schemas import ApiModel, Latitude, Longitude, ShortText
+from ronda.schemas import ApiModel, DeviceTime, Latitude, Longitude, ShortText
 
 MAX_PHOTO_BYTES = 2 * 1024 * 1024
 MAX_ATTACHMENT_BYTES = 20 * 1024 * 1024
@@ -35,7 +35,7 @@ class Photo(ApiModel):
     size_bytes: int = Field(gt=0, le=MAX_PHOTO_BYTES)
     width: int = Field(gt=0, le=20_000)
     height: int = Field(gt=0, le=20_000)
-    taken_at: AwareDatetime
+    taken_at: DeviceTime
     lat: Latitude | None
     lng: Longitude | None
     source: Literal["camera", "library"]
