@@ -26,7 +26,7 @@ export interface Images {
 }
 
 export class UnreadableImageError extends Error {
-  override name = 'UnreadableImageError';
+  override readonly name = 'UnreadableImageError';
 }
 
 /** Scales `size` down, never up, until its longer side is at most `maxDimension`. */
@@ -39,4 +39,28 @@ export function limitImageSize(
     width: Math.max(1, Math.round(size.width * scale)),
     height: Math.max(1, Math.round(size.height * scale)),
   };
+}
+
+/** Makes stored pixels upright: rotate clockwise, then mirror left to right. */
+export interface OrientationTransform {
+  degrees: number;
+  isMirrored: boolean;
+}
+
+const TRANSFORMS_BY_ORIENTATION: Record<number, OrientationTransform> = {
+  2: {degrees: 0, isMirrored: true},
+  3: {degrees: 180, isMirrored: false},
+  4: {degrees: 180, isMirrored: true},
+  5: {degrees: 90, isMirrored: true},
+  6: {degrees: 90, isMirrored: false},
+  7: {degrees: 270, isMirrored: true},
+  8: {degrees: 270, isMirrored: false},
+};
+
+export function getOrientationTransform(
+  orientation: number,
+): OrientationTransform {
+  return (
+    TRANSFORMS_BY_ORIENTATION[orientation] ?? {degrees: 0, isMirrored: false}
+  );
 }
