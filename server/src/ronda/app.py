@@ -19,6 +19,8 @@ from ronda.logs import RequestLogMiddleware, configure_logging
 from ronda.media.router import router as media_router
 from ronda.members.router import router as members_router
 from ronda.settings import get_settings
+from ronda.sync.events import CounterPoller
+from ronda.sync.router import router as sync_router
 
 ROUTERS = (
     accounts_router,
@@ -28,6 +30,7 @@ ROUTERS = (
     forms_router,
     health_router,
     media_router,
+    sync_router,
 )
 
 # Starlette's defaults cover event streams and images.
@@ -58,6 +61,7 @@ def create_app() -> FastAPI:
         docs_url=None,
         redoc_url=None,
     )
+    app.state.counter_poller = CounterPoller()
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(

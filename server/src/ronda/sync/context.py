@@ -11,6 +11,9 @@ from ronda.errors import ApiError
 from ronda.members.schemas import Permission
 from ronda.permissions import CompanyAccess, require_permission
 
+# The offset includes the request's upload time, which is long on a weak signal.
+MAX_CLOCK_OFFSET = timedelta(minutes=5)
+
 
 class MissingDependencyError(ApiError):
     """The operation names a record that has not arrived yet, so the phone retries it."""
@@ -49,6 +52,14 @@ class OperationContext:
     @property
     def permissions(self) -> frozenset[Permission]:
         return self.access.permissions
+
+    @property
+    def clock_offset_seconds(self) -> int:
+        return round(self.clock_offset.total_seconds())
+
+    @property
+    def has_clock_skew(self) -> bool:
+        return abs(self.clock_offset) > MAX_CLOCK_OFFSET
 
     def require_permission(self, permission: Permission) -> None:
         require_permission(self.access, permission)

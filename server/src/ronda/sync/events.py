@@ -1,0 +1,109 @@
+"""The event stream. One poller reads the counters for all the streams of a process."""
+
+import asyncio
+from collections.abc import AsyncIterator, Collection
+from contextvars import Context
+from dataclasses import dataclass, field
+from typing import NamedTuple
+from uuid import UUID
+
+import structlog
+from sqlalchemy import LargeBinary, bindparam, func, select
+from sqlalchemy import any_ as any_of
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.exc import SQLAlchemyError
+from sse_starlette import ServerSentEvent
+
+from ronda.accounts.models import SessionToken
+from ronda.companies.models import Company
+from ronda.database import get_engine
+from ronda.members.models import Membership
+
+POLL_INTERVAL_SECONDS = 0.2
+HEARTBEAT_INTERVAL_SECONDS = 15
+
+_SELECT_AUTHORIZED_COUNTERS = (
+    select(SessionToken.token_hash, Company.id, Company.change_counter)
+    .join_from(SessionToken, Membership, Membership.user_id == SessionToken.user_id)
+    .join(Company, Company.id == Membership.company_id)
+    .where(
+        SessionToken.token_hash == any_of(bindparam("token_hashes", type_=ARRAY(LargeBinary))),
+        SessionToken.expires_at > func.now(),
+        Membership.status == "active",
+    )
+)
+
+_logger = structlog.get_logger()
+
+
+class Subscriber(NamedTuple):
+    token_hash: bytes
+    company_id: UUID
+
+
+@dataclass(eq=False, slots=True)
+class _Subscription:
+    subscriber: Subscriber
+    change_counter: int | None = 0
+    """Null once the subscriber's session or membership has ended."""
+    has_changed: asyncio.Event = field(default_factory=asyncio.Event)
+
+
+def _read_counters(subscribers: Collection[Subscriber]) -> dict[Subscriber, int]:
+    """Return the company's counter for each subscriber that is still authorized."""
+    parameters = {"token_hashes": [subscriber.token_hash for subscriber in subscribers]}
+    with get_engine().begin() as connection:
+        rows = connection.execute(_SELECT_AUTHORIZED_COUNTERS, parameters)
+        return {Subscriber(row.token_hash, row.id): row.change_counter for row in rows}
+
+
+class CounterPoller:
+    """Polls while at least one stream is open, and holds a connection only during a poll."""
+
+    def __init__(self) -> None:
+        self._subscriptions: set[_Subscription] = set()
+        self._task: asyncio.Task[None] | None = None
+
+    async def generate_events(self, subscriber: Subscriber) -> AsyncIterator[ServerSentEvent]:
+        """Yield each new counter value, and heartbeats, for as long as `subscriber` has access."""
+        subscription = _Subscription(subscriber)
+        self._subscriptions.add(subscription)
+        if self._task is None or self._task.done():
+            # An empty context keeps this request's id out of the poller's log entries.
+            self._task = asyncio.create_task(self._poll_while_subscribed(), context=Context())
+        try:
+            while True:
+                event_name = await _wait_for_event(subscription)
+                if subscription.change_counter is None:
+                    return
+                yield ServerSentEvent(subscription.change_counter, event=event_name)
+        finally:
+            self._subscriptions.remove(subscription)
+
+    async def _poll_while_subscribed(self) -> None:
+        while self._subscriptions:
+            try:
+                await self._poll_counters()
+            except SQLAlchemyError as error:
+                _logger.warning("counter_poll_failed", error=str(error))
+            await asyncio.sleep(POLL_INTERVAL_SECONDS)
+
+    async def _poll_counters(self) -> None:
+        subscriptions = list(self._subscriptions)
+        subscribers = {subscription.subscriber for subscription in subscriptions}
+        counters = await asyncio.to_thread(_read_counters, subscribers)
+        for subscription in subscriptions:
+            change_counter = counters.get(subscription.subscriber)
+            if change_counter != subscription.change_counter:
+                subscription.change_counter = change_counter
+                subscription.has_changed.set()
+
+
+async def _wait_for_event(subscription: _Subscription) -> str:
+    try:
+        async with asyncio.timeout(HEARTBEAT_INTERVAL_SECONDS):
+            await subscription.has_changed.wait()
+    except TimeoutError:
+        return "heartbeat"
+    subscription.has_changed.clear()
+    return "counter"

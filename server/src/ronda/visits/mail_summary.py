@@ -1,0 +1,102 @@
+"""Describes a visit and its answers for a mail."""
+
+from dataclasses import dataclass
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from babel.dates import format_date, format_time
+from sqlalchemy.orm import Session
+
+from ronda.accounts.models import User
+from ronda.companies.models import Company
+from ronda.customers.models import Customer, Site
+from ronda.forms.definition import FormDefinition
+from ronda.forms.evaluation import EvaluatedAnswer, VisitEvaluation, evaluate_visit
+from ronda.forms.formatting import format_answer, format_instance_title
+from ronda.forms.labels import get_form_title, get_label
+from ronda.forms.service import load_definition
+from ronda.mail.content import MailFact, MailItem
+from ronda.schemas import Language
+from ronda.visits.content import VisitContent
+from ronda.visits.mail_texts import translate_text
+from ronda.visits.models import Visit
+
+
+@dataclass(frozen=True, slots=True)
+class VisitSummary:
+    visit: Visit
+    company: Company
+    author: User
+    customer: Customer | None
+    site: Site | None
+    definition: FormDefinition
+    evaluation: VisitEvaluation
+
+    def format_title(self, language: Language) -> str:
+        """Return a title such as "Safety walk · Oak Street"."""
+        location = self.site or self.customer
+        form_title = get_form_title(self.definition, language)
+        return f"{form_title} · {location.name}" if location else form_title
+
+    def list_facts(self, language: Language) -> list[MailFact]:
+        locale = f"{language}_US"
+        submitted_at = self.visit.submitted_at.astimezone(ZoneInfo(self.company.time_zone))
+        parts_by_key: dict[str, list[str | None]] = {
+            "form": [get_form_title(self.definition, language)],
+            "customerId": [self.customer.name] if self.customer else [],
+            "siteId": [self.site.name, self.site.address] if self.site else [],
+            "workOrder": [self.visit.work_order],
+            "author": [self.author.display_name],
+            "submittedAt": [
+                format_date(submitted_at, "long", locale=locale),
+                format_time(submitted_at, "short", locale=locale),
+            ],
+        }
+        return [
+            MailFact(label=translate_text(key, language), value=", ".join(filter(None, parts)))
+            for key, parts in parts_by_key.items()
+            if any(parts)
+        ]
+
+
+def load_visit_summary(session: Session, *, company_id: UUID, visit_id: UUID) -> VisitSummary:
+    visit = session.get_one(Visit, (company_id, visit_id))
+    definition = load_definition(
+        session, company_id=company_id, form_version_id=visit.form_version_id
+    )
+    customer_id, site_id = visit.customer_id, visit.site_id
+    return VisitSummary(
+        visit=visit,
+        company=session.get_one(Company, company_id),
+        author=session.get_one(User, visit.user_id),
+        customer=session.get(Customer, (company_id, customer_id)) if customer_id else None,
+        site=session.get(Site, (company_id, site_id)) if site_id else None,
+        definition=definition,
+        evaluation=evaluate_visit(definition, VisitContent.model_validate(visit.content)),
+    )
+
+
+def format_question(
+    evaluation: VisitEvaluation, answer: EvaluatedAnswer, language: Language
+) -> str:
+    """Return the label of `answer`, after the title of its repeat instance, if any."""
+    label = get_label(answer.field, language)
+    if answer.instance is None:
+        return label
+    section = next(
+        section
+        for step in evaluation.steps
+        for section in step.sections
+        if section.instance is answer.instance
+    )
+    return f"{format_instance_title(section, language)} · {label}"
+
+
+def describe_answer(
+    evaluation: VisitEvaluation, answer: EvaluatedAnswer, language: Language
+) -> MailItem:
+    lines = [format_answer(answer, language)]
+    if answer.note:
+        lines.append(translate_text("note", language, note=answer.note))
+    title = format_question(evaluation, answer, language)
+    return MailItem(title=title, lines=lines, is_alert=answer.is_bad)
