@@ -6,6 +6,7 @@ import typer
 
 from ronda.app import create_app
 from ronda.billing.cli import app as billing_app
+from ronda.forms.cli import app as forms_app
 from ronda.migration import migrate_database
 from ronda.sync.epoch import start_new_epoch
 
@@ -16,6 +17,7 @@ app = typer.Typer(
     pretty_exceptions_enable=False,
 )
 app.add_typer(billing_app, name="billing")
+app.add_typer(forms_app, name="forms")
 app.command("migrate")(migrate_database)
 app.command("new-epoch")(start_new_epoch)
 

@@ -2,11 +2,11 @@
 
 from typing import Annotated, Literal
 
-from pydantic import Field
+from pydantic import BeforeValidator, Field
 from typing_extensions import TypeAliasType
 
 from ronda.forms.definition import FormStep
-from ronda.schemas import ApiModel, Language
+from ronda.schemas import ApiModel, Language, remove_unstorable_characters
 from ronda.tables.table import MAX_COLUMN_COUNT
 
 ColumnIndex = Annotated[int, Field(ge=0, lt=MAX_COLUMN_COUNT)]
@@ -62,3 +62,8 @@ class ChecklistPreview(ApiModel):
     skipped_lines: list[SkippedLine]
     table: ChecklistTable | None
     """Null for plain text."""
+
+
+class ChecklistTextRequest(ApiModel):
+    text: Annotated[str, BeforeValidator(remove_unstorable_characters)]
+    options: ChecklistOptions
