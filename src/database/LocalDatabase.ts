@@ -1,0 +1,176 @@
+import {Database, Model, Q} from '@nozbe/watermelondb';
+import type {DatabaseAdapter, Query} from '@nozbe/watermelondb';
+import {distinctUntilChanged, filter, map, scan, Subject} from 'rxjs';
+import type {Observable} from 'rxjs';
+import {Batch} from './Batch';
+import {refetchOnChange} from './refetchOnChange';
+import type {BaseRow, StoredRow, Table} from './table';
+
+interface Snapshot<Row> {
+  storedRow: StoredRow;
+  row: Row;
+}
+
+function isSameStoredRow(left: StoredRow, right: StoredRow): boolean {
+  return Object.keys(left).every(key => left[key] === right[key]);
+}
+
+function hasSameItems<Item>(left: Item[], right: Item[]): boolean {
+  return (
+    left.length === right.length &&
+    left.every((item, index) => item === right[index])
+  );
+}
+
+/**
+ * One user's WatermelonDB database, read and written as immutable rows.
+ *
+ * It creates no `Model` instances, because WatermelonDB caches each one for the
+ * life of the process and keeps its mutations when a batch fails.
+ */
+export class LocalDatabase {
+  private readonly watermelon: Database;
+  private readonly changedTableNames = new Subject<Set<string>>();
+
+  constructor(adapter: DatabaseAdapter) {
+    const modelClasses = Object.keys(adapter.schema.tables).map(
+      name =>
+        class extends Model {
+          static table = name;
+        },
+    );
+    this.watermelon = new Database({adapter, modelClasses});
+  }
+
+  async fetchRows<Row extends BaseRow>(
+    table: Table<Row>,
+    ...clauses: Q.Clause[]
+  ): Promise<Row[]> {
+    const storedRows = await this.buildQuery(table, clauses).unsafeFetchRaw();
+    return storedRows.map(table.decodeRow);
+  }
+
+  async fetchRowsById<Row extends BaseRow>(
+    table: Table<Row>,
+    ids: string[],
+  ): Promise<Map<string, Row>> {
+    const rows = ids.length
+      ? await this.fetchRows(table, Q.where('id', Q.oneOf([...new Set(ids)])))
+      : [];
+    return new Map(rows.map(row => [row.id, row]));
+  }
+
+  async findRow<Row extends BaseRow>(
+    table: Table<Row>,
+    id: string,
+  ): Promise<Row | null> {
+    const [row] = await this.fetchRows(table, Q.where('id', id));
+    return row ?? null;
+  }
+
+  async requireRow<Row extends BaseRow>(
+    table: Table<Row>,
+    id: string,
+  ): Promise<Row> {
+    const row = await this.findRow(table, id);
+    if (!row) {
+      throw new Error(`Table ${table.schema.name} has no row with id ${id}`);
+    }
+    return row;
+  }
+
+  async hasRow(table: Table<BaseRow>, id: string): Promise<boolean> {
+    return (await this.countRows(table, Q.where('id', id))) > 0;
+  }
+
+  fetchIds(table: Table<BaseRow>, ...clauses: Q.Clause[]): Promise<string[]> {
+    return this.buildQuery(table, clauses).fetchIds();
+  }
+
+  countRows(table: Table<BaseRow>, ...clauses: Q.Clause[]): Promise<number> {
+    return this.buildQuery(table, clauses).fetchCount();
+  }
+
+  /** Emits the result of `fetchResult` now and after each write to one of `tables`. */
+  observeResult<Result>(
+    tables: Table<BaseRow>[],
+    fetchResult: () => Promise<Result>,
+  ): Observable<Result> {
+    const changes = this.changedTableNames.pipe(
+      filter(names => tables.some(table => names.has(table.schema.name))),
+    );
+    return refetchOnChange(changes, fetchResult).pipe(distinctUntilChanged());
+  }
+
+  /** An unchanged row keeps its identity between emissions, which suits `memo`. */
+  observeRows<Row extends BaseRow>(
+    table: Table<Row>,
+    ...clauses: Q.Clause[]
+  ): Observable<Row[]> {
+    const query = this.buildQuery(table, clauses);
+    return this.observeResult<StoredRow[]>([table], () =>
+      query.unsafeFetchRaw(),
+    ).pipe(
+      scan((previousSnapshots, storedRows) => {
+        const snapshots = new Map<string, Snapshot<Row>>();
+        for (const storedRow of storedRows) {
+          const previous = previousSnapshots.get(storedRow.id);
+          snapshots.set(
+            storedRow.id,
+            previous && isSameStoredRow(previous.storedRow, storedRow)
+              ? previous
+              : {storedRow, row: table.decodeRow(storedRow)},
+          );
+        }
+        return snapshots;
+      }, new Map<string, Snapshot<Row>>()),
+      map(snapshots => Array.from(snapshots.values(), ({row}) => row)),
+      distinctUntilChanged(hasSameItems),
+    );
+  }
+
+  observeRow<Row extends BaseRow>(
+    table: Table<Row>,
+    id: string | null,
+  ): Observable<Row | null> {
+    return this.observeRows(table, Q.where('id', id)).pipe(
+      map(([row]) => row ?? null),
+    );
+  }
+
+  observeCount(
+    table: Table<BaseRow>,
+    ...clauses: Q.Clause[]
+  ): Observable<number> {
+    return this.observeResult([table], () => this.countRows(table, ...clauses));
+  }
+
+  /**
+   * Runs `fillBatch` while no other writer runs, then commits its rows in one
+   * transaction. Reads inside it see committed rows only. Calls must not nest.
+   */
+  writeBatch<Result>(
+    fillBatch: (batch: Batch) => Result | Promise<Result>,
+  ): Promise<Result> {
+    return this.watermelon.write(async () => {
+      const batch = new Batch(this);
+      const result = await fillBatch(batch);
+      const operations = await batch.buildOperations();
+      if (operations.length > 0) {
+        await this.watermelon.adapter.batch(operations);
+        this.changedTableNames.next(
+          new Set(operations.map(([, name]) => name)),
+        );
+      }
+      return result;
+    });
+  }
+
+  deleteAllRows(): Promise<void> {
+    return this.watermelon.write(() => this.watermelon.unsafeResetDatabase());
+  }
+
+  private buildQuery(table: Table<BaseRow>, clauses: Q.Clause[]): Query<Model> {
+    return this.watermelon.get(table.schema.name).query(clauses);
+  }
+}

@@ -1,0 +1,34 @@
+import {appSchema} from '@nozbe/watermelondb';
+import {companiesTable} from './companies/table';
+import {customersTable, sitesTable} from './customers/table';
+import {draftsTable} from './drafts/table';
+import {followUpsTable} from './followUps/table';
+import {formsTable, formVersionsTable} from './forms/table';
+import {mediaTables} from './media/tables';
+import {membersTable} from './members/table';
+import {migrations} from './migrations';
+import {pullStatesTable} from './pullStates/table';
+import {settingsTable} from './settings';
+import {syncOpsTable} from './syncOps/table';
+import {visitsTable} from './visits/table';
+
+const TABLES = [
+  companiesTable,
+  customersTable,
+  draftsTable,
+  followUpsTable,
+  formsTable,
+  formVersionsTable,
+  membersTable,
+  pullStatesTable,
+  settingsTable,
+  sitesTable,
+  syncOpsTable,
+  visitsTable,
+  ...mediaTables,
+];
+
+export const schema = appSchema({
+  version: migrations.maxVersion,
+  tables: TABLES.map(table => table.schema),
+});

@@ -1,0 +1,54 @@
+import {Q} from '@nozbe/watermelondb';
+import type {Observable} from 'rxjs';
+import type {LocalDatabase} from '../LocalDatabase';
+import {IN_QUEUE_ORDER, IS_NOT_PULLED, IS_UNSENT, syncOpsTable} from './table';
+import type {SyncOp} from './table';
+
+export interface QueueCounts {
+  pendingCount: number;
+  failedCount: number;
+}
+
+export function observeUnsentOperations(
+  database: LocalDatabase,
+): Observable<SyncOp[]> {
+  return database.observeRows(syncOpsTable, IS_UNSENT, IN_QUEUE_ORDER);
+}
+
+/** For a visit, this includes the operations on its follow-ups and reports. */
+export function observeRecordOperations(
+  database: LocalDatabase,
+  recordId: string,
+): Observable<SyncOp[]> {
+  return database.observeRows(
+    syncOpsTable,
+    Q.where('rootId', recordId),
+    IS_NOT_PULLED,
+    IN_QUEUE_ORDER,
+  );
+}
+
+export function observeUnsentVisitCount(
+  database: LocalDatabase,
+): Observable<number> {
+  return database.observeCount(
+    syncOpsTable,
+    IS_UNSENT,
+    Q.where('type', 'visit.submit'),
+  );
+}
+
+export function observeQueueCounts(
+  database: LocalDatabase,
+): Observable<QueueCounts> {
+  return database.observeResult([syncOpsTable], async () => ({
+    pendingCount: await database.countRows(
+      syncOpsTable,
+      Q.where('status', 'pending'),
+    ),
+    failedCount: await database.countRows(
+      syncOpsTable,
+      Q.where('status', 'failed'),
+    ),
+  }));
+}

@@ -1,0 +1,199 @@
+import {Q} from '@nozbe/watermelondb';
+import type {Observable} from 'rxjs';
+import {listFields} from '../../forms/fields';
+import type {FormDefinition, FormField} from '../../types';
+import {fetchMergeTargets} from '../customers/merges';
+import {customersTable, sitesTable} from '../customers/table';
+import type {CustomerRow, SiteRow} from '../customers/table';
+import {fetchDefinitions} from '../forms/queries';
+import type {LocalDatabase} from '../LocalDatabase';
+import {buildVisitClauses} from './filter';
+import type {VisitFilter} from './filter';
+import {visitsTable} from './table';
+import type {VisitRow} from './table';
+
+export interface VisitListItem {
+  visit: VisitRow;
+  /** The definition of the version that the visit was started on. */
+  definition: FormDefinition;
+  customer: CustomerRow | null;
+  site: SiteRow | null;
+}
+
+export interface FailedQuestion {
+  formId: string;
+  /** The definition of the newest visit in which the question failed. */
+  definition: FormDefinition;
+  field: FormField;
+  failureCount: number;
+}
+
+export interface NextStepFilter extends Pick<
+  VisitFilter,
+  'companyId' | 'userId' | 'customerId'
+> {
+  /** A calendar date. Leaves out the steps that are due later or have no date. */
+  dueBy?: string;
+}
+
+export const VISIT_ITEM_TABLES = [visitsTable, customersTable, sitesTable];
+
+async function fetchVisits(
+  database: LocalDatabase,
+  filter: VisitFilter,
+  ...clauses: Q.Clause[]
+): Promise<VisitRow[]> {
+  return database.fetchRows(
+    visitsTable,
+    ...(await buildVisitClauses(database, filter)),
+    Q.sortBy('submittedAt', Q.desc),
+    ...clauses,
+  );
+}
+
+/** Joins each visit with its definition, customer and site. */
+export async function buildVisitItems(
+  database: LocalDatabase,
+  visits: VisitRow[],
+): Promise<VisitListItem[]> {
+  const [definitions, customers, sites] = await Promise.all([
+    fetchDefinitions(
+      database,
+      visits.map(visit => visit.formVersionId),
+    ),
+    fetchMergeTargets(
+      database,
+      customersTable,
+      visits.map(visit => visit.customerId),
+    ),
+    fetchMergeTargets(
+      database,
+      sitesTable,
+      visits.map(visit => visit.siteId),
+    ),
+  ]);
+  return visits.flatMap(visit => {
+    const definition = definitions.get(visit.formVersionId);
+    const customer = customers.get(visit.customerId) ?? null;
+    const site = sites.get(visit.siteId) ?? null;
+    return definition ? [{visit, definition, customer, site}] : [];
+  });
+}
+
+/** Emits the newest `limit` visits that match `filter`. */
+export function observeVisits(
+  database: LocalDatabase,
+  filter: VisitFilter,
+  limit: number,
+): Observable<VisitListItem[]> {
+  return database.observeResult(VISIT_ITEM_TABLES, async () =>
+    buildVisitItems(
+      database,
+      await fetchVisits(database, filter, Q.take(limit)),
+    ),
+  );
+}
+
+export function observeVisit(
+  database: LocalDatabase,
+  visitId: string,
+): Observable<VisitListItem | null> {
+  return database.observeResult(VISIT_ITEM_TABLES, async () => {
+    const visits = await database.fetchRows(
+      visitsTable,
+      Q.where('id', visitId),
+    );
+    const [item] = await buildVisitItems(database, visits);
+    return item ?? null;
+  });
+}
+
+export function observeVisitCount(
+  database: LocalDatabase,
+  filter: VisitFilter,
+): Observable<number> {
+  return database.observeResult(VISIT_ITEM_TABLES, async () =>
+    database.countRows(
+      visitsTable,
+      ...(await buildVisitClauses(database, filter)),
+    ),
+  );
+}
+
+async function countFailures(
+  database: LocalDatabase,
+  visits: VisitRow[],
+): Promise<FailedQuestion[]> {
+  const definitions = await fetchDefinitions(
+    database,
+    visits.map(visit => visit.formVersionId),
+  );
+  const questions = new Map<string, FailedQuestion>();
+  for (const {formId, formVersionId, badFieldIds} of visits) {
+    for (const fieldId of badFieldIds) {
+      const key = `${formId}/${fieldId}`;
+      const question = questions.get(key);
+      const definition = question?.definition ?? definitions.get(formVersionId);
+      const field =
+        question?.field ??
+        (definition && listFields(definition).find(({id}) => id === fieldId));
+      if (definition && field) {
+        const failureCount = (question?.failureCount ?? 0) + 1;
+        questions.set(key, {formId, definition, field, failureCount});
+      }
+    }
+  }
+  return [...questions.values()];
+}
+
+/** This reads each matching visit that has a bad result, so give `filter` a date range. */
+export function observeMostFailedQuestions(
+  database: LocalDatabase,
+  filter: VisitFilter,
+  limit: number,
+): Observable<FailedQuestion[]> {
+  return database.observeResult([visitsTable], async () => {
+    const visits = await fetchVisits(database, {...filter, hasBadResult: true});
+    const questions = await countFailures(database, visits);
+    return questions
+      .sort((left, right) => right.failureCount - left.failureCount)
+      .slice(0, limit);
+  });
+}
+
+function compareNextStepDates(left: VisitRow, right: VisitRow): number {
+  const undated = '9999';
+  return (left.nextStepDate ?? undated).localeCompare(
+    right.nextStepDate ?? undated,
+  );
+}
+
+/**
+ * Emits the visits whose next step is open, earliest date first. A step is open
+ * until its customer has a later visit on a form that asks for a next step.
+ */
+export function observeNextSteps(
+  database: LocalDatabase,
+  {companyId, customerId, userId, dueBy}: NextStepFilter,
+): Observable<VisitListItem[]> {
+  return database.observeResult(VISIT_ITEM_TABLES, async () => {
+    const visits = await fetchVisits(
+      database,
+      {companyId, customerId},
+      Q.where('asksNextStep', true),
+    );
+    const latestVisits = new Map(
+      visits
+        .reverse()
+        .map(visit => [customerId ?? visit.customerId ?? visit.id, visit]),
+    );
+    const openVisits = [...latestVisits.values()].filter(
+      visit =>
+        visit.nextStep !== null &&
+        (!userId || visit.userId === userId) &&
+        (!dueBy ||
+          (visit.nextStepDate !== null && visit.nextStepDate <= dueBy)),
+    );
+    return buildVisitItems(database, openVisits.sort(compareNextStepDates));
+  });
+}

@@ -1,0 +1,106 @@
+import {Q} from '@nozbe/watermelondb';
+import {milliseconds} from 'date-fns/milliseconds';
+import type {Batch} from '../database/Batch';
+import {draftsTable} from '../database/drafts/table';
+import {formVersionsTable} from '../database/forms/table';
+import type {LocalDatabase} from '../database/LocalDatabase';
+import {hasUnconfirmedUploads} from '../database/media/uploads';
+import {pullStatesTable} from '../database/pullStates/table';
+import {IS_SENT, IS_UNSENT, syncOpsTable} from '../database/syncOps/table';
+import {updateQueue} from '../database/syncOps/updateQueue';
+import {listCompanyIds} from './AccountStore';
+import {RETENTION_DAYS} from './media/retention';
+import type {SyncContext} from './syncContext';
+
+/** Finds the operations among `clause` that the server has, together with their files. */
+async function fetchDeliveredOpIds(
+  database: LocalDatabase,
+  clause: Q.Clause,
+): Promise<string[]> {
+  const deliveredIds: string[] = [];
+  for (const id of await database.fetchIds(syncOpsTable, IS_SENT, clause)) {
+    if (!(await hasUnconfirmedUploads(database, id))) {
+      deliveredIds.push(id);
+    }
+  }
+  return deliveredIds;
+}
+
+/** Ages are measured on the server's clock, so a wrong phone clock deletes nothing early. */
+export function deleteExpiredOperations({
+  accountStore,
+  database,
+}: SyncContext): Promise<void> {
+  const retentionStart =
+    Date.parse(accountStore.account.value.serverTime) -
+    milliseconds({days: RETENTION_DAYS});
+  const isExpired = Q.and(
+    Q.where('status', 'pulled'),
+    Q.where('acknowledgedAt', Q.lt(retentionStart)),
+  );
+  return database.writeBatch(async batch => {
+    for (const id of await fetchDeliveredOpIds(database, isExpired)) {
+      batch.deleteRow(syncOpsTable, id);
+    }
+  });
+}
+
+/** Keeps only the versions that a draft or an unsent visit needs in order to open. */
+async function deleteUnusedFormVersions(
+  batch: Batch,
+  inCompany: Q.Clause,
+): Promise<void> {
+  const drafts = await batch.database.fetchRows(draftsTable, inCompany);
+  const unsentOps = await batch.database.fetchRows(
+    syncOpsTable,
+    IS_UNSENT,
+    inCompany,
+  );
+  const usedIds = [
+    ...drafts.flatMap(draft => draft.formVersionId ?? []),
+    ...unsentOps.flatMap(({operation}) =>
+      operation.type === 'visit.submit' ? operation.payload.formVersionId : [],
+    ),
+  ];
+  await batch.deleteRows(
+    formVersionsTable,
+    inCompany,
+    Q.where('id', Q.notIn(usedIds)),
+  );
+}
+
+async function dropCompany(
+  {database, media}: SyncContext,
+  companyId: string,
+): Promise<void> {
+  const inCompany = Q.where('companyId', companyId);
+  const deliveredIds = await fetchDeliveredOpIds(database, inCompany);
+  if (
+    deliveredIds.length === 0 &&
+    !(await database.hasRow(pullStatesTable, companyId))
+  ) {
+    return;
+  }
+  await media.dropCompany(companyId);
+  await database.writeBatch(async batch => {
+    // No pull follows, so an acknowledged operation stops applying now.
+    const sentOps = await database.fetchRows(syncOpsTable, IS_SENT, inCompany);
+    await updateQueue(batch, {
+      pulled: {companyId, isReset: true},
+      savedOps: sentOps.map(syncOp => ({...syncOp, status: 'pulled'})),
+    });
+    deliveredIds.forEach(id => batch.deleteRow(syncOpsTable, id));
+    await deleteUnusedFormVersions(batch, inCompany);
+    batch.deleteRow(pullStatesTable, companyId);
+  });
+}
+
+/** Deletes all but unsent work of each company whose membership is explicitly `removed`. */
+export async function dropRemovedCompanies(
+  context: SyncContext,
+): Promise<void> {
+  const account = context.accountStore.account.value;
+  for (const companyId of listCompanyIds(account, 'removed')) {
+    await dropCompany(context, companyId);
+  }
+}
