@@ -35,6 +35,7 @@ export const textVariants = {
   body: createVariant(fonts.bold, 14.5, 20),
   caption: createVariant(fonts.bold, 13.5, 18, colors.textSecondary),
   label: createVariant(fonts.bold, 12, 16, colors.textSecondary),
+  tab: createVariant(fonts.bold, 11.5, 15, colors.textSecondary),
   paragraph: createVariant(fonts.regular, 15, 22),
 } as const;
 

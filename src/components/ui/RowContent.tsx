@@ -15,6 +15,8 @@ export interface RowContentProps {
   tone?: Tone;
   /** Shown before the text, such as an avatar. */
   left?: ReactNode;
+  /** Pills below the text, where a long one cannot squeeze it. */
+  badge?: ReactNode;
 }
 
 interface Props extends RowContentProps {
@@ -30,6 +32,7 @@ export function RowContent({
   icon,
   tone,
   left,
+  badge,
   titleColor,
   children,
 }: Props): ReactElement {
@@ -42,6 +45,11 @@ export function RowContent({
           {title}
         </Text>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+        {badge ? (
+          <Row gap="xs" isWrapping>
+            {badge}
+          </Row>
+        ) : null}
       </Column>
       {children}
     </Row>

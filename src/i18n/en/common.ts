@@ -72,6 +72,10 @@ export const common = {
     start: 'From',
     end: 'To',
   },
+  crash: {
+    title: 'This screen couldn’t open',
+    message: 'Your saved work is safe on this phone.',
+  },
   discardChanges: {
     title: 'Discard your changes?',
     message: 'What you typed hasn’t been saved.',

@@ -75,6 +75,10 @@ export const common: Translation<typeof english> = {
     start: 'Desde',
     end: 'Hasta',
   },
+  crash: {
+    title: 'No se pudo abrir esta pantalla',
+    message: 'Su trabajo sigue guardado en este teléfono.',
+  },
   discardChanges: {
     title: '¿Descartar los cambios?',
     message: 'Lo que escribió no se ha guardado.',

@@ -1,6 +1,9 @@
+import type {MembershipSummary} from '../../types';
+
 export type CompanyRoutes = {
+  Welcome: undefined;
   Companies: undefined;
   CreateCompany: undefined;
   JoinCompany: undefined;
-  AcceptInvitation: {membershipId: string};
+  AcceptInvitation: {invitation: MembershipSummary};
 };

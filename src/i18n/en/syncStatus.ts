@@ -1,0 +1,85 @@
+export const syncStatus = {
+  title: 'Sync status',
+  lastSynced: 'Last contact: {{time}}',
+  needsAttention: 'Needs your attention',
+  onTheWay: 'On the way',
+  recentlySent: 'Recently sent',
+  showMore: 'Show {{remainingCount}} more',
+  sendNow: 'Send now',
+  waiting: 'Waiting',
+  checkNow: 'Check for updates',
+  waitingForSignal: 'Waiting for signal',
+  signInToSend: 'Sign in to send',
+  offlineMessage:
+    'Keep working. Everything sends by itself when signal returns.',
+  retryMessage: 'Ronda couldn’t finish sending and will keep trying by itself.',
+  nextRetry: 'Next try: {{time}}',
+  staysSafe: 'It stays safe on this phone.',
+  answersSent: 'Answers sent',
+  photoProgress_one: '{{sentCount}} of 1 photo',
+  photoProgress_other: '{{sentCount}} of {{count}} photos',
+  filesLeft_one: '1 file left',
+  filesLeft_other: '{{count}} files left',
+  sizeLeft: '{{size}} left',
+  summary: {
+    allSent: 'Everything is sent',
+    allSentMessage: 'The office has all the work that you submitted.',
+    safe: 'Safe on this phone',
+    sendingVisits_one: 'Sending 1 visit',
+    sendingVisits_other: 'Sending {{count}} visits',
+    sendingChanges_one: 'Sending 1 change',
+    sendingChanges_other: 'Sending {{count}} changes',
+    waitingVisits_one: '1 visit waiting to send',
+    waitingVisits_other: '{{count}} visits waiting to send',
+    waitingChanges_one: '1 change waiting to send',
+    waitingChanges_other: '{{count}} changes waiting to send',
+    failed_one: '1 item not sent',
+    failed_other: '{{count}} items not sent',
+  },
+  remedies: {
+    correct: 'Correct it',
+    openDraft: 'Open draft',
+  },
+  discard: {
+    action: 'Discard this change',
+    title: 'Discard this change?',
+    message:
+      'The office never received it, and it will be removed from this phone.',
+  },
+  operations: {
+    visit: {
+      submit: 'Visit',
+      edit: 'Visit correction',
+    },
+    customer: {
+      create: 'New customer',
+      edit: 'Customer details',
+      merge: 'Customers merged',
+    },
+    site: {
+      create: 'New site',
+      edit: 'Site details',
+      merge: 'Sites merged',
+    },
+    form: {
+      publish: 'New form version',
+      archive: 'Form archived or restored',
+    },
+    followUp: {
+      edit: 'Follow-up change',
+      addNote: 'Follow-up note',
+    },
+    report: {
+      send: 'Report to the customer',
+    },
+    company: {
+      edit: 'Company settings',
+    },
+    member: {
+      invite: 'Invitation',
+      approve: 'Request approved',
+      setRole: 'Role change',
+      remove: 'Access removed',
+    },
+  },
+} as const;

@@ -1,0 +1,19 @@
+import type {ComponentType} from 'react';
+import type {IconName} from '../components/ui';
+import {MoreScreen} from '../screens/more/MoreScreen';
+import type {Permission} from '../types';
+import type {TabRoutes} from './routes';
+
+export interface TabDefinition {
+  /** Its label is the translation `common.tabs.<name>`. */
+  name: keyof TabRoutes;
+  icon: IconName;
+  component: ComponentType;
+  /** Without one, every member has the tab. */
+  permission?: Permission;
+}
+
+/** In the order shown. The app opens on the first that the member has. */
+export const TABS: TabDefinition[] = [
+  {name: 'More', icon: 'layoutGrid', component: MoreScreen},
+];

@@ -1,0 +1,7 @@
+import {object} from 'yup';
+import {currentPasswordRule, emailRule} from '../../validation/rules';
+
+export const signInSchema = object({
+  email: emailRule,
+  password: currentPasswordRule,
+});

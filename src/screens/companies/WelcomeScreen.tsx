@@ -1,0 +1,65 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ProfileButton} from '../../components/account/ProfileButton';
+import {SessionExpiredPrompt} from '../../components/account/SessionExpiredPrompt';
+import {
+  Column,
+  Heading,
+  HeroCard,
+  Logo,
+  Row,
+  Screen,
+  ScreenScrollView,
+  surfaces,
+  Text,
+} from '../../components/ui';
+import {useAccount} from '../../session/hooks';
+import {colors, sizes} from '../../theme';
+import type {MembershipSummary} from '../../types';
+import {CompanyPicker} from './components/CompanyPicker';
+
+function getMessageKey(
+  memberships: MembershipSummary[],
+): 'chooseMessage' | 'pendingMessage' | 'emptyMessage' {
+  const statuses = memberships.map(membership => membership.status);
+  if (statuses.includes('active') || statuses.includes('invited')) {
+    return 'chooseMessage';
+  }
+  return statuses.includes('requested') ? 'pendingMessage' : 'emptyMessage';
+}
+
+/** The first screen of a user who has no current company. */
+export function WelcomeScreen(): ReactElement {
+  const {t} = useTranslation();
+  const {user, memberships} = useAccount();
+  const [firstName = ''] = user.displayName.split(' ');
+  return (
+    <Screen
+      header={
+        <Row gap="md" style={surfaces.header}>
+          <Logo size={sizes.touch} />
+          <Heading
+            title={t('common.appName')}
+            subtitle={user.email}
+            numberOfLines={1}
+          />
+          <ProfileButton />
+        </Row>
+      }>
+      <ScreenScrollView>
+        <HeroCard>
+          <Column gap="xs">
+            <Text role="heading" variant="page" color={colors.textOnAccent}>
+              {t('companies.welcome', {name: firstName})}
+            </Text>
+            <Text color={colors.textOnAccent}>
+              {t(`companies.${getMessageKey(memberships)}`)}
+            </Text>
+          </Column>
+        </HeroCard>
+        <CompanyPicker />
+      </ScreenScrollView>
+      <SessionExpiredPrompt />
+    </Screen>
+  );
+}

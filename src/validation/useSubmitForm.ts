@@ -1,0 +1,81 @@
+import {yupResolver} from '@hookform/resolvers/yup';
+import {useRef, useState} from 'react';
+import {
+  type DefaultValues,
+  type FieldPath,
+  type FieldValues,
+  type Resolver,
+  useForm,
+  type UseFormReturn,
+} from 'react-hook-form';
+import type {ObjectSchema} from 'yup';
+import {type AppErrorCode, getErrorCode} from '../api/errors';
+import type {TranslationKey} from '../i18n';
+
+interface Options<Values extends FieldValues> {
+  schema: ObjectSchema<Values>;
+  defaultValues: NoInfer<DefaultValues<Values>>;
+  onSubmit: (values: NoInfer<Values>) => Promise<unknown>;
+  /** Refusals to show beside a field. `message` defaults to the code's translation. */
+  fieldErrors?: Partial<
+    Record<
+      AppErrorCode,
+      {name: FieldPath<NoInfer<Values>>; message?: TranslationKey}
+    >
+  >;
+}
+
+export interface SubmitState {
+  submit: () => void;
+  isSubmitting: boolean;
+  isDirty: boolean;
+  /** What `onSubmit` last threw, unless a field shows it. */
+  submitError: unknown;
+}
+
+/** Validates with `schema`, runs one `onSubmit` at a time and keeps the input when it fails. */
+export function useSubmitForm<Values extends FieldValues>({
+  schema,
+  defaultValues,
+  onSubmit,
+  fieldErrors,
+}: Options<Values>): UseFormReturn<Values> & SubmitState {
+  const form = useForm<Values>({
+    resolver: yupResolver(schema) as Resolver<Values>,
+    defaultValues,
+  });
+  const [submitError, setSubmitError] = useState<unknown>(null);
+  const isRequestPending = useRef(false);
+
+  function reportError(error: unknown): void {
+    const code = getErrorCode(error);
+    const fieldError = fieldErrors?.[code];
+    if (fieldError) {
+      form.setError(
+        fieldError.name,
+        {message: fieldError.message ?? `errors.${code}`},
+        {shouldFocus: true},
+      );
+    } else {
+      setSubmitError(error);
+    }
+  }
+
+  async function submitValues(values: Values): Promise<void> {
+    if (isRequestPending.current) {
+      return;
+    }
+    isRequestPending.current = true;
+    setSubmitError(null);
+    await onSubmit(values).catch(reportError);
+    isRequestPending.current = false;
+  }
+
+  return {
+    ...form,
+    submit: () => form.handleSubmit(submitValues)(),
+    isSubmitting: form.formState.isSubmitting,
+    isDirty: form.formState.isDirty,
+    submitError,
+  };
+}
