@@ -8,7 +8,7 @@ import {openDatabase} from '../database/openDatabase';
 import {findSetting, saveSetting} from '../database/settings';
 import type {Services} from '../services/types';
 import {connectEventSource} from '../sync/eventStream';
-import {getMediaDirectory} from '../sync/media/mediaPaths';
+import {getUserDirectory} from '../sync/media/mediaPaths';
 import type {
   Account,
   ResetConfirmation,
@@ -83,11 +83,9 @@ export class SessionManager {
         return;
       }
       await session.database.deleteAllRows();
-      for (const directory of ['captures', 'downloads', 'originals'] as const) {
-        await this.environment.services.files.remove(
-          getMediaDirectory(session.userId, directory),
-        );
-      }
+      await this.environment.services.files.remove(
+        getUserDirectory(session.userId),
+      );
     });
 
   private acceptSession({token, account}: SessionResponse): Promise<Session> {

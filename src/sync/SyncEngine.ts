@@ -2,6 +2,7 @@ import {
   BehaviorSubject,
   combineLatest,
   distinctUntilChanged,
+  map,
   of,
   startWith,
   Subscription,
@@ -198,12 +199,11 @@ export class SyncEngine {
 
   private followEvents(): Subscription {
     const {connectEvents, currentCompanyId} = this.options;
-    return combineLatest(
-      [currentCompanyId, this.isForeground, this.status],
-      (companyId, isForeground) =>
-        isForeground && this.canSync() ? companyId : null,
-    )
+    return combineLatest([currentCompanyId, this.isForeground, this.status])
       .pipe(
+        map(([companyId, isForeground]) =>
+          isForeground && this.canSync() ? companyId : null,
+        ),
         distinctUntilChanged(),
         switchMap(companyId =>
           companyId

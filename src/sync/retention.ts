@@ -8,7 +8,6 @@ import {hasUnconfirmedUploads} from '../database/media/uploads';
 import {pullStatesTable} from '../database/pullStates/table';
 import {IS_SENT, IS_UNSENT, syncOpsTable} from '../database/syncOps/table';
 import {updateQueue} from '../database/syncOps/updateQueue';
-import {listCompanyIds} from './AccountStore';
 import {RETENTION_DAYS} from './media/retention';
 import type {SyncContext} from './syncContext';
 
@@ -95,12 +94,17 @@ async function dropCompany(
   });
 }
 
-/** Deletes all but unsent work of each company whose membership is explicitly `removed`. */
+/**
+ * Deletes all but the unsent work of each company that the server lists as not active.
+ * A removed member who asks to join again is `requested`. An unlisted company stays.
+ */
 export async function dropRemovedCompanies(
   context: SyncContext,
 ): Promise<void> {
-  const account = context.accountStore.account.value;
-  for (const companyId of listCompanyIds(account, 'removed')) {
-    await dropCompany(context, companyId);
+  const {memberships} = context.accountStore.account.value;
+  for (const {companyId, status} of memberships) {
+    if (status !== 'active') {
+      await dropCompany(context, companyId);
+    }
   }
 }

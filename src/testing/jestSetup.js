@@ -1,3 +1,4 @@
+import logger from '@nozbe/watermelondb/utils/common/logger';
 import '@shopify/flash-list/jestSetup';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -10,3 +11,5 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+logger.silence();

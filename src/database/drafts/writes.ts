@@ -69,24 +69,32 @@ export function hasEditChanges(draft: DraftRow): boolean {
   );
 }
 
-/** Resumes the visit's unsaved edit if it has one. */
+/** Resumes the visit's open edit, unless that has no changes and the visit has moved on. */
 export function startEditDraft(
   {database, clock}: WriteContext,
   visitId: string,
 ): Promise<string> {
   return database.writeBatch(async batch => {
-    const [openDraftId] = await database.fetchIds(
-      draftsTable,
-      Q.where('visitId', visitId),
-    );
-    if (openDraftId) {
-      return openDraftId;
-    }
     const visit = await database.requireRow(visitsTable, visitId);
     const {companyId, formId, formVersionId, customerId, siteId, workOrder} =
       visit;
     const {lat, lng, gpsAccuracyM, content} = visit.record;
     const editableValues = {customerId, siteId, workOrder, content};
+    const editBase = {...editableValues, revision: getBaseRevision(visit)};
+
+    const [openDraft] = await database.fetchRows(
+      draftsTable,
+      Q.where('visitId', visitId),
+    );
+    if (openDraft) {
+      if (
+        hasEditChanges(openDraft) ||
+        isSameJson(openDraft.editBase, editBase)
+      ) {
+        return openDraft.id;
+      }
+      batch.deleteRow(draftsTable, openDraft.id);
+    }
     return addDraft(batch, clock, {
       ...editableValues,
       purpose: 'edit',
@@ -97,7 +105,7 @@ export function startEditDraft(
       lat,
       lng,
       gpsAccuracyM,
-      editBase: {...editableValues, revision: getBaseRevision(visit)},
+      editBase,
     });
   });
 }
