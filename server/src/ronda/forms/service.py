@@ -24,7 +24,7 @@ MAX_CACHED_DEFINITION_BYTES = 4 * 1024 * 1024
     lock=Lock(),
 )
 def load_definition(session: Session, *, company_id: UUID, form_version_id: UUID) -> FormDefinition:
-    """Return a published definition. It is shared between requests, so callers must not modify it."""
+    """Return a published definition. Requests share it, so callers must not modify it."""
     form_version = session.get_one(FormVersion, (company_id, form_version_id))
     return FormDefinition.model_validate(form_version.definition)
 

@@ -48,7 +48,7 @@ _LAST_ID = bindparam("last_id", type_=Uuid)
 
 @dataclass(frozen=True, slots=True)
 class Source:
-    """A keyset query for rows of `(position, id, record)`. The record is null past `byte_budget`."""
+    """A keyset query for `(position, id, record)`. The record is null past `byte_budget`."""
 
     page_key: str
     statement: Executable
@@ -117,7 +117,7 @@ def _build_source(
     record: ColumnElement[Any],
     condition: ColumnElement[bool],
 ) -> Source:
-    counter = Company.settings_change_counter if model is Company else model.change_counter
+    counter = Company.record_change_counter if model is Company else model.change_counter
     row_limit = MAX_DOCUMENT_ROWS if page_key in ("formVersions", "visits") else MAX_SMALL_ROWS
     last_position = tuple_(bindparam("last_counter", type_=BigInteger), _LAST_ID)
     rows = (

@@ -17,7 +17,10 @@ _TEXTS = {
         "{name} modificó esta visita. Esta es la revisión {revision}.",
     ),
     "assigned.one": ("1 follow-up assigned to you", "Se le asignó 1 seguimiento"),
-    "assigned.other": ("{count} follow-ups assigned to you", "Se le asignó {count} seguimientos"),
+    "assigned.other": (
+        "{count} follow-ups assigned to you",
+        "Se le asignaron {count} seguimientos",
+    ),
     "assignedBy": ("{name} assigned you this work.", "{name} le asignó este trabajo."),
     "openFollowUps": (
         "Open Follow-ups in Ronda to see the photos, add notes and close each item.",

@@ -28,7 +28,7 @@ class _References(NamedTuple):
     site_id: UUID | None
 
 
-def _select_surviving_id(model: type[Customer | Site], parameter: str) -> ScalarSelect[UUID | None]:
+def _select_surviving_id(model: type[Customer | Site], parameter: str) -> ScalarSelect[UUID]:
     return (
         select(func.coalesce(model.merged_into_id, model.id))
         .where(model.company_id == bindparam("company_id"), model.id == bindparam(parameter))
