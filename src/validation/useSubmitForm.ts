@@ -4,11 +4,10 @@ import {
   type DefaultValues,
   type FieldPath,
   type FieldValues,
-  type Resolver,
   useForm,
   type UseFormReturn,
 } from 'react-hook-form';
-import type {ObjectSchema} from 'yup';
+import type {AnyObjectSchema, ObjectSchema} from 'yup';
 import {type AppErrorCode, getErrorCode} from '../api/errors';
 import type {TranslationKey} from '../i18n';
 
@@ -41,7 +40,7 @@ export function useSubmitForm<Values extends FieldValues>({
   fieldErrors,
 }: Options<Values>): UseFormReturn<Values> & SubmitState {
   const form = useForm<Values>({
-    resolver: yupResolver(schema) as Resolver<Values>,
+    resolver: yupResolver(schema as AnyObjectSchema),
     defaultValues,
   });
   const [submitError, setSubmitError] = useState<unknown>(null);

@@ -11,6 +11,7 @@ import {colors, spacing} from '../../theme';
 import {PageBackground} from './PageBackground';
 import {Row} from './Row';
 import {surfaces} from './surfaces';
+import {useBottomInset} from './useBottomInset';
 
 /** The height of the screen's bottom bar above the safe area, or 0 without one. */
 export const FooterHeightContext = createContext(0);
@@ -24,6 +25,7 @@ interface Props {
 
 export function Screen({header, footer, children}: Props): ReactElement {
   const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <View style={styles.screen}>
@@ -43,8 +45,8 @@ export function Screen({header, footer, children}: Props): ReactElement {
         </FooterHeightContext>
       </View>
       {footer ? (
-        <KeyboardStickyView offset={{opened: insets.bottom}}>
-          <View style={[surfaces.bar, {paddingBottom: insets.bottom}]}>
+        <KeyboardStickyView offset={{opened: bottomInset}}>
+          <View style={[surfaces.bar, {paddingBottom: bottomInset}]}>
             <Row
               onLayout={event =>
                 setFooterHeight(event.nativeEvent.layout.height)

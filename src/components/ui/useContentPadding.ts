@@ -1,19 +1,16 @@
-import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {useContext} from 'react';
 import type {ViewStyle} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {spacing} from '../../theme';
 import {FooterHeightContext} from './Screen';
+import {useBottomInset} from './useBottomInset';
 
-/** Returns the padding that keeps scrolling content in the gutter and clear of the tab bar or home indicator. */
+/** Returns the padding of a screen's scrolling content. */
 export function useContentPadding(): ViewStyle {
-  const insets = useSafeAreaInsets();
-  const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const bottomInset = useBottomInset();
   const hasFooter = useContext(FooterHeightContext) > 0;
-  const coveredHeight = hasFooter ? 0 : (tabBarHeight ?? insets.bottom);
   return {
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.xs,
-    paddingBottom: coveredHeight + spacing.xxl,
+    paddingBottom: (hasFooter ? 0 : bottomInset) + spacing.xxl,
   };
 }

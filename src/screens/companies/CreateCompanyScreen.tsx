@@ -35,7 +35,7 @@ export function CreateCompanyScreen(): ReactElement {
         timeZone: locale.getTimeZone(),
       });
       await session.refreshAccount();
-      await session.selectCompany(id);
+      session.selectCompany(id);
     },
   });
 

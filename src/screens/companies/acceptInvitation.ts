@@ -8,5 +8,5 @@ export async function acceptInvitation(
 ): Promise<void> {
   await session.api.client.acceptInvitation(invitation.id);
   await session.refreshAccount();
-  await session.selectCompany(invitation.companyId);
+  session.selectCompany(invitation.companyId);
 }
