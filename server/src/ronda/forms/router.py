@@ -32,8 +32,8 @@ def list_templates(_user_id: CurrentUserId) -> TemplateList:
 @router.post(
     "/companies/{company_id}/checklist-previews/text", dependencies=[Depends(require_form_manager)]
 )
-def preview_checklist_text(request: ChecklistTextRequest) -> ChecklistPreview:
-    return read_checklist_text(text=request.text, options=request.options)
+def preview_checklist_text(body: ChecklistTextRequest) -> ChecklistPreview:
+    return read_checklist_text(text=body.text, options=body.options)
 
 
 @router.post(

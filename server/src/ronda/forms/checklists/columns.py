@@ -52,15 +52,18 @@ def list_text_columns(rows: list[TableRow]) -> list[int]:
 def select_columns(
     header: TableRow | None, text_columns: list[int], language: Language
 ) -> ChecklistColumns:
-    """Select by name; with no question column named, take the first unused of `text_columns`."""
+    """Select by name; with no question column named, take the first unknown of `text_columns`."""
     ranks = {index: _rank_name(header.get_cell(index)) if header else {} for index in text_columns}
     indexes: dict[str, int] = {}
     for role in _COLUMN_NAMES:
         if candidates := [(rank[role], index) for index, rank in ranks.items() if role in rank]:
             indexes[role] = min(candidates)[1]
             del ranks[indexes[role]]
-    if ranks and not indexes.keys() & {"question", "question_es"}:
-        indexes["question" if language == "en" else "question_es"] = next(iter(ranks))
+    unknown_columns = [
+        index for index in ranks if not (header and _is_column_name(header.get_cell(index)))
+    ]
+    if unknown_columns and not indexes.keys() & {"question", "question_es"}:
+        indexes["question" if language == "en" else "question_es"] = unknown_columns[0]
     return ChecklistColumns(**indexes)
 
 
