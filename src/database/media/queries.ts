@@ -1,4 +1,5 @@
 import {Q} from '@nozbe/watermelondb';
+import {of} from 'rxjs';
 import type {Observable} from 'rxjs';
 import type {ErrorCode, Photo} from '../../types';
 import type {LocalDatabase} from '../LocalDatabase';
@@ -95,9 +96,24 @@ export async function fetchNotePhotos(
 
 export function observeNotePhotos(
   database: LocalDatabase,
-  followUpId: string,
+  followUpId: string | null,
 ): Observable<Photo[]> {
+  if (followUpId === null) {
+    return of([]);
+  }
   return database.observeResult([mediaFilesTable, uploadsTable], () =>
     fetchNotePhotos(database, followUpId),
+  );
+}
+
+/** Counts the files among `mediaIds` whose upload the server confirmed to this phone. */
+export function observeConfirmedCount(
+  database: LocalDatabase,
+  mediaIds: string[],
+): Observable<number> {
+  return database.observeCount(
+    mediaFilesTable,
+    Q.where('id', Q.oneOf(mediaIds)),
+    Q.where('uploadState', 'done'),
   );
 }

@@ -17,6 +17,13 @@ export interface NoteTarget {
 
 export type PhotoTarget = AnswerTarget | NoteTarget;
 
+/** Photos that can still be changed: those of one target, or of a whole draft. */
+export type PhotoScope = PhotoTarget | {draftId: string};
+
+export function getHolderId(scope: PhotoScope): string {
+  return 'draftId' in scope ? scope.draftId : scope.followUpId;
+}
+
 /** A shot or a library picture that is not resized yet. Its id becomes the media id. */
 export interface Capture {
   id: string;

@@ -108,7 +108,7 @@ export async function fetchUnqueuedFiles(
   return files.filter(file => !queuedIds.has(file.id));
 }
 
-export function whereFileOf(uploads: Upload[]): Q.Clause {
+export function whereFileOf(uploads: Upload[]): Q.Where {
   return Q.where('id', Q.oneOf(uploads.map(upload => upload.mediaId)));
 }
 

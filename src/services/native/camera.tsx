@@ -16,7 +16,7 @@ import {
 } from 'react-native-vision-camera';
 import type {Camera, CameraStatus, ViewfinderProps} from '../camera';
 import {findBackCamera, getCapabilities, getMainLensZoom} from './cameraDevice';
-import {moveIntoApp, toStorageError} from './files';
+import {moveIntoApp, throwWriteError} from './files';
 
 /** Android rejects a zoom, torch or focus request that a newer one replaces. */
 function ignoreRejection(): void {}
@@ -52,7 +52,7 @@ function DeviceViewfinder({
         );
         await moveIntoApp(filePath, destination);
       } catch (error) {
-        throw toStorageError(error);
+        return throwWriteError(error);
       }
     },
     focusAt(point) {

@@ -8,7 +8,7 @@ import {
   type ResizeRequest,
   UnreadableImageError,
 } from '../images';
-import {toAbsolutePath, toStorageError} from './files';
+import {toAbsolutePath, throwWriteError} from './files';
 
 async function loadImage(absolutePath: string): Promise<Image> {
   try {
@@ -50,7 +50,7 @@ async function resizeImage(request: ResizeRequest): Promise<ImageSize> {
     );
     return {width: image.width, height: image.height};
   } catch (error) {
-    throw toStorageError(error);
+    return throwWriteError(error);
   } finally {
     allocatedImages.forEach(allocatedImage => allocatedImage.dispose());
   }
