@@ -34,7 +34,8 @@ module.exports = {
   ],
   settings: {'import/resolver': {node: {extensions: ['.js', '.ts', '.tsx']}}},
   rules: {
-    'no-void': ['error', {allowAsStatement: true}],
+    // `void` marks a promise that is deliberately not awaited.
+    'no-void': 'off',
     'import/no-duplicates': 'error',
     'import/order': [
       'error',

@@ -1,4 +1,5 @@
 import {spawnSync} from 'node:child_process';
+import path from 'node:path';
 import {PROJECT_DIRECTORY} from './processes';
 
 let cachedExecutable: string | undefined;
@@ -24,7 +25,11 @@ export function getPythonExecutable(): string {
         "The server's packages are missing. Run: poetry -C server install",
       );
     }
-    cachedExecutable = result.stdout.trim();
+    cachedExecutable = path.resolve(
+      PROJECT_DIRECTORY,
+      'server',
+      result.stdout.trim(),
+    );
   }
   return cachedExecutable;
 }
@@ -41,7 +46,9 @@ export function runPythonModule(
     maxBuffer: Infinity,
   });
   if (result.status !== 0) {
-    throw new Error(result.stderr.trim() || result.stdout.trim());
+    throw (
+      result.error ?? new Error(result.stderr.trim() || result.stdout.trim())
+    );
   }
   return result.stdout;
 }
