@@ -1,7 +1,9 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {AuthRoutes} from '../screens/auth/routes';
+import type {CameraRoutes} from '../screens/camera/routes';
 import type {CompanyRoutes} from '../screens/companies/routes';
+import type {PhotoRoutes} from '../screens/photos/routes';
 import type {SettingsRoutes} from '../screens/settings/routes';
 import type {SyncStatusRoutes} from '../screens/syncStatus/routes';
 
@@ -10,7 +12,9 @@ export type TabRoutes = {
 };
 
 export type RootRoutes = AuthRoutes &
+  CameraRoutes &
   CompanyRoutes &
+  PhotoRoutes &
   SettingsRoutes &
   SyncStatusRoutes & {Tabs: NavigatorScreenParams<TabRoutes> | undefined};
 

@@ -1,11 +1,15 @@
 import type {ReactElement} from 'react';
+import {cameraScreens} from '../screens/camera/navigator';
 import {companyScreens} from '../screens/companies/navigator';
+import {photoScreens} from '../screens/photos/navigator';
 import {settingsScreens} from '../screens/settings/navigator';
 import {syncStatusScreens} from '../screens/syncStatus/navigator';
 
 /** The screens that a signed-in user can open above the tabs, by module. */
 export const SCREEN_GROUPS: Record<string, ReactElement> = {
+  cameraScreens,
   companyScreens,
+  photoScreens,
   settingsScreens,
   syncStatusScreens,
 };

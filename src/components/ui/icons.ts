@@ -39,6 +39,8 @@ export {default as eyeOff} from 'lucide-react-native/icons/eye-off';
 export {default as fileSpreadsheet} from 'lucide-react-native/icons/file-spreadsheet';
 export {default as fileText} from 'lucide-react-native/icons/file-text';
 export {default as flag} from 'lucide-react-native/icons/flag';
+export {default as flashlight} from 'lucide-react-native/icons/flashlight';
+export {default as folderInput} from 'lucide-react-native/icons/folder-input';
 export {default as gripVertical} from 'lucide-react-native/icons/grip-vertical';
 export {default as hammer} from 'lucide-react-native/icons/hammer';
 export {default as handshake} from 'lucide-react-native/icons/handshake';

@@ -1,0 +1,36 @@
+import {useMemo, useSyncExternalStore} from 'react';
+import {shallowEqual} from 'react-redux';
+import {getHolderId} from '../../database/media/tables';
+import type {PhotoScope} from '../../database/media/tables';
+import {useSession} from '../../session/hooks';
+import type {QueuedCapture} from '../../sync/media/CaptureQueue';
+import {getScopeAnswerKey} from './photoScope';
+
+/** Returns the shots of `scope` that are not photos yet. Other scopes cause no render. */
+export function useCaptures(scope: PhotoScope): QueuedCapture[] {
+  const {captures} = useSession().media.captureQueue;
+  const holderId = getHolderId(scope);
+  const answerKey = getScopeAnswerKey(scope);
+
+  const getSnapshot = useMemo(() => {
+    let snapshot: QueuedCapture[] = [];
+    return () => {
+      const matches = captures
+        .get()
+        .filter(
+          capture =>
+            capture.holderId === holderId &&
+            (answerKey === null ||
+              getScopeAnswerKey(capture.target) === answerKey),
+        );
+      snapshot = shallowEqual(snapshot, matches) ? snapshot : matches;
+      return snapshot;
+    };
+  }, [answerKey, captures, holderId]);
+
+  return useSyncExternalStore(captures.subscribe, getSnapshot);
+}
+
+export function useCaptureCount(draftId: string): number {
+  return useCaptures({draftId}).length;
+}

@@ -1,0 +1,3 @@
+import type {PhotoTarget} from '../../database/media/tables';
+
+export type CameraRoutes = {Camera: PhotoTarget};
