@@ -22,6 +22,11 @@ export function selectTranslation(
   return preferred?.trim() || fallback?.trim() || '';
 }
 
+/** Joins the parts that are not blank, as in "Room 2 · Kitchen". */
+export function joinLabels(...parts: (OptionalText | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
 export function getFormTitle(
   form: Pick<FormDefinition, 'titleEn' | 'titleEs'>,
   language: Language,

@@ -5,9 +5,7 @@ import type {
   VisitEvaluation,
 } from './evaluationTypes';
 import {formatAnswer} from './formatAnswer';
-import {getItemLabel} from './labels';
-
-const TITLE_SEPARATOR = ' · ';
+import {getItemLabel, joinLabels} from './labels';
 
 /** Counts the visible pass/fail answers. N/A and blank ones are in neither count. */
 export function countPassResults(evaluation: VisitEvaluation): {
@@ -49,7 +47,7 @@ export function getInstanceName(
         field.semanticRole === 'instanceTitle' && value !== null,
     )
     .map(answer => formatAnswer(answer, language));
-  return names.join(TITLE_SEPARATOR) || null;
+  return joinLabels(...names) || null;
 }
 
 /** Returns the item label and number, such as "Room 2"; empty outside repeats. */
@@ -68,6 +66,5 @@ export function formatInstanceTitle(
   language: Language,
 ): string {
   const number = formatInstanceNumber(section, language);
-  const name = getInstanceName(section, language);
-  return number && name ? number + TITLE_SEPARATOR + name : number;
+  return number && joinLabels(number, getInstanceName(section, language));
 }

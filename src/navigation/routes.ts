@@ -4,6 +4,7 @@ import type {AuthRoutes} from '../screens/auth/routes';
 import type {CameraRoutes} from '../screens/camera/routes';
 import type {CompanyRoutes} from '../screens/companies/routes';
 import type {PhotoRoutes} from '../screens/photos/routes';
+import type {RunnerRoutes} from '../screens/runner/routes';
 import type {SettingsRoutes} from '../screens/settings/routes';
 import type {SyncStatusRoutes} from '../screens/syncStatus/routes';
 
@@ -15,6 +16,7 @@ export type RootRoutes = AuthRoutes &
   CameraRoutes &
   CompanyRoutes &
   PhotoRoutes &
+  RunnerRoutes &
   SettingsRoutes &
   SyncStatusRoutes & {Tabs: NavigatorScreenParams<TabRoutes> | undefined};
 

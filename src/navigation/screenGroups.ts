@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {cameraScreens} from '../screens/camera/navigator';
 import {companyScreens} from '../screens/companies/navigator';
 import {photoScreens} from '../screens/photos/navigator';
+import {runnerScreens} from '../screens/runner/navigator';
 import {settingsScreens} from '../screens/settings/navigator';
 import {syncStatusScreens} from '../screens/syncStatus/navigator';
 
@@ -10,6 +11,7 @@ export const SCREEN_GROUPS: Record<string, ReactElement> = {
   cameraScreens,
   companyScreens,
   photoScreens,
+  runnerScreens,
   settingsScreens,
   syncStatusScreens,
 };

@@ -80,6 +80,7 @@ export {default as send} from 'lucide-react-native/icons/send';
 export {default as settings} from 'lucide-react-native/icons/settings';
 export {default as share} from 'lucide-react-native/icons/share';
 export {default as shieldCheck} from 'lucide-react-native/icons/shield-check';
+export {default as square} from 'lucide-react-native/icons/square';
 export {default as squareCheck} from 'lucide-react-native/icons/square-check';
 export {default as toggleRight} from 'lucide-react-native/icons/toggle-right';
 export {default as trash} from 'lucide-react-native/icons/trash';

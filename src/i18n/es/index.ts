@@ -5,6 +5,7 @@ export {companies} from './companies';
 export {errors} from './errors';
 export {more} from './more';
 export {photos} from './photos';
+export {runner} from './runner';
 export {settings} from './settings';
 export {syncStatus} from './syncStatus';
 export {validation} from './validation';

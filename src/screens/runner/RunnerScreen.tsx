@@ -1,0 +1,65 @@
+import {type ReactElement, useEffect, useMemo, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  EmptyState,
+  ListSkeleton,
+  Screen,
+  ScreenHeader,
+  ScreenScrollView,
+} from '../../components/ui';
+import type {VisitDraft} from '../../database/drafts/table';
+import {useDraft} from '../../hooks/useDraft';
+import type {RootScreenProps} from '../../navigation/routes';
+import {Runner} from './components/Runner';
+import {useDraftSaving} from './hooks/useDraftSaving';
+import type {QuestionFocus} from './questions';
+import {RunnerContext} from './RunnerContext';
+
+export function RunnerScreen({route}: RootScreenProps<'Runner'>): ReactElement {
+  const {draftId} = route.params;
+  const {t} = useTranslation();
+  const draft = useRetainedDraft(draftId);
+  const {saveChange, hasSaveFailed} = useDraftSaving(draftId);
+  const [focus, setFocus] = useState<QuestionFocus | null>(null);
+  const actions = useMemo(
+    () => ({draftId, saveChange, setFocus}),
+    [draftId, saveChange],
+  );
+
+  if (draft) {
+    return (
+      <RunnerContext value={actions}>
+        <Runner draft={draft} focus={focus} hasSaveFailed={hasSaveFailed} />
+      </RunnerContext>
+    );
+  }
+  return (
+    <Screen
+      header={
+        <ScreenHeader title={t('runner.missingDraft.header')} leading="close" />
+      }>
+      <ScreenScrollView>
+        {draft === undefined ? (
+          <ListSkeleton />
+        ) : (
+          <EmptyState
+            icon="clipboardList"
+            tone="gray"
+            title={t('runner.missingDraft.title')}
+            message={t('runner.missingDraft.message')}
+          />
+        )}
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+/** Keeps a submitted or discarded draft on screen while the runner slides away. */
+function useRetainedDraft(draftId: string): VisitDraft | null | undefined {
+  const draft = useDraft(draftId);
+  const lastDraft = useRef<VisitDraft>(undefined);
+  useEffect(() => {
+    lastDraft.current = draft ?? lastDraft.current;
+  }, [draft]);
+  return draft ?? lastDraft.current ?? draft;
+}

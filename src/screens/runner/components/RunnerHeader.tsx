@@ -1,0 +1,96 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {
+  Banner,
+  Column,
+  Pill,
+  ScreenHeader,
+  StepProgress,
+} from '../../../components/ui';
+import type {VisitDraft} from '../../../database/drafts/table';
+import {getFormTitle, joinLabels} from '../../../forms/labels';
+import {useLanguage} from '../../../i18n';
+import {spacing} from '../../../theme';
+import {useVisitSubject} from '../hooks/useVisitSubject';
+import {useRunnerActions} from '../RunnerContext';
+
+interface Props {
+  draft: VisitDraft;
+  /** Equal to `stepCount` on Review. */
+  pageIndex: number;
+  stepCount: number;
+  hasSaveFailed: boolean;
+  onClose: () => void;
+}
+
+export function RunnerHeader({
+  draft,
+  pageIndex,
+  stepCount,
+  hasSaveFailed,
+  onClose,
+}: Props): ReactElement {
+  const {t} = useTranslation();
+  const language = useLanguage();
+  const {saveChange} = useRunnerActions();
+  const {customerName, siteName} = useVisitSubject(draft);
+  const stepNumber = Math.min(pageIndex + 1, stepCount);
+
+  function renderStatus(): ReactElement {
+    if (hasSaveFailed) {
+      return (
+        <Pill
+          tone="red"
+          icon="triangleAlert"
+          label={t('runner.status.notSaved')}
+        />
+      );
+    }
+    switch (draft.purpose) {
+      case 'visit':
+        return <Pill tone="green" icon="check" label={t('common.saved')} />;
+      case 'edit':
+        return (
+          <Pill tone="blue" icon="pencil" label={t('runner.status.edit')} />
+        );
+      case 'tryOut':
+        return (
+          <Pill tone="violet" icon="eye" label={t('runner.status.tryOut')} />
+        );
+    }
+  }
+
+  return (
+    <>
+      <ScreenHeader
+        title={getFormTitle(draft.definition, language)}
+        subtitle={joinLabels(siteName ?? customerName, draft.workOrder)}
+        leading="close"
+        onBack={onClose}
+        right={renderStatus()}
+      />
+      <Column gap="md" style={styles.status}>
+        <StepProgress
+          stepCount={stepCount}
+          completedCount={stepNumber}
+          label={t('runner.stepOf', {number: stepNumber, total: stepCount})}
+        />
+        {hasSaveFailed && (
+          <Banner
+            tone="red"
+            message={t('runner.status.notSavedMessage')}
+            action={{
+              label: t('common.retry'),
+              onPress: () => saveChange(() => ({})),
+            }}
+          />
+        )}
+      </Column>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: {paddingHorizontal: spacing.lg, paddingVertical: spacing.xs},
+});

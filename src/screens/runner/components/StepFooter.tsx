@@ -1,0 +1,87 @@
+import type {ComponentProps, ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button, IconButton, Row} from '../../../components/ui';
+import {useServices} from '../../../services';
+import {colors} from '../../../theme';
+import type {FormStep} from '../../../types';
+import type {PageNavigation} from '../hooks/usePageNavigation';
+import type {StepPage} from '../page';
+
+interface Props {
+  page: StepPage;
+  pages: PageNavigation;
+  onAddItem: (step: FormStep) => void;
+}
+
+export function StepFooter({page, pages, onAddItem}: Props): ReactElement {
+  const {t} = useTranslation();
+  const {haptics} = useServices();
+  const {step, sections, missingInstanceCount} = page.stepStatus;
+  const {openPreviousPage} = pages;
+  const showsAddButton = Boolean(step.repeat) && sections.length > 0;
+
+  function getNextButtonProps(): ComponentProps<typeof Button> {
+    const pageAnswers = page.section?.blockingAnswers ?? [];
+    const [pageAnswer] = pageAnswers;
+    if (pageAnswer) {
+      return {
+        variant: 'blocked',
+        label: t('runner.answersLeft', {count: pageAnswers.length}),
+        onPress: () => {
+          haptics.play('warning');
+          pages.openAnswer(pageAnswer);
+        },
+      };
+    }
+    const [otherAnswer] = sections.flatMap(item => item.blockingAnswers);
+    if (otherAnswer) {
+      return {
+        label: t('runner.repeat.nextUnfinished'),
+        onPress: () => pages.openAnswer(otherAnswer),
+      };
+    }
+    if (missingInstanceCount > 0) {
+      return {
+        variant: 'blocked',
+        label: t('runner.repeat.addMore', {count: missingInstanceCount}),
+        onPress: () => onAddItem(step),
+      };
+    }
+    return {
+      label: t(pages.isReviewNext ? 'runner.review.title' : 'common.next'),
+      onPress: pages.openNextPage,
+    };
+  }
+
+  return (
+    <>
+      {openPreviousPage &&
+        (showsAddButton ? (
+          <Row>
+            <IconButton
+              variant="plain"
+              icon="chevronLeft"
+              color={colors.accentText}
+              label={t('common.back')}
+              onPress={openPreviousPage}
+            />
+          </Row>
+        ) : (
+          <Button
+            variant="secondary"
+            label={t('common.back')}
+            onPress={openPreviousPage}
+          />
+        ))}
+      {showsAddButton && (
+        <Button
+          isFlexible
+          variant="secondary"
+          label={t('runner.repeat.addAnother')}
+          onPress={() => onAddItem(step)}
+        />
+      )}
+      <Button isFlexible {...getNextButtonProps()} />
+    </>
+  );
+}

@@ -1,0 +1,85 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {PhotoProgressPill} from '../../../components/photos/PhotoProgressPill';
+import {
+  Banner,
+  Card,
+  EmptyState,
+  Heading,
+  IconTile,
+  Pill,
+  Row,
+} from '../../../components/ui';
+import type {VisitListItem} from '../../../database/visits/queries';
+import {getFormTitle, joinLabels} from '../../../forms/labels';
+import {useLanguage} from '../../../i18n';
+
+const STATES = {
+  waiting: {icon: 'cloudUpload', tone: 'amber', label: 'common.waitingToSend'},
+  sent: {icon: 'circleCheck', tone: 'green', label: 'common.sent'},
+  failed: {icon: 'triangleAlert', tone: 'red', label: 'common.notSent'},
+} as const;
+
+interface Props {
+  item: VisitListItem;
+}
+
+/** Says whether the office has the visit, and changes by itself once it does. */
+export function SubmissionStatus({item}: Props): ReactElement {
+  const {t} = useTranslation();
+  const language = useLanguage();
+  const navigation = useNavigation();
+  const {visit, definition, customer, site} = item;
+  const {badResultCount, content, receivedMediaIds, workOrder} = visit.record;
+  const state = visit.syncState === 'synced' ? 'sent' : visit.syncState;
+  const {icon, tone, label} = STATES[state];
+  const failureAction = {
+    label: t('runner.submitted.seeWhy'),
+    onPress: () => navigation.navigate('SyncStatus'),
+  };
+  return (
+    <>
+      <View aria-live="polite">
+        <EmptyState
+          icon={icon}
+          tone={tone}
+          title={t(`runner.submitted.${state}Title`)}
+          message={t(`runner.submitted.${state}Message`)}
+          action={state === 'failed' ? failureAction : undefined}
+        />
+      </View>
+      <Card>
+        <Row gap="md">
+          <IconTile icon={definition.icon} tone={definition.tone} />
+          <Heading
+            title={getFormTitle(definition, language)}
+            subtitle={joinLabels(
+              customer?.record.name,
+              site?.record.name,
+              workOrder,
+            )}
+          />
+        </Row>
+        <Row isWrapping>
+          <Pill icon={icon} tone={tone} label={t(label)} />
+          <PhotoProgressPill
+            photos={content.photos}
+            receivedMediaIds={receivedMediaIds}
+          />
+        </Row>
+      </Card>
+      {badResultCount > 0 && (
+        <Banner
+          tone={state === 'sent' ? 'blue' : 'amber'}
+          icon="flag"
+          title={t('runner.badResults', {count: badResultCount})}
+          message={t(
+            `runner.submitted.${state === 'sent' ? 'followUps' : 'urgent'}`,
+          )}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,78 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {FieldFrame, type IconName, Row} from '../../../../components/ui';
+import {colors, spacing, tones} from '../../../../theme';
+import type {BinaryField} from '../../../../types';
+import {useQuestionActions} from '../../hooks/useQuestionActions';
+import {AnswerButton} from './AnswerButton';
+import type {InputProps} from './inputProps';
+
+interface BinaryOption {
+  value: 'pass' | 'fail' | 'yes' | 'no' | 'na';
+  color: string;
+  icon?: IconName;
+}
+
+const OPTIONS: Record<BinaryField['type'], BinaryOption[]> = {
+  passFail: [
+    {value: 'pass', color: colors.pass, icon: 'check'},
+    {value: 'fail', color: colors.fail, icon: 'x'},
+  ],
+  yesNo: [
+    {value: 'yes', color: colors.accent},
+    {value: 'no', color: colors.accent},
+  ],
+};
+const NOT_APPLICABLE: BinaryOption = {value: 'na', color: tones.gray.text};
+
+interface Props extends InputProps {
+  field: BinaryField;
+}
+
+/** Pass or fail, yes or no. A tap on the chosen answer clears it. */
+export function BinaryInput({question, frame, field}: Props): ReactElement {
+  const {t} = useTranslation();
+  const {selectValue} = useQuestionActions();
+  const options =
+    field.allowNotApplicable || question.value === NOT_APPLICABLE.value
+      ? [...OPTIONS[field.type], NOT_APPLICABLE]
+      : OPTIONS[field.type];
+  return (
+    <FieldFrame {...frame}>
+      <Row
+        role="radiogroup"
+        aria-label={frame.label}
+        align="stretch"
+        isWrapping>
+        {options.map(({value, color, icon}) => (
+          <AnswerButton
+            key={value}
+            role="radio"
+            label={t(`runner.question.${value}`)}
+            icon={icon}
+            color={question.isBad ? colors.fail : color}
+            isSelected={question.value === value}
+            onPress={() =>
+              selectValue(question, question.value === value ? null : value)
+            }
+            style={[
+              styles.option,
+              value === NOT_APPLICABLE.value && styles.notApplicable,
+            ]}
+          />
+        ))}
+      </Row>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: {
+    minWidth: 80,
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+  },
+  notApplicable: {flexGrow: 0, minWidth: 72},
+});

@@ -1,0 +1,96 @@
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {FieldFrame, Row} from '../../../../components/ui';
+import {getOptionLabel} from '../../../../forms/labels';
+import {matchesRule} from '../../../../forms/rules';
+import {useLanguage} from '../../../../i18n';
+import {colors} from '../../../../theme';
+import type {ChoiceField} from '../../../../types';
+import {useQuestionActions} from '../../hooks/useQuestionActions';
+import {AnswerButton} from './AnswerButton';
+import {ChoicePicker} from './ChoicePicker';
+import type {InputProps} from './inputProps';
+
+/** More options than this open in a sheet with a search box. */
+const MAX_INLINE_OPTION_COUNT = 12;
+
+const MODES = {
+  choice: {
+    role: 'radio',
+    groupRole: 'radiogroup',
+    icon: 'circle',
+    selectedIcon: 'circleCheck',
+  },
+  multipleChoice: {
+    role: 'checkbox',
+    groupRole: undefined,
+    icon: 'square',
+    selectedIcon: 'squareCheck',
+  },
+} as const;
+
+interface Props extends InputProps {
+  field: ChoiceField;
+}
+
+export function ChoiceInput({question, frame, field}: Props): ReactElement {
+  const language = useLanguage();
+  const {selectValue} = useQuestionActions();
+  const {role, groupRole, icon, selectedIcon} = MODES[field.type];
+  const selectedIds = [question.value ?? []].flat().map(String);
+  const options = field.options.map(option => ({
+    value: option.id,
+    label: getOptionLabel(option, language),
+  }));
+
+  function toggleOption(optionId: string): void {
+    const isSelected = selectedIds.includes(optionId);
+    if (field.type === 'choice') {
+      selectValue(question, isSelected ? null : optionId);
+    } else {
+      const otherIds = selectedIds.filter(id => id !== optionId);
+      selectValue(question, isSelected ? otherIds : [...otherIds, optionId]);
+    }
+  }
+
+  if (options.length > MAX_INLINE_OPTION_COUNT) {
+    return (
+      <ChoicePicker
+        question={question}
+        frame={frame}
+        options={options}
+        selectedIds={selectedIds}
+      />
+    );
+  }
+  return (
+    <FieldFrame {...frame}>
+      <Row
+        role={groupRole}
+        aria-label={groupRole && frame.label}
+        align="stretch"
+        isWrapping>
+        {options.map(({value, label}) => (
+          <AnswerButton
+            key={value}
+            role={role}
+            label={label}
+            icon={selectedIds.includes(value) ? selectedIcon : icon}
+            color={
+              field.badWhen && matchesRule(field.badWhen, value)
+                ? colors.fail
+                : colors.accent
+            }
+            isSelected={selectedIds.includes(value)}
+            onPress={() => toggleOption(value)}
+            style={styles.option}
+          />
+        ))}
+      </Row>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: {minWidth: '48%'},
+});

@@ -1,0 +1,82 @@
+import {type ReactElement, useEffect, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, type TextInput} from 'react-native';
+import {TextField} from '../../../../components/ui';
+import {textVariants} from '../../../../theme';
+import type {LengthUnit} from '../../../../types';
+import {useLengthText} from '../../hooks/useLengthText';
+import {useQuestionActions} from '../../hooks/useQuestionActions';
+import type {InputProps} from './inputProps';
+
+const EXAMPLES: Record<LengthUnit, string> = {
+  ft: '12′ 6½″',
+  in: '35¼″',
+  m: '3.5 m',
+  cm: '350 cm',
+  mm: '900 mm',
+};
+
+interface Props extends InputProps {
+  unit: LengthUnit;
+}
+
+/** Takes the tape keypad instead of the system keyboard, and also pasted text. */
+export function LengthInput({question, frame, unit}: Props): ReactElement {
+  const {t} = useTranslation();
+  const {openKeypad} = useQuestionActions();
+  const {text, formattedValue, unreadResult, saveText} = useLengthText(
+    question,
+    unit,
+  );
+  const inputRef = useRef<TextInput>(null);
+  const isActive = question.focus?.target === 'keypad';
+
+  // The caret follows the keypad, also after each press of a key.
+  useEffect(() => {
+    if (isActive) {
+      inputRef.current?.focus();
+    } else {
+      inputRef.current?.blur();
+    }
+  }, [isActive, text]);
+
+  function describeError(): string | undefined {
+    if (isActive && !question.focus?.showsError) {
+      return undefined;
+    }
+    if (unreadResult?.status === 'ambiguous') {
+      return t('runner.errors.ambiguous');
+    }
+    return unreadResult
+      ? t('runner.errors.invalidLength', {example: EXAMPLES[unit]})
+      : frame.error;
+  }
+
+  return (
+    <TextField
+      {...frame}
+      ref={inputRef}
+      error={describeError()}
+      hint={
+        formattedValue && formattedValue !== text
+          ? `= ${formattedValue}`
+          : undefined
+      }
+      suffix={text === '' ? t(`runner.keypad.units.${unit}`) : undefined}
+      showSoftInputOnFocus={false}
+      autoCorrect={false}
+      autoCapitalize="none"
+      value={text}
+      onChangeText={saveText}
+      onFocus={isActive ? undefined : () => openKeypad(question)}
+      style={styles.input}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    fontFamily: textVariants.section.fontFamily,
+    fontSize: textVariants.section.fontSize,
+  },
+});

@@ -1,0 +1,123 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useCaptureCount} from '../../../../components/photos/useCaptures';
+import {
+  Button,
+  Card,
+  Heading,
+  LabeledValues,
+  ListRow,
+  Row,
+  RowGroup,
+  ScreenScrollView,
+  SectionHeader,
+} from '../../../../components/ui';
+import type {VisitDraft} from '../../../../database/drafts/table';
+import {formatAnswer} from '../../../../forms/formatAnswer';
+import {getLabel} from '../../../../forms/labels';
+import {useLanguage} from '../../../../i18n';
+import type {DraftLocation} from '../../hooks/useDraftLocation';
+import type {PageNavigation} from '../../hooks/usePageNavigation';
+import type {DraftProgress} from '../../progress';
+import {CustomerRow, hasCustomerDetails} from '../CustomerRow';
+import {StepRow} from '../StepRow';
+import {FlaggedAnswers} from './FlaggedAnswers';
+import {LocationRow} from './LocationRow';
+import {ReviewSection} from './ReviewSection';
+
+interface Props {
+  draft: VisitDraft;
+  progress: DraftProgress;
+  locationStatus: DraftLocation['status'];
+  pages: PageNavigation;
+  onDiscard: () => void;
+}
+
+export function ReviewPage({
+  draft,
+  progress,
+  locationStatus,
+  pages,
+  onDiscard,
+}: Props): ReactElement {
+  const {t} = useTranslation();
+  const language = useLanguage();
+  const navigation = useNavigation();
+  const {evaluation, steps, remainingCount} = progress;
+  const isNewVisit = draft.purpose === 'visit';
+  const photoCount = draft.content.photos.length + useCaptureCount(draft.id);
+  const totals = Array.from(evaluation.answers.values())
+    .filter(
+      ({field, instance, value}) =>
+        field.type === 'calculated' && !instance && value !== null,
+    )
+    .map(answer => ({
+      label: getLabel(answer.field, language),
+      value: formatAnswer(answer, language),
+    }));
+  const detailRows = [
+    hasCustomerDetails(draft) && <CustomerRow key="customer" draft={draft} />,
+    isNewVisit && (
+      <LocationRow
+        key="location"
+        status={locationStatus}
+        startedAt={draft.startedAt}
+      />
+    ),
+    photoCount > 0 && (
+      <ListRow
+        key="photos"
+        icon="images"
+        tone="violet"
+        title={t('runner.review.photos', {count: photoCount})}
+        onPress={() => navigation.navigate('DraftPhotos', {draftId: draft.id})}
+      />
+    ),
+  ].filter(row => row !== false);
+  const completeHint = draft.purpose === 'edit' ? 'editHint' : 'ready';
+
+  return (
+    <ScreenScrollView>
+      <Row>
+        <Heading
+          variant="page"
+          title={t('runner.review.title')}
+          subtitle={t(
+            `runner.review.${remainingCount > 0 ? 'missingHint' : completeHint}`,
+          )}
+        />
+      </Row>
+      <FlaggedAnswers steps={steps} pages={pages} />
+      {totals.length > 0 && (
+        <>
+          <SectionHeader title={t('runner.review.totals')} />
+          <Card>
+            <LabeledValues isLarge items={totals} />
+          </Card>
+        </>
+      )}
+      <ReviewSection title={t('runner.review.details')} rows={detailRows} />
+      <SectionHeader title={t('runner.review.steps')} />
+      <RowGroup role="group" aria-label={t('runner.review.steps')}>
+        {steps.map((stepStatus, index) => (
+          <StepRow
+            key={stepStatus.step.id}
+            stepStatus={stepStatus}
+            number={index + 1}
+            onPress={() => pages.openStep(stepStatus)}
+          />
+        ))}
+      </RowGroup>
+      {isNewVisit && (
+        <Button
+          variant="dangerSecondary"
+          icon="trash"
+          isCompact
+          label={t('runner.discard.action')}
+          onPress={onDiscard}
+        />
+      )}
+    </ScreenScrollView>
+  );
+}

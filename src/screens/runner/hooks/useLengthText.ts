@@ -1,0 +1,50 @@
+import {formatLength} from '../../../forms/formatLength';
+import {type LengthParseResult, parseLength} from '../../../forms/parseLength';
+import {useServices} from '../../../services';
+import type {LengthUnit} from '../../../types';
+import {changeValue} from '../draftChanges';
+import type {Question} from '../questions';
+import {useRunnerActions} from '../RunnerContext';
+
+interface LengthText {
+  /** As typed while the keypad is open, and the formatted value afterwards. */
+  text: string;
+  /** The value that the text was read as; empty when there is none. */
+  formattedValue: string;
+  /** Why the text gave no value; null when it did, or is blank. */
+  unreadResult: LengthParseResult | null;
+  saveText: (text: string) => void;
+}
+
+export function useLengthText(
+  question: Question,
+  unit: LengthUnit,
+): LengthText {
+  const {locale} = useServices();
+  const {saveChange} = useRunnerActions();
+  const {key, value, typedText, focus} = question;
+  const formattedValue =
+    typeof value === 'number' ? formatLength(value, unit) : '';
+  const showsTypedText = value === null || focus?.target === 'keypad';
+
+  function parseText(text: string): LengthParseResult {
+    return parseLength(text, unit, locale.getDecimalSeparator());
+  }
+
+  return {
+    text: (showsTypedText && typedText) || formattedValue,
+    formattedValue,
+    unreadResult:
+      value === null && typedText?.trim() ? parseText(typedText) : null,
+    saveText: text => {
+      const result = parseText(text);
+      saveChange(
+        changeValue(
+          key,
+          result.status === 'ok' ? result.nanometers : null,
+          text,
+        ),
+      );
+    },
+  };
+}
