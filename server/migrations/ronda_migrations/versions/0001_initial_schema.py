@@ -486,9 +486,58 @@ def upgrade() -> None:
         ["company_id", "follow_up_id"],
         unique=False,
     )
+    op.create_table(
+        "media_files",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("visit_id", sa.Uuid(), nullable=True),
+        sa.Column("follow_up_id", sa.Uuid(), nullable=True),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("sha256", sa.Text(), nullable=True),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "is_thumbnail_pending", sa.Boolean(), server_default=sa.text("false"), nullable=False
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "follow_up_id"],
+            ["follow_ups.company_id", "follow_ups.id"],
+            name=op.f("fk_media_files_company_id_follow_up_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "visit_id"],
+            ["visits.company_id", "visits.id"],
+            name=op.f("fk_media_files_company_id_visit_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_media_files_company_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_media_files_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_media_files")),
+    )
+    op.create_index(
+        op.f("ix_media_files_company_id_visit_id"),
+        "media_files",
+        ["company_id", "visit_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_media_files_received_at"),
+        "media_files",
+        ["received_at"],
+        unique=False,
+        postgresql_where=sa.text("is_thumbnail_pending"),
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(
+        op.f("ix_media_files_received_at"),
+        table_name="media_files",
+        postgresql_where=sa.text("is_thumbnail_pending"),
+    )
+    op.drop_index(op.f("ix_media_files_company_id_visit_id"), table_name="media_files")
+    op.drop_table("media_files")
     op.drop_index(op.f("ix_follow_up_notes_company_id_follow_up_id"), table_name="follow_up_notes")
     op.drop_table("follow_up_notes")
     op.drop_table("visit_revisions")
