@@ -49,8 +49,8 @@ export interface Files {
   getSize(file: FileRef): Promise<number>;
   /** Returns the digest in lowercase hexadecimal. */
   computeSha256(file: FileRef): Promise<string>;
-  /** Returns up to `byteCount` leading bytes, one character per byte. */
-  readHeader(file: FileRef, byteCount: number): Promise<string>;
+  /** Returns up to `byteCount` leading bytes. */
+  readHeader(file: FileRef, byteCount: number): Promise<Uint8Array>;
   /** Lists the files at any depth, in no order. A missing directory is empty. */
   list(directory: FileRef): Promise<FileEntry[]>;
   /** Returns the free space in bytes. */

@@ -1,8 +1,11 @@
 export type * from './billing';
+export * from './camera';
 export type * from './documents';
 export * from './errors';
 export type * from './files';
+export * from './images';
 export * from './location';
+export * from './photoLibrary';
 export type * from './security';
 export * from './ServicesContext';
 export type * from './system';

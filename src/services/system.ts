@@ -31,6 +31,8 @@ export interface BackgroundFetch {
 }
 
 export interface Locale {
+  /** Returns the separator on the phone's decimal keypad. */
+  getDecimalSeparator(): string;
   /** Returns ISO 639-1 codes, in the user's order of preference. */
   getLanguageCodes(): string[];
   /** Returns an IANA name, such as `America/Chicago`. */

@@ -3,9 +3,12 @@ import type {SchemaMigrations} from '@nozbe/watermelondb/Schema/migrations';
 import type {AxiosInstance} from 'axios';
 import type {ComponentType} from 'react';
 import type {Billing} from './billing';
+import type {Camera} from './camera';
 import type {DocumentPicker, PdfViewProps, Share} from './documents';
 import type {Files} from './files';
+import type {Images} from './images';
 import type {Location} from './location';
+import type {PhotoLibrary} from './photoLibrary';
 import type {AppSwitcher, Biometrics, Keychain} from './security';
 import type {
   AppLifecycle,
@@ -33,15 +36,18 @@ export interface Services {
   appSwitcher: AppSwitcher;
   backgroundFetch: BackgroundFetch;
   biometrics: Biometrics;
+  camera: Camera;
   config: BuildConfig;
   connectivity: Connectivity;
   documentPicker: DocumentPicker;
   files: Files;
   haptics: Haptics;
+  images: Images;
   keychain: Keychain;
   links: Links;
   locale: Locale;
   location: Location;
+  photoLibrary: PhotoLibrary;
   share: Share;
   splash: Splash;
   /** `httpClient` carries the server's address and the user's token. */

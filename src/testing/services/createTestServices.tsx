@@ -16,6 +16,11 @@ import type {
 } from '../../services';
 import {createBackgroundTasks} from '../../services/backgroundTasks';
 import {createObservableValue} from '../../services/observableValue';
+import {
+  createTestCamera,
+  createTestImages,
+  createTestPhotoLibrary,
+} from './testCamera';
 import {createTestDatabases} from './testDatabase';
 import {createTestFiles} from './testFiles';
 
@@ -67,6 +72,7 @@ function createSystemMocks() {
     haptics: {play: jest.fn()},
     links,
     locale: {
+      getDecimalSeparator: jest.fn(() => '.'),
       getLanguageCodes: jest.fn(() => ['en']),
       getTimeZone: jest.fn(() => 'America/Chicago'),
     },
@@ -98,9 +104,11 @@ export function createTestServices({
     ...createSystemMocks(),
     appLifecycle: {getStatus: appStatus.get, subscribe: appStatus.subscribe},
     backgroundFetch: {subscribe: backgroundTasks.subscribe},
+    camera: createTestCamera(disk),
     config: {apiUrl: 'https://ronda.test', appVersion: '1.0.0'},
     connectivity: {isOnline: isOnline.get, subscribe: isOnline.subscribe},
     files,
+    images: createTestImages(disk),
     keychain: {
       getToken: async () => storedToken.get(),
       setToken: async (newToken: string) => storedToken.set(newToken),
@@ -112,6 +120,7 @@ export function createTestServices({
         fix: TEST_LOCATION_FIX,
       })),
     },
+    photoLibrary: createTestPhotoLibrary(),
     createBilling: () => billing,
     createDatabaseAdapter,
     DateTimePicker: TestDateTimePicker,

@@ -82,7 +82,7 @@ export function createTestFiles(directory: string) {
     computeSha256: async file =>
       createHash('sha256').update(readFile(file)).digest('hex'),
     readHeader: async (file, byteCount) =>
-      readFile(file).toString('latin1', 0, byteCount),
+      Uint8Array.from(readFile(file).subarray(0, byteCount)),
     list: async parent => listFiles(parent),
     getFreeSpace: async () => (isStorageFull ? 0 : FREE_SPACE_BYTES),
     getUri: file => `file://${getAbsolutePath(file)}`,
