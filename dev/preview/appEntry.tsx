@@ -1,0 +1,26 @@
+import {createRoot} from 'react-dom/client';
+import {App} from '../../src/App';
+import {createDeviceControls} from '../standIns/deviceControls';
+import {updateDeviceState} from '../standIns/deviceState';
+import {loadFileStore} from '../standIns/fileStore';
+import {installSignalSimulation} from '../standIns/network';
+import {createStandInServices} from '../standIns/services';
+
+async function launchApp(): Promise<void> {
+  const apiUrl = new URLSearchParams(window.location.search).get('apiUrl');
+  if (apiUrl === null) {
+    throw new Error('The page URL lacks the apiUrl query parameter');
+  }
+  window.rondaDevice = createDeviceControls(apiUrl);
+  updateDeviceState({appStatus: 'active'});
+  installSignalSimulation();
+  await Promise.all([
+    loadFileStore(),
+    ...Array.from(document.fonts, font => font.load()),
+  ]);
+  createRoot(document.getElementById('root')!).render(
+    <App services={createStandInServices(apiUrl)} />,
+  );
+}
+
+void launchApp();
