@@ -1,5 +1,6 @@
 """Fixtures that run the real server on a database, task queue and SMTP server of its own."""
 
+import socket
 from uuid import uuid4
 
 import httpx
@@ -63,6 +64,14 @@ def database(settings):
 def mailbox(database, smtp_server):
     smtp_server.handler = Mailbox()
     return smtp_server.handler
+
+
+@pytest.fixture
+def closed_port():
+    """A loopback port that the test holds and that refuses connections."""
+    with socket.socket() as reservation:
+        reservation.bind((servers.LOOPBACK_HOST, 0))
+        yield reservation.getsockname()[1]
 
 
 @pytest.fixture(scope="session")

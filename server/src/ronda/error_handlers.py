@@ -13,9 +13,11 @@ from starlette.exceptions import HTTPException
 
 from ronda.errors import ApiError, ErrorBody, ErrorCode, describe_validation_errors
 
+# A "model" entry would take each route's own media type, but errors are JSON on every route.
+_ERROR_CONTENT = {"application/json": {"schema": {"$ref": "#/components/schemas/ErrorBody"}}}
 ERROR_RESPONSES: dict[int | str, dict[str, Any]] = {
-    "4XX": {"model": ErrorBody},
-    "5XX": {"model": ErrorBody},
+    "4XX": {"content": _ERROR_CONTENT},
+    "5XX": {"content": _ERROR_CONTENT},
 }
 
 _ERROR_CODES_BY_STATUS: dict[int, ErrorCode] = {

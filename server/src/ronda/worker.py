@@ -23,6 +23,8 @@ def _build_configuration() -> dict[str, Any]:
         "broker_transport_options": {"socket_connect_timeout": BROKER_TIMEOUT_SECONDS},
         "task_default_queue": settings.task_queue,
         "task_ignore_result": True,
+        # A short task must not wait in the prefetch buffer behind a long one.
+        "worker_prefetch_multiplier": 1,
         "worker_enable_remote_control": False,
         # Periodic tasks are idempotent, so beat needs no schedule file and may run in every worker.
         "beat_scheduler": "celery.beat:Scheduler",

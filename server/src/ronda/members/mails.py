@@ -28,8 +28,8 @@ _TEXTS = {
         "email": "Correo",
         "admin": "Administrador",
         "manager": "Gerente",
-        "viewer": "Observador",
-        "field": "Personal de campo",
+        "viewer": "Solo lectura",
+        "field": "Cuadrilla",
         "invitation_heading": "{name} le invitó a {company}",
         "invitation_body": "Abra la aplicación Ronda e inicie sesión o cree una cuenta con el "
         "correo de abajo. Ahí encontrará su invitación.",
