@@ -15,7 +15,7 @@ function sanitizeFileName(fileName: string): string {
     .replace(/^[. ]+/, '');
   const extension = /\.\w{1,8}$/.exec(safeName)?.[0] ?? '';
   const stem = safeName.slice(0, safeName.length - extension.length);
-  return [...stem].slice(0, MAX_STEM_LENGTH).join('') + extension;
+  return [...stem].slice(0, MAX_STEM_LENGTH).join('').trim() + extension;
 }
 
 export const nativeShare: Share = {
