@@ -44,7 +44,7 @@ export function useSubmitForm<Values extends FieldValues>({
     defaultValues,
   });
   const [submitError, setSubmitError] = useState<unknown>(null);
-  const isRequestPending = useRef(false);
+  const isSubmitPending = useRef(false);
 
   function reportError(error: unknown): void {
     const code = getErrorCode(error);
@@ -60,19 +60,23 @@ export function useSubmitForm<Values extends FieldValues>({
     }
   }
 
-  async function submitValues(values: Values): Promise<void> {
-    if (isRequestPending.current) {
+  function submitForm(): void {
+    if (isSubmitPending.current) {
       return;
     }
-    isRequestPending.current = true;
+    isSubmitPending.current = true;
     setSubmitError(null);
-    await onSubmit(values).catch(reportError);
-    isRequestPending.current = false;
+    const validateAndSubmit = form.handleSubmit(values =>
+      onSubmit(values).catch(reportError),
+    );
+    void validateAndSubmit().finally(() => {
+      isSubmitPending.current = false;
+    });
   }
 
   return {
     ...form,
-    submit: () => form.handleSubmit(submitValues)(),
+    submit: submitForm,
     isSubmitting: form.formState.isSubmitting,
     isDirty: form.formState.isDirty,
     submitError,

@@ -13,6 +13,8 @@ const CONTENT_COLORS = {
   danger: colors.textOnAccent,
   dangerSecondary: colors.danger,
   dashed: colors.accentText,
+  /** Looks disabled, but takes a press in order to show what blocks it. */
+  blocked: tones.gray.text,
 };
 
 export interface Action {
@@ -44,7 +46,7 @@ export function Button({
   isLoading = false,
   accessibleName,
 }: Props): ReactElement {
-  const color = isDisabled ? tones.gray.text : CONTENT_COLORS[variant];
+  const color = CONTENT_COLORS[isDisabled ? 'blocked' : variant];
   return (
     <Touchable
       aria-label={accessibleName}
@@ -54,7 +56,7 @@ export function Button({
       onPress={() => onPress()}
       style={[
         styles.button,
-        isDisabled && variant !== 'text' ? styles.disabled : styles[variant],
+        isDisabled && variant !== 'text' ? styles.blocked : styles[variant],
         isCompact && styles.compact,
         isFlexible && styles.flexible,
       ]}>
@@ -90,7 +92,7 @@ const styles = StyleSheet.create({
   },
   compact: {minHeight: sizes.touch},
   flexible: {flex: 1, paddingHorizontal: spacing.sm},
-  disabled: {backgroundColor: colors.disabled},
+  blocked: {backgroundColor: colors.disabled},
   primary: {backgroundColor: colors.accent, boxShadow: shadows.accent},
   secondary: {
     backgroundColor: colors.surface,

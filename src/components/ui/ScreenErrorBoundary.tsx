@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {ErrorBoundary} from 'react-error-boundary';
+import {ErrorBoundary, type FallbackProps} from 'react-error-boundary';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Button} from './Button';
@@ -20,29 +20,28 @@ export function ScreenErrorBoundary({
   children,
 }: Props): ReactElement {
   const {t} = useTranslation();
+
+  function renderFallback({resetErrorBoundary}: FallbackProps): ReactElement {
+    return (
+      <Screen>
+        <ScreenScrollView contentContainerStyle={styles.content}>
+          <EmptyState
+            icon="triangleAlert"
+            tone="red"
+            title={t('common.crash.title')}
+            message={t('common.crash.message')}
+            action={{label: t('common.retry'), onPress: resetErrorBoundary}}
+          />
+          {onBack && (
+            <Button variant="text" label={t('common.back')} onPress={onBack} />
+          )}
+        </ScreenScrollView>
+      </Screen>
+    );
+  }
+
   return (
-    <ErrorBoundary
-      onError={onError}
-      fallbackRender={({resetErrorBoundary}) => (
-        <Screen>
-          <ScreenScrollView contentContainerStyle={styles.content}>
-            <EmptyState
-              icon="triangleAlert"
-              tone="red"
-              title={t('common.crash.title')}
-              message={t('common.crash.message')}
-              action={{label: t('common.retry'), onPress: resetErrorBoundary}}
-            />
-            {onBack && (
-              <Button
-                variant="text"
-                label={t('common.back')}
-                onPress={onBack}
-              />
-            )}
-          </ScreenScrollView>
-        </Screen>
-      )}>
+    <ErrorBoundary onError={onError} fallbackRender={renderFallback}>
       {children}
     </ErrorBoundary>
   );

@@ -1,0 +1,231 @@
+import {fireEvent, render, screen} from '@testing-library/react-native';
+import {AxiosError} from 'axios';
+import type {ComponentProps, ReactElement} from 'react';
+import {ServicesContext} from '../../services';
+import {fillField, pressButton, pressRole} from '../../testing/interactions';
+import {createTestServices} from '../../testing/services';
+import {
+  Button,
+  DateField,
+  DateRangeSheet,
+  List,
+  MenuSheet,
+  MultiSelectSheet,
+  ScreenErrorBoundary,
+  SelectField,
+  showToast,
+  Text,
+  ToastHost,
+  useDisclosure,
+} from '.';
+
+const TRADES = [
+  'Carpet',
+  'Concrete',
+  'Drywall',
+  'Eléctrico',
+  'Framing',
+  'Paint',
+  'Plumbing',
+  'Roofing',
+  'Tile',
+].map(label => ({value: label, label}));
+
+function renderPart(part: ReactElement) {
+  return render(
+    <ServicesContext value={createTestServices()}>
+      <ToastHost />
+      {part}
+    </ServicesContext>,
+  );
+}
+
+function confirmDate(date: Date) {
+  return fireEvent(screen.getByTestId('date-time-picker'), 'confirm', date);
+}
+
+describe('Button', () => {
+  it('ignores presses while loading', async () => {
+    const onPress = jest.fn();
+    await renderPart(<Button label="Save" isLoading onPress={onPress} />);
+
+    await pressButton('Save');
+
+    expect(onPress).not.toHaveBeenCalled();
+  });
+});
+
+describe('List', () => {
+  function renderList(props: Partial<ComponentProps<typeof List<string>>>) {
+    return renderPart(
+      <List<string>
+        items={[]}
+        renderItem={({item}) => <Text>{item}</Text>}
+        emptyState={{icon: 'users', title: 'No customers yet'}}
+        {...props}
+      />,
+    );
+  }
+
+  it('shows a skeleton while loading', async () => {
+    await renderList({items: undefined});
+
+    expect(
+      screen.getByRole('progressbar', {name: 'Loading'}),
+    ).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Oak Homes', {items: ['Oak Homes']}],
+    ['No customers yet', {}],
+    ['No matches', {isFiltered: true}],
+    ['No signal', {error: new AxiosError('Network Error')}],
+    ['This didn’t load', {error: new Error('Query failed')}],
+  ])('shows "%s"', async (expectedText, props) => {
+    await renderList(props);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+});
+
+describe('sheets', () => {
+  it('runs a menu item only after the menu has closed', async () => {
+    const visibilityAtPress: boolean[] = [];
+    let isMenuVisible = false;
+    function Menu() {
+      const menu = useDisclosure();
+      isMenuVisible = menu.isVisible;
+      const items = [
+        {label: 'Share', onPress: () => visibilityAtPress.push(isMenuVisible)},
+      ];
+      return (
+        <>
+          <Button label="Open" onPress={menu.open} />
+          <MenuSheet
+            title="Visit"
+            items={items}
+            isVisible={menu.isVisible}
+            onClose={menu.close}
+          />
+        </>
+      );
+    }
+    await renderPart(<Menu />);
+
+    await pressButton('Open');
+    await pressButton('Share');
+
+    expect(visibilityAtPress).toEqual([false]);
+  });
+
+  it('searches options ignoring case and accents', async () => {
+    await renderPart(
+      <SelectField
+        label="Trade"
+        options={TRADES}
+        value={null}
+        onChange={jest.fn()}
+      />,
+    );
+
+    await pressButton('Trade');
+    await fillField('Search', 'ELEC');
+
+    expect(screen.getByRole('radio')).toHaveTextContent('Eléctrico');
+  });
+
+  it('unchecks one of several selected options', async () => {
+    const onChange = jest.fn();
+    await renderPart(
+      <MultiSelectSheet
+        isVisible
+        onClose={jest.fn()}
+        title="Trades"
+        options={TRADES}
+        values={['Paint', 'Tile']}
+        onChange={onChange}
+      />,
+    );
+
+    await pressRole('checkbox', 'Paint');
+
+    expect(onChange).toHaveBeenCalledWith(['Tile']);
+  });
+
+  it('keeps an Undo toast that was shown as its sheet closed', async () => {
+    const onUndo = jest.fn();
+    await renderPart(
+      <SelectField
+        label="Trade"
+        options={TRADES}
+        value={null}
+        onChange={() => showToast({message: 'Changed', onUndo})}
+      />,
+    );
+    await pressButton('Trade');
+    await pressRole('radio', 'Paint');
+
+    await pressButton('Undo');
+
+    expect(onUndo).toHaveBeenCalledTimes(1);
+    expect(screen.queryByText('Changed')).toBeNull();
+  });
+});
+
+describe('dates', () => {
+  it('reports the local day of a date picked late at night', async () => {
+    const onChange = jest.fn();
+    await renderPart(
+      <DateField label="Due" value={null} onChange={onChange} />,
+    );
+
+    await pressButton('Due');
+    await confirmDate(new Date(2027, 0, 8, 23, 30));
+
+    expect(onChange).toHaveBeenCalledWith('2027-01-08');
+  });
+
+  it('moves the end of a range with a start that passes it', async () => {
+    const onChange = jest.fn();
+    await renderPart(
+      <DateRangeSheet
+        isVisible
+        onClose={jest.fn()}
+        value={{start: '2027-01-01', end: '2027-01-05'}}
+        onChange={onChange}
+      />,
+    );
+
+    await pressButton('From: Jan 1, 2027');
+    await confirmDate(new Date(2027, 0, 8));
+
+    expect(onChange).toHaveBeenCalledWith({
+      start: '2027-01-08',
+      end: '2027-01-08',
+    });
+  });
+});
+
+describe('ScreenErrorBoundary', () => {
+  it('renders its screen again on retry', async () => {
+    const consoleError = jest.spyOn(console, 'error').mockImplementation();
+    let isFailing = true;
+    function FailingScreen() {
+      if (isFailing) {
+        throw new Error('Render failed');
+      }
+      return <Text>Visits</Text>;
+    }
+    await renderPart(
+      <ScreenErrorBoundary>
+        <FailingScreen />
+      </ScreenErrorBoundary>,
+    );
+    consoleError.mockRestore();
+    isFailing = false;
+
+    await pressButton('Try again');
+
+    expect(screen.getByText('Visits')).toBeOnTheScreen();
+  });
+});

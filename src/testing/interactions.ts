@@ -1,0 +1,13 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+
+export async function pressRole(role: string, name: string | RegExp) {
+  await fireEvent.press(await screen.findByRole(role, {name}));
+}
+
+export function pressButton(name: string | RegExp) {
+  return pressRole('button', name);
+}
+
+export async function fillField(label: string | RegExp, text: string) {
+  await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
