@@ -33,9 +33,18 @@ export class Batch {
     ids.forEach(id => this.deleteRow(table, id));
   }
 
+  getPutRows<Row extends BaseRow>(table: Table<Row>): Row[] {
+    const rows = this.rowsByTable.get(table)?.values() ?? [];
+    return [...rows].filter(row => row !== null) as Row[];
+  }
+
   getPutIds(table: Table<BaseRow>): string[] {
-    const rows = this.rowsByTable.get(table) ?? [];
-    return [...rows].flatMap(([id, row]) => (row ? [id] : []));
+    return this.getPutRows(table).map(row => row.id);
+  }
+
+  /** Returns the ids of the rows that are put or deleted. */
+  getChangedIds(table: Table<BaseRow>): string[] {
+    return [...(this.rowsByTable.get(table)?.keys() ?? [])];
   }
 
   /** Reads rows as they will be once this batch is committed. */

@@ -1,25 +1,22 @@
 import {Database, Model, Q} from '@nozbe/watermelondb';
 import type {DatabaseAdapter, Query} from '@nozbe/watermelondb';
+import pLimit from 'p-limit';
 import {distinctUntilChanged, filter, map, scan, Subject} from 'rxjs';
 import type {Observable} from 'rxjs';
 import {Batch} from './Batch';
+import {isSameResult} from './isSameResult';
 import {refetchOnChange} from './refetchOnChange';
-import type {BaseRow, StoredRow, Table} from './table';
+import type {BaseRow, Table} from './table';
 
-interface Snapshot<Row> {
-  storedRow: StoredRow;
-  row: Row;
-}
-
-function isSameStoredRow(left: StoredRow, right: StoredRow): boolean {
-  return Object.keys(left).every(key => left[key] === right[key]);
-}
-
-function hasSameItems<Item>(left: Item[], right: Item[]): boolean {
-  return (
-    left.length === right.length &&
-    left.every((item, index) => item === right[index])
-  );
+function reuseUnchangedRows<Row extends BaseRow>(
+  previousRows: Row[],
+  rows: Row[],
+): Row[] {
+  const previousById = new Map(previousRows.map(row => [row.id, row]));
+  return rows.map(row => {
+    const previousRow = previousById.get(row.id);
+    return previousRow && isSameResult(previousRow, row) ? previousRow : row;
+  });
 }
 
 /**
@@ -31,6 +28,8 @@ function hasSameItems<Item>(left: Item[], right: Item[]): boolean {
 export class LocalDatabase {
   private readonly watermelon: Database;
   private readonly changedTableNames = new Subject<Set<string>>();
+  /** WatermelonDB's own queue advances on a timer, which can pause in the background. */
+  private readonly runExclusively = pLimit(1);
 
   constructor(adapter: DatabaseAdapter) {
     const modelClasses = Object.keys(adapter.schema.tables).map(
@@ -91,7 +90,7 @@ export class LocalDatabase {
     return this.buildQuery(table, clauses).fetchCount();
   }
 
-  /** Emits the result of `fetchResult` now and after each write to one of `tables`. */
+  /** Emits the result of `fetchResult` now, and whenever a write to `tables` changes it. */
   observeResult<Result>(
     tables: Table<BaseRow>[],
     fetchResult: () => Promise<Result>,
@@ -99,7 +98,9 @@ export class LocalDatabase {
     const changes = this.changedTableNames.pipe(
       filter(names => tables.some(table => names.has(table.schema.name))),
     );
-    return refetchOnChange(changes, fetchResult).pipe(distinctUntilChanged());
+    return refetchOnChange(changes, fetchResult).pipe(
+      distinctUntilChanged<Result>(isSameResult),
+    );
   }
 
   /** An unchanged row keeps its identity between emissions, which suits `memo`. */
@@ -107,26 +108,9 @@ export class LocalDatabase {
     table: Table<Row>,
     ...clauses: Q.Clause[]
   ): Observable<Row[]> {
-    const query = this.buildQuery(table, clauses);
-    return this.observeResult<StoredRow[]>([table], () =>
-      query.unsafeFetchRaw(),
-    ).pipe(
-      scan((previousSnapshots, storedRows) => {
-        const snapshots = new Map<string, Snapshot<Row>>();
-        for (const storedRow of storedRows) {
-          const previous = previousSnapshots.get(storedRow.id);
-          snapshots.set(
-            storedRow.id,
-            previous && isSameStoredRow(previous.storedRow, storedRow)
-              ? previous
-              : {storedRow, row: table.decodeRow(storedRow)},
-          );
-        }
-        return snapshots;
-      }, new Map<string, Snapshot<Row>>()),
-      map(snapshots => Array.from(snapshots.values(), ({row}) => row)),
-      distinctUntilChanged(hasSameItems),
-    );
+    return this.observeResult([table], () =>
+      this.fetchRows(table, ...clauses),
+    ).pipe(scan<Row[]>(reuseUnchangedRows));
   }
 
   observeRow<Row extends BaseRow>(
@@ -152,7 +136,7 @@ export class LocalDatabase {
   writeBatch<Result>(
     fillBatch: (batch: Batch) => Result | Promise<Result>,
   ): Promise<Result> {
-    return this.watermelon.write(async () => {
+    return this.runExclusively(async () => {
       const batch = new Batch(this);
       const result = await fillBatch(batch);
       const operations = await batch.buildOperations();
@@ -167,7 +151,10 @@ export class LocalDatabase {
   }
 
   deleteAllRows(): Promise<void> {
-    return this.watermelon.write(() => this.watermelon.unsafeResetDatabase());
+    const {watermelon} = this;
+    return this.runExclusively(() =>
+      watermelon.write(() => watermelon.unsafeResetDatabase()),
+    );
   }
 
   private buildQuery(table: Table<BaseRow>, clauses: Q.Clause[]): Query<Model> {

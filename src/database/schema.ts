@@ -3,10 +3,12 @@ import {companiesTable} from './companies/table';
 import {customersTable, sitesTable} from './customers/table';
 import {draftsTable} from './drafts/table';
 import {followUpsTable} from './followUps/table';
+import {formDraftsTable} from './formDrafts/table';
 import {formsTable, formVersionsTable} from './forms/table';
 import {mediaTables} from './media/tables';
 import {membersTable} from './members/table';
 import {migrations} from './migrations';
+import {nextStepsTable} from './nextSteps/table';
 import {pullStatesTable} from './pullStates/table';
 import {settingsTable} from './settings';
 import {syncOpsTable} from './syncOps/table';
@@ -17,9 +19,11 @@ const TABLES = [
   customersTable,
   draftsTable,
   followUpsTable,
+  formDraftsTable,
   formsTable,
   formVersionsTable,
   membersTable,
+  nextStepsTable,
   pullStatesTable,
   settingsTable,
   sitesTable,

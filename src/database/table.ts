@@ -27,6 +27,13 @@ export interface Table<Row extends BaseRow> {
   decodeRow(storedRow: StoredRow): Row;
 }
 
+const storedRows = new WeakMap<object, StoredRow>();
+
+/** Returns the stored form of a row that was read from the database. */
+export function getStoredRow(row: object): StoredRow | undefined {
+  return storedRows.get(row);
+}
+
 /** Defines `key` so that `json` is parsed on first access, and only once. */
 function defineLazyProperty(row: object, key: string, json: string): void {
   let value: unknown;
@@ -80,6 +87,7 @@ export function defineTable<Row extends BaseRow>(options: {
         row[key] = type === 'boolean' ? Boolean(value) : value;
       }
     }
+    storedRows.set(row, storedRow);
     return row as BaseRow as Row;
   }
 

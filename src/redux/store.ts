@@ -1,11 +1,13 @@
 import {combineSlices, configureStore} from '@reduxjs/toolkit';
 import {connectivitySlice} from './connectivity/slice';
 import {currentCompanySlice} from './currentCompany/slice';
+import {formEditorSlice} from './formEditor/slice';
 import {sessionSlice} from './session/slice';
 
 const rootReducer = combineSlices(
   connectivitySlice,
   currentCompanySlice,
+  formEditorSlice,
   sessionSlice,
 );
 

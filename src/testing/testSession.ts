@@ -34,6 +34,8 @@ export interface TestSession extends TestPhone {
   session: Session;
   /** Stores records as the pull does. */
   receiveChanges(page: Partial<ChangePage>, companyId?: string): Promise<void>;
+  /** Goes online and waits for one sync. */
+  syncNow(): Promise<void>;
   /** Stops the app, and starts it offline on the same files and keychain. */
   restartApp(): Promise<TestSession>;
 }
@@ -99,6 +101,10 @@ async function restoreSession(phone: TestPhone): Promise<TestSession> {
     session,
     receiveChanges: (page, companyId = COMPANY_ID) =>
       storeChangePage(session.database, companyId, buildChangePage(page)),
+    syncNow() {
+      phone.services.device.setOnline(true);
+      return session.sync.runNow();
+    },
     restartApp: async () => restoreSession(await restartPhone(phone)),
   };
 }

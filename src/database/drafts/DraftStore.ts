@@ -69,6 +69,8 @@ export class DraftStore {
   /** Call this once the deletion of the draft's row is committed. */
   closeDraft(draftId: string): void {
     this.subjects.get(draftId)?.next(null);
+    // This also covers a load that is still in progress.
+    this.subjects.set(draftId, new BehaviorSubject<VisitDraft | null>(null));
   }
 
   private async loadSubject(draftId: string): Promise<DraftSubject> {

@@ -5,6 +5,7 @@ import type {FormDefinition} from '../../types';
 import type {Batch, BatchExtension} from '../Batch';
 import {formVersionsTable} from '../forms/table';
 import type {LocalDatabase} from '../LocalDatabase';
+import {isSameJson} from '../syncedRecords/edits';
 import {getBaseRevision} from '../syncedRecords/syncedRow';
 import {queueOperations} from '../syncOps/queueOperations';
 import type {OperationInput} from '../syncOps/queueOperations';

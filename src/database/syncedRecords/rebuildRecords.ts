@@ -4,6 +4,7 @@ import {customerEntity, siteEntity} from '../customers/entity';
 import {followUpEntity} from '../followUps/entity';
 import {formEntity} from '../forms/entity';
 import {memberEntity} from '../members/entity';
+import {updateNextSteps} from '../nextSteps/updateNextSteps';
 import {visitEntity} from '../visits/entity';
 import {rebuildEntity} from './rebuildEntity';
 import type {AnyEntity} from './rebuildEntity';
@@ -27,4 +28,5 @@ export async function rebuildRecords(
   for (const entity of ENTITIES) {
     await rebuildEntity(batch, entity, update);
   }
+  await updateNextSteps(batch, update.pulled);
 }

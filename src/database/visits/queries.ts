@@ -28,14 +28,6 @@ export interface FailedQuestion {
   failureCount: number;
 }
 
-export interface NextStepFilter extends Pick<
-  VisitFilter,
-  'companyId' | 'userId' | 'customerId'
-> {
-  /** A calendar date. Leaves out the steps that are due later or have no date. */
-  dueBy?: string;
-}
-
 export const VISIT_ITEM_TABLES = [visitsTable, customersTable, sitesTable];
 
 async function fetchVisits(
@@ -158,42 +150,5 @@ export function observeMostFailedQuestions(
     return questions
       .sort((left, right) => right.failureCount - left.failureCount)
       .slice(0, limit);
-  });
-}
-
-function compareNextStepDates(left: VisitRow, right: VisitRow): number {
-  const undated = '9999';
-  return (left.nextStepDate ?? undated).localeCompare(
-    right.nextStepDate ?? undated,
-  );
-}
-
-/**
- * Emits the visits whose next step is open, earliest date first. A step is open
- * until its customer has a later visit on a form that asks for a next step.
- */
-export function observeNextSteps(
-  database: LocalDatabase,
-  {companyId, customerId, userId, dueBy}: NextStepFilter,
-): Observable<VisitListItem[]> {
-  return database.observeResult(VISIT_ITEM_TABLES, async () => {
-    const visits = await fetchVisits(
-      database,
-      {companyId, customerId},
-      Q.where('asksNextStep', true),
-    );
-    const latestVisits = new Map(
-      visits
-        .reverse()
-        .map(visit => [customerId ?? visit.customerId ?? visit.id, visit]),
-    );
-    const openVisits = [...latestVisits.values()].filter(
-      visit =>
-        visit.nextStep !== null &&
-        (!userId || visit.userId === userId) &&
-        (!dueBy ||
-          (visit.nextStepDate !== null && visit.nextStepDate <= dueBy)),
-    );
-    return buildVisitItems(database, openVisits.sort(compareNextStepDates));
   });
 }

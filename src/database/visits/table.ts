@@ -49,8 +49,8 @@ export const visitsTable = defineTable<VisitRow>({
   indexes: [
     ['companyId', ...FILTER_COLUMNS, 'searchText', 'customerId', 'siteId'],
     ['companyId', 'hasBadResult', ...FILTER_COLUMNS],
-    ['companyId', 'asksNextStep', ...FILTER_COLUMNS],
     ['companyId', 'customerId', 'submittedAt'],
+    ['customerId', 'asksNextStep', 'submittedAt'],
     ['companyId', 'siteId', 'submittedAt'],
   ],
 });
