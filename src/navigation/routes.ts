@@ -3,6 +3,7 @@ import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {AuthRoutes} from '../screens/auth/routes';
 import type {CameraRoutes} from '../screens/camera/routes';
 import type {CompanyRoutes} from '../screens/companies/routes';
+import type {FormBuilderRoutes} from '../screens/formBuilder/routes';
 import type {PhotoRoutes} from '../screens/photos/routes';
 import type {RunnerRoutes} from '../screens/runner/routes';
 import type {SettingsRoutes} from '../screens/settings/routes';
@@ -15,6 +16,7 @@ export type TabRoutes = {
 export type RootRoutes = AuthRoutes &
   CameraRoutes &
   CompanyRoutes &
+  FormBuilderRoutes &
   PhotoRoutes &
   RunnerRoutes &
   SettingsRoutes &

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {cameraScreens} from '../screens/camera/navigator';
 import {companyScreens} from '../screens/companies/navigator';
+import {formBuilderScreens} from '../screens/formBuilder/navigator';
 import {photoScreens} from '../screens/photos/navigator';
 import {runnerScreens} from '../screens/runner/navigator';
 import {settingsScreens} from '../screens/settings/navigator';
@@ -10,6 +11,7 @@ import {syncStatusScreens} from '../screens/syncStatus/navigator';
 export const SCREEN_GROUPS: Record<string, ReactElement> = {
   cameraScreens,
   companyScreens,
+  formBuilderScreens,
   photoScreens,
   runnerScreens,
   settingsScreens,

@@ -1,4 +1,5 @@
 import {yupResolver} from '@hookform/resolvers/yup';
+import {useNavigation} from '@react-navigation/native';
 import {useRef, useState} from 'react';
 import {
   type DefaultValues,
@@ -15,6 +16,8 @@ interface Options<Values extends FieldValues> {
   schema: ObjectSchema<Values>;
   defaultValues: NoInfer<DefaultValues<Values>>;
   onSubmit: (values: NoInfer<Values>) => Promise<unknown>;
+  /** Runs after `onSubmit`, unless the user has left the screen meanwhile. */
+  onSuccess?: (values: NoInfer<Values>) => void;
   /** Refusals to show beside a field. `message` defaults to the code's translation. */
   fieldErrors?: Partial<
     Record<
@@ -37,12 +40,14 @@ export function useSubmitForm<Values extends FieldValues>({
   schema,
   defaultValues,
   onSubmit,
+  onSuccess,
   fieldErrors,
 }: Options<Values>): UseFormReturn<Values> & SubmitState {
   const form = useForm<Values>({
     resolver: yupResolver(schema as AnyObjectSchema),
     defaultValues,
   });
+  const navigation = useNavigation();
   const [submitError, setSubmitError] = useState<unknown>(null);
   const isSubmitPending = useRef(false);
 
@@ -60,6 +65,13 @@ export function useSubmitForm<Values extends FieldValues>({
     }
   }
 
+  async function submitValues(values: Values): Promise<void> {
+    await onSubmit(values);
+    if (navigation.isFocused()) {
+      onSuccess?.(values);
+    }
+  }
+
   function submitForm(): void {
     if (isSubmitPending.current) {
       return;
@@ -67,7 +79,7 @@ export function useSubmitForm<Values extends FieldValues>({
     isSubmitPending.current = true;
     setSubmitError(null);
     const validateAndSubmit = form.handleSubmit(values =>
-      onSubmit(values).catch(reportError),
+      submitValues(values).catch(reportError),
     );
     void validateAndSubmit().finally(() => {
       isSubmitPending.current = false;

@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
-import {colors, spacing} from '../../theme';
+import {colors} from '../../theme';
 import type {Tone} from '../../types';
 import {Column, Heading, type IconName, IconTile, Row, Text} from '../ui';
 
@@ -14,7 +13,7 @@ interface Props {
 /** Explains a form, at the top of its card. */
 export function FormIntro({icon, tone, title, message}: Props): ReactElement {
   return (
-    <Column gap="md" style={styles.intro}>
+    <Column gap="md">
       <Row gap="md">
         <IconTile icon={icon} tone={tone} />
         <Heading title={title} />
@@ -23,7 +22,3 @@ export function FormIntro({icon, tone, title, message}: Props): ReactElement {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  intro: {marginBottom: spacing.xs},
-});

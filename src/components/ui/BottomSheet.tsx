@@ -1,12 +1,13 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {colors, spacing} from '../../theme';
 import {Heading} from './Heading';
 import {IconButton} from './IconButton';
 import {Overlay, type OverlayProps} from './Overlay';
 import {Row} from './Row';
 import {SheetPanel} from './SheetPanel';
+import {SheetScrollView} from './SheetScrollView';
 
 export interface SheetProps extends OverlayProps {
   title: string;
@@ -19,6 +20,8 @@ interface Props extends SheetProps {
   headerRight?: ReactNode;
   /** A row that stays in view below the scrolling content. */
   footer?: ReactNode;
+  /** A new value remounts the content, scrolled to the top. */
+  contentKey?: string;
   children?: ReactNode;
 }
 
@@ -28,6 +31,7 @@ export function BottomSheet({
   header,
   headerRight,
   footer,
+  contentKey,
   children,
   ...overlayProps
 }: Props): ReactElement {
@@ -52,11 +56,7 @@ export function BottomSheet({
         isVisible={isVisible}
         onClose={onClose}
         header={header ?? titleRow}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
+        <SheetScrollView key={contentKey}>{children}</SheetScrollView>
         {footer ? <Row style={styles.footer}>{footer}</Row> : null}
       </SheetPanel>
     </Overlay>
@@ -65,7 +65,6 @@ export function BottomSheet({
 
 const styles = StyleSheet.create({
   titleRow: {marginRight: -spacing.md},
-  content: {padding: spacing.lg, paddingTop: spacing.sm, gap: spacing.md},
   footer: {
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.xs,

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View, type ViewProps} from 'react-native';
-import {colors, spacing} from '../../theme';
+import {colors, type Spacing, spacing} from '../../theme';
 import {surfaces} from './surfaces';
 import {Touchable} from './Touchable';
 
@@ -10,18 +10,21 @@ interface Props extends ViewProps {
   label?: string;
   /** Outlines the card in red. */
   isAlert?: boolean;
+  gap?: Spacing;
 }
 
 export function Card({
   onPress,
   label,
   isAlert,
+  gap = 'md',
   style,
   ...viewProps
 }: Props): ReactElement {
   const cardStyle = [
     surfaces.card,
     styles.content,
+    {gap: spacing[gap]},
     isAlert && styles.alert,
     style,
   ];
@@ -38,6 +41,6 @@ export function Card({
 }
 
 const styles = StyleSheet.create({
-  content: {padding: spacing.lg, gap: spacing.md},
+  content: {padding: spacing.lg},
   alert: {borderColor: colors.dangerBorder},
 });

@@ -15,6 +15,7 @@ export const syncStatus = {
   retryMessage: 'Ronda couldn’t finish sending and will keep trying by itself.',
   nextRetry: 'Next try: {{time}}',
   staysSafe: 'It stays safe on this phone.',
+  unnamedRecord: 'Your work',
   answersSent: 'Answers sent',
   photoProgress_one: '{{sentCount}} of 1 photo',
   photoProgress_other: '{{sentCount}} of {{count}} photos',

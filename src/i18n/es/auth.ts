@@ -34,7 +34,7 @@ export const auth: Translation<typeof english> = {
     resent: 'Código nuevo enviado',
   },
   expired: {
-    title: 'Inicie sesión de nuevo',
+    title: 'Iniciar sesión de nuevo',
     heading: 'Su sesión terminó',
     message:
       'Su trabajo está guardado en este teléfono. Se enviará en cuanto inicie sesión.',

@@ -18,6 +18,7 @@ export const syncStatus: Translation<typeof english> = {
     'Ronda no pudo terminar el envío y seguirá intentando por su cuenta.',
   nextRetry: 'Próximo intento: {{time}}',
   staysSafe: 'Sigue guardado en este teléfono.',
+  unnamedRecord: 'Su trabajo',
   answersSent: 'Respuestas enviadas',
   photoProgress_one: '{{sentCount}} de 1 foto',
   photoProgress_other: '{{sentCount}} de {{count}} fotos',

@@ -21,10 +21,8 @@ export function ForgotPasswordScreen({
   const form = useSubmitForm({
     schema,
     defaultValues: {email: route.params.email},
-    onSubmit: async ({email}) => {
-      await sessionManager.requestReset({email});
-      navigation.navigate('ResetPassword', {email});
-    },
+    onSubmit: sessionManager.requestReset,
+    onSuccess: ({email}) => navigation.navigate('ResetPassword', {email}),
   });
 
   return (
@@ -33,7 +31,7 @@ export function ForgotPasswordScreen({
       form={form}
       submitLabel={t('auth.reset.sendCode')}
       confirmsDiscard={false}>
-      <Card>
+      <Card gap="lg">
         <FormIntro
           icon="keyRound"
           title={t('auth.reset.emailTitle')}

@@ -29,8 +29,8 @@ export function ResetPasswordScreen({
       invalidCode: {name: 'code'},
       passwordTooLong: {name: 'password'},
     },
-    onSubmit: async values => {
-      await sessionManager.confirmReset({email, ...values});
+    onSubmit: values => sessionManager.confirmReset({email, ...values}),
+    onSuccess: () => {
       if (isRenewingSession) {
         navigation.popToTop();
       }
@@ -43,7 +43,7 @@ export function ResetPasswordScreen({
       form={form}
       submitLabel={t('auth.reset.submit')}
       confirmsDiscard={false}>
-      <Card>
+      <Card gap="lg">
         <FormIntro
           icon="mail"
           title={t('auth.code.title')}

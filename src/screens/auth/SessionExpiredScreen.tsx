@@ -21,10 +21,8 @@ export function SessionExpiredScreen({
     fieldErrors: {
       invalidCredentials: {name: 'password', message: 'auth.wrongPassword'},
     },
-    onSubmit: async credentials => {
-      await sessionManager.signIn(credentials);
-      navigation.goBack();
-    },
+    onSubmit: sessionManager.signIn,
+    onSuccess: () => navigation.goBack(),
   });
 
   return (
@@ -34,7 +32,7 @@ export function SessionExpiredScreen({
       form={form}
       submitLabel={t('auth.signIn')}
       confirmsDiscard={false}>
-      <Card>
+      <Card gap="lg">
         <FormIntro
           icon="keyRound"
           tone="amber"

@@ -32,7 +32,7 @@ export function SignInScreen({
   const form = useSubmitForm({
     schema: signInSchema,
     defaultValues: {email: '', password: ''},
-    onSubmit: credentials => sessionManager.signIn(credentials),
+    onSubmit: sessionManager.signIn,
   });
 
   return (
@@ -47,7 +47,7 @@ export function SignInScreen({
             {t('auth.tagline')}
           </Text>
         </Column>
-        <Card style={styles.card}>
+        <Card gap="lg" style={styles.card}>
           <FormTextField
             {...USERNAME_INPUT}
             {...NEXT_KEY}
@@ -103,5 +103,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
   },
   brand: {marginBottom: spacing.sm},
-  card: {gap: spacing.lg, paddingBottom: spacing.sm},
+  card: {paddingBottom: spacing.sm},
 });

@@ -42,7 +42,7 @@ export function SignUpScreen({route}: RootScreenProps<'SignUp'>): ReactElement {
       subtitle={t('auth.signUp.subtitle')}
       form={form}
       submitLabel={t('auth.signUp.submit')}>
-      <Card>
+      <Card gap="lg">
         <FormTextField
           {...OWN_NAME_INPUT}
           {...NEXT_KEY}

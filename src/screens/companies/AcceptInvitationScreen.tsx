@@ -43,7 +43,7 @@ export function AcceptInvitationScreen({
       form={form}
       submitLabel={t('companies.invitation.submit')}
       confirmsDiscard={false}>
-      <Card>
+      <Card gap="lg">
         <FormIntro
           icon="mail"
           tone="violet"

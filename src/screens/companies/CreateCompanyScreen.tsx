@@ -45,7 +45,7 @@ export function CreateCompanyScreen(): ReactElement {
       subtitle={t('companies.create.description')}
       form={form}
       submitLabel={t('companies.create.title')}>
-      <Card>
+      <Card gap="lg">
         <FormTextField
           control={form.control}
           name="name"

@@ -30,8 +30,8 @@ export function JoinCompanyScreen({
     onSubmit: async request => {
       await session.api.client.requestToJoin(request);
       await session.refreshAccount();
-      navigation.goBack();
     },
+    onSuccess: () => navigation.goBack(),
   });
 
   return (
@@ -41,7 +41,7 @@ export function JoinCompanyScreen({
       form={form}
       submitLabel={t('companies.join.submit')}
       confirmsDiscard={false}>
-      <Card>
+      <Card gap="lg">
         <FormTextField
           control={form.control}
           name="joinCode"

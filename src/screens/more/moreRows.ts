@@ -25,6 +25,14 @@ export interface MoreRow {
 export function listCompanyRows(t: TFunction): MoreRow[] {
   return [
     {
+      route: 'Forms',
+      icon: 'layoutTemplate',
+      tone: 'violet',
+      title: t('formBuilder.forms.title'),
+      subtitle: t('formBuilder.forms.moreSubtitle'),
+      permission: 'manageForms',
+    },
+    {
       route: 'Companies',
       icon: 'building',
       tone: 'blue',

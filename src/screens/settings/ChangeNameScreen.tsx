@@ -24,8 +24,8 @@ export function ChangeNameScreen({
       await session.api.client.updateProfile(changes);
       await session.refreshAccount();
       showToast({message: t('settings.name.saved')});
-      navigation.goBack();
     },
+    onSuccess: () => navigation.goBack(),
   });
 
   return (
@@ -33,7 +33,7 @@ export function ChangeNameScreen({
       title={t('settings.name.title')}
       form={form}
       submitLabel={t('common.save')}>
-      <Card>
+      <Card gap="lg">
         <FormTextField
           {...OWN_NAME_INPUT}
           control={form.control}

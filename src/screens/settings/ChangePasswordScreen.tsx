@@ -36,8 +36,8 @@ export function ChangePasswordScreen({
     onSubmit: async passwords => {
       await session.api.client.changePassword(passwords);
       showToast({message: t('settings.password.saved')});
-      navigation.goBack();
     },
+    onSuccess: () => navigation.goBack(),
   });
 
   return (
@@ -46,7 +46,7 @@ export function ChangePasswordScreen({
       subtitle={t('settings.password.subtitle')}
       form={form}
       submitLabel={t('common.save')}>
-      <Card>
+      <Card gap="lg">
         <FormTextField
           {...CURRENT_PASSWORD_INPUT}
           {...NEXT_KEY}

@@ -45,7 +45,7 @@ export function DeleteAccountScreen({
       isDestructive
       isSubmitDisabled={!isAllSent}
       confirmsDiscard={false}>
-      <Card>
+      <Card gap="lg">
         <FormIntro
           icon="triangleAlert"
           tone="red"

@@ -66,6 +66,12 @@ export function SettingsScreen({
             badge={<SyncStatusPill />}
             onPress={() => navigation.navigate('SyncStatus')}
           />
+          <ListRow
+            icon="hardDrive"
+            tone="teal"
+            title={t('settings.storage')}
+            onPress={() => navigation.navigate('Storage')}
+          />
         </RowGroup>
 
         <SectionHeader title={t('settings.account')} />

@@ -83,8 +83,15 @@ export function useEntryDescription({
     ? ENTITY_ICONS[getTarget(syncOp.operation).entity]
     : 'cloudUpload';
 
+  const recordTitle = joinParts(
+    definition && getFormTitle(definition, language),
+    name,
+  );
+  // A record is gone from the phone once its user has left the company.
+  const fallbackTitle = storedSubject ? t('syncStatus.unnamedRecord') : '';
+
   return {
-    title: joinParts(definition && getFormTitle(definition, language), name),
+    title: recordTitle || fallbackTitle,
     subtitle: joinParts(
       kindLabel,
       upload ? describeUpload(t, upload) : timeLabel,

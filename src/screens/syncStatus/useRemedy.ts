@@ -29,6 +29,12 @@ export function useRemedy({
         label: t('companies.join.title'),
         onPress: () => navigation.navigate('JoinCompany'),
       };
+    case 'versionConflict':
+    case 'invalidForm':
+      return {
+        label: t('syncStatus.remedies.openDraft'),
+        onPress: () => navigation.navigate('FormEditor', {formId: recordId}),
+      };
     case 'invalidRequest':
     case 'limitExceeded':
     case 'unsupportedFile':

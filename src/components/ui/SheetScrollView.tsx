@@ -1,0 +1,49 @@
+import {type ReactElement, type ReactNode, useEffect, useRef} from 'react';
+import {Keyboard, ScrollView, StyleSheet, TextInput, View} from 'react-native';
+import {spacing} from '../../theme';
+
+interface Props {
+  children: ReactNode;
+}
+
+/** A sheet shrinks above the keyboard, so this scrolls the focused input back into view. */
+export function SheetScrollView({children}: Props): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const viewportHeight = useRef(0);
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      if (contentRef.current) {
+        TextInput.State.currentlyFocusedInput()?.measureLayout(
+          contentRef.current,
+          (_left, top, _width, height) => {
+            const bottomAlignedOffset =
+              top + height + spacing.xxxl - viewportHeight.current;
+            scrollViewRef.current?.scrollTo({
+              y: Math.max(bottomAlignedOffset, 0),
+            });
+          },
+        );
+      }
+    });
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      keyboardShouldPersistTaps="handled"
+      onLayout={event => {
+        viewportHeight.current = event.nativeEvent.layout.height;
+      }}>
+      <View ref={contentRef} collapsable={false} style={styles.content}>
+        {children}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {padding: spacing.lg, paddingTop: spacing.sm, gap: spacing.md},
+});
