@@ -36,6 +36,7 @@ _ITEMS_STEP = {
     "repeat": {"itemLabelEn": "Item", "itemLabelEs": "Pendiente"},
     "fields": [
         _build_field("room", "text", "Room", "Cuarto", semanticRole="instanceTitle"),
+        _build_field("defect", "text", "Defect", "Defecto"),
         _build_field("finish", "passFail", "Finish", "Acabado", badWhen=_BAD_WHEN_FAILED),
         _build_field("due", "date", "Due date", "Fecha límite", semanticRole="dueDate"),
     ],

@@ -142,6 +142,19 @@ def test_earlier_state_change_that_arrives_later_is_not_applied(field_user, mana
     assert list_thread(follow_up) == [("state", "closed", True), ("state", "in_progress", False)]
 
 
+def test_note_waits_for_its_visit(field_user):
+    assert read_failure(push_note(field_user, uuid4(), "Repaired")) == (
+        "retry",
+        "missingDependency",
+    )
+
+
+def test_note_on_a_follow_up_that_never_opened_is_refused(field_user, form):
+    result = push_note(field_user, submit_visit(field_user, form), "Repaired")
+
+    assert read_failure(result) == ("refused", "notFound")
+
+
 def test_former_assignee_delivers_a_note(manager, coworker, visit_id):
     edit_follow_up(manager, visit_id, {"assigneeId": coworker.user_id})
     edit_follow_up(manager, visit_id, {"assigneeId": None})

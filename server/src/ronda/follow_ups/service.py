@@ -16,7 +16,7 @@ from ronda.visits.models import Visit
 
 
 def edit_follow_up(*, context: OperationContext, payload: FollowUpEditPayload) -> None:
-    follow_up, is_visible = _load_follow_up(context, payload.follow_up_id)
+    follow_up, is_visible = _load_follow_up(context, payload)
     values = payload.changes.model_dump(by_alias=False, exclude_unset=True)
     if not is_visible or values.keys() - {"state"}:
         context.require_permission("manageFollowUps")
@@ -36,7 +36,7 @@ def edit_follow_up(*, context: OperationContext, payload: FollowUpEditPayload) -
 
 
 def add_follow_up_note(*, context: OperationContext, payload: FollowUpNotePayload) -> None:
-    follow_up, is_visible = _load_follow_up(context, payload.follow_up_id)
+    follow_up, is_visible = _load_follow_up(context, payload)
     # A former assignee may have written the note offline, before the reassignment.
     if not is_visible and context.user_id not in follow_up.former_assignee_ids:
         context.require_permission("manageFollowUps")
@@ -67,16 +67,22 @@ def add_follow_up_note(*, context: OperationContext, payload: FollowUpNotePayloa
     )
 
 
-def _load_follow_up(context: OperationContext, follow_up_id: UUID) -> tuple[FollowUp, bool]:
+def _load_follow_up(
+    context: OperationContext, payload: FollowUpEditPayload | FollowUpNotePayload
+) -> tuple[FollowUp, bool]:
     """Return the follow-up, and whether the caller may see it."""
     context.require_permission("viewFollowUps")
     row = context.session.execute(
         select(FollowUp, build_follow_up_visibility(context.access).is_(True)).where(
-            FollowUp.company_id == context.company_id, FollowUp.id == follow_up_id
+            FollowUp.company_id == context.company_id, FollowUp.id == payload.follow_up_id
         )
     ).one_or_none()
     if row is None:
-        raise MissingDependencyError("follow-up", follow_up_id)
+        visit = context.session.get(Visit, (context.company_id, payload.visit_id))
+        if visit is None or context.is_resent:
+            raise MissingDependencyError("follow-up", payload.follow_up_id)
+        # The edit that opened it on the phone lost a conflict, so a retry would never succeed.
+        raise NotFoundError("follow-up", payload.follow_up_id)
     follow_up, is_visible = row
     return follow_up, is_visible
 

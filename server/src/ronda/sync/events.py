@@ -75,6 +75,8 @@ class CounterPoller:
             while True:
                 event_name = await _wait_for_event(subscription)
                 if subscription.change_counter is None:
+                    # The app's client library does not report a stream that closes normally.
+                    yield ServerSentEvent(0, event="end")
                     return
                 yield ServerSentEvent(subscription.change_counter, event=event_name)
         finally:

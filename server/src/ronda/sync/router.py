@@ -49,7 +49,7 @@ def stream_events(
     user_id: CurrentUserId,
     session: DatabaseSession,
 ) -> EventSourceResponse:
-    """Send the company's change counter, in `counter` and `heartbeat` events."""
+    """Send the company's change counter, in `counter` and `heartbeat` events, until an `end`."""
     require_access(session, user_id=user_id, company_id=company_id)
     poller: CounterPoller = request.app.state.counter_poller
     # The library's pings are comments, which a client cannot observe.

@@ -11,7 +11,12 @@ from ronda.accounts.models import User
 from ronda.companies.models import Company
 from ronda.customers.models import Customer, Site
 from ronda.forms.definition import FormDefinition
-from ronda.forms.evaluation import EvaluatedAnswer, VisitEvaluation, evaluate_visit
+from ronda.forms.evaluation import (
+    EvaluatedAnswer,
+    EvaluatedSection,
+    VisitEvaluation,
+    evaluate_visit,
+)
 from ronda.forms.formatting import format_answer, format_instance_title
 from ronda.forms.labels import get_form_title, get_label
 from ronda.forms.service import load_definition
@@ -83,13 +88,7 @@ def format_question(
     label = get_label(answer.field, language)
     if answer.instance is None:
         return label
-    section = next(
-        section
-        for step in evaluation.steps
-        for section in step.sections
-        if section.instance is answer.instance
-    )
-    return f"{format_instance_title(section, language)} · {label}"
+    return f"{format_instance_title(_get_instance_section(evaluation, answer), language)} · {label}"
 
 
 def describe_answer(
@@ -98,5 +97,19 @@ def describe_answer(
     lines = [format_answer(answer, language)]
     if answer.note:
         lines.append(translate_text("note", language, note=answer.note))
+    if answer.instance is not None:
+        # A punch item's bad answer is only its status. Its text answers say what is wrong.
+        lines += [
+            f"{get_label(sibling.field, language)}: {format_answer(sibling, language)}"
+            for sibling in _get_instance_section(evaluation, answer).answers
+            if sibling.field.type in ("text", "note")
+            and sibling.field.semantic_role != "instanceTitle"
+            and sibling.value is not None
+        ]
     title = format_question(evaluation, answer, language)
     return MailItem(title=title, lines=lines, is_alert=answer.is_bad)
+
+
+def _get_instance_section(evaluation: VisitEvaluation, answer: EvaluatedAnswer) -> EvaluatedSection:
+    sections = (section for step in evaluation.steps for section in step.sections)
+    return next(section for section in sections if section.instance is answer.instance)

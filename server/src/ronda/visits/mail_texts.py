@@ -4,9 +4,9 @@ from ronda.schemas import Language
 
 # Each value is the English and the Spanish text.
 _TEXTS = {
-    "badResults.one": ("1 bad result", "1 resultado negativo"),
-    "badResults.other": ("{count} bad results", "{count} resultados negativos"),
-    "badResultsHeading": ("Bad results", "Resultados negativos"),
+    "badResults.one": ("1 bad result", "1 mal resultado"),
+    "badResults.other": ("{count} bad results", "{count} malos resultados"),
+    "badResultsHeading": ("Bad results", "Malos resultados"),
     "updated": ("Updated: {summary}", "Actualizado: {summary}"),
     "submitted": (
         "{name} submitted a visit that needs follow-up.",
