@@ -35,5 +35,7 @@ export const errors = {
   invalidForm: 'This form has errors. Fix them and publish again.',
   checksumMismatch: 'The file was damaged on the way. Try again.',
   unsupportedFile: 'Ronda can’t read this kind of file.',
+  unbalancedQuote:
+    'A quotation mark in this file is never closed. Open the file in Excel, save it again and retry.',
   fileTooLarge: 'This file is too large.',
 } as const;

@@ -42,5 +42,7 @@ export const errors: Translation<typeof english> = {
   invalidForm: 'El formulario tiene errores. Corríjalos y publique de nuevo.',
   checksumMismatch: 'El archivo se dañó en el envío. Intente de nuevo.',
   unsupportedFile: 'Ronda no puede leer este tipo de archivo.',
+  unbalancedQuote:
+    'En este archivo hay unas comillas que no se cierran. Ábralo en Excel, guárdelo otra vez e intente de nuevo.',
   fileTooLarge: 'El archivo es demasiado grande.',
 };

@@ -3,6 +3,7 @@ export {camera} from './camera';
 export {common} from './common';
 export {companies} from './companies';
 export {errors} from './errors';
+export {formBuilder} from './formBuilder';
 export {more} from './more';
 export {photos} from './photos';
 export {runner} from './runner';

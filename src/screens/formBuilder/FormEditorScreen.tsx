@@ -1,0 +1,59 @@
+import {type ReactElement, useEffect, useState} from 'react';
+import {EmptyState, ErrorState} from '../../components/ui';
+import {findWorkingCopy} from '../../database/formDrafts/queries';
+import type {RootScreenProps} from '../../navigation/routes';
+import {editorOpened} from '../../redux/formEditor/slice';
+import {useAppDispatch} from '../../redux/hooks';
+import {useCurrentCompanyId, useSession} from '../../session/hooks';
+import {LoadingScreen} from './components/LoadingScreen';
+import {useWording} from './descriptions';
+import {FormEditor} from './editor/FormEditor';
+
+type LoadResult = {isFound: boolean} | {error: unknown};
+
+export function FormEditorScreen({
+  route,
+}: RootScreenProps<'FormEditor'>): ReactElement {
+  const {t, language} = useWording();
+  const {formId} = route.params;
+  const {database} = useSession();
+  const companyId = useCurrentCompanyId();
+  const dispatch = useAppDispatch();
+  const [result, setResult] = useState<LoadResult>();
+
+  useEffect(() => {
+    let isCurrent = true;
+    findWorkingCopy(database, companyId, formId).then(
+      workingCopy => {
+        if (isCurrent && workingCopy) {
+          dispatch(editorOpened({...workingCopy, language}));
+        }
+        setResult({isFound: workingCopy !== null});
+      },
+      (error: unknown) => setResult({error}),
+    );
+    return () => {
+      isCurrent = false;
+    };
+  }, [database, companyId, formId, language, dispatch]);
+
+  if (!result) {
+    return <LoadingScreen />;
+  }
+  if ('isFound' in result && result.isFound) {
+    return <FormEditor />;
+  }
+  return (
+    <LoadingScreen>
+      {'error' in result ? (
+        <ErrorState error={result.error} />
+      ) : (
+        <EmptyState
+          icon="searchX"
+          tone="gray"
+          title={t('formBuilder.editor.notFound')}
+        />
+      )}
+    </LoadingScreen>
+  );
+}

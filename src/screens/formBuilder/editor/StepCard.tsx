@@ -1,0 +1,102 @@
+import {type ReactElement, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Sortable from 'react-native-sortables';
+import {Accordion} from '../../../components/ui';
+import {
+  selectDefinition,
+  selectEditor,
+  selectErrors,
+  selectReferences,
+} from '../../../redux/formEditor/selectors';
+import {stepExpanded} from '../../../redux/formEditor/slice';
+import {useAppDispatch, useAppSelector} from '../../../redux/hooks';
+import {colors, radii, shadows} from '../../../theme';
+import {getStepName, joinDetails, summarizeStep} from '../descriptions';
+import type {DragProps} from './dragContext';
+import {DragHandle} from './DragHandle';
+import {FieldList} from './FieldList';
+import {useOutlineWording} from './hooks';
+
+interface Props extends DragProps {
+  stepId: string;
+}
+
+export function StepCard({
+  stepId,
+  scrollRef,
+  fieldDrag,
+}: Props): ReactElement | null {
+  const wording = useOutlineWording();
+  const {t} = wording;
+  const dispatch = useAppDispatch();
+  const step = useAppSelector(
+    state => selectReferences(state).steps.get(stepId)?.step,
+  );
+  const index = useAppSelector(state =>
+    selectDefinition(state).steps.findIndex(({id}) => id === stepId),
+  );
+  const isExpanded = useAppSelector(
+    state => selectEditor(state).expandedStepId === stepId,
+  );
+  const hasError = useAppSelector(state =>
+    selectErrors(state).some(
+      error => error.stepId === stepId && error.code !== 'emptyStep',
+    ),
+  );
+  const [isDropTarget, setIsDropTarget] = useState(false);
+  if (!step) {
+    return null;
+  }
+
+  function enterZone(): void {
+    const {sourceStepId} = fieldDrag.current;
+    if (sourceStepId !== null && sourceStepId !== stepId) {
+      fieldDrag.current.targetStepId = stepId;
+      setIsDropTarget(true);
+    }
+  }
+
+  function leaveZone(): void {
+    if (fieldDrag.current.targetStepId === stepId) {
+      fieldDrag.current.targetStepId = null;
+    }
+    setIsDropTarget(false);
+  }
+
+  return (
+    <Sortable.BaseZone
+      onItemEnter={enterZone}
+      onItemLeave={leaveZone}
+      onItemDrop={() => setIsDropTarget(false)}>
+      <Accordion
+        left={<DragHandle elementId={stepId} />}
+        title={joinDetails(String(index + 1), getStepName(wording, step))}
+        subtitle={joinDetails(
+          hasError && t('formBuilder.editor.hasError'),
+          summarizeStep(wording, step),
+        )}
+        isExpanded={isExpanded}
+        onToggle={() => dispatch(stepExpanded(isExpanded ? null : stepId))}>
+        <FieldList
+          stepId={stepId}
+          scrollRef={scrollRef}
+          fieldDrag={fieldDrag}
+        />
+      </Accordion>
+      {(isDropTarget || hasError) && (
+        <View style={[styles.outline, isDropTarget && styles.dropTarget]} />
+      )}
+    </Sortable.BaseZone>
+  );
+}
+
+const styles = StyleSheet.create({
+  outline: {
+    ...StyleSheet.absoluteFill,
+    pointerEvents: 'none',
+    borderWidth: 2,
+    borderRadius: radii.card,
+    borderColor: colors.dangerBorder,
+  },
+  dropTarget: {borderColor: colors.accent, boxShadow: shadows.focus},
+});
