@@ -2,6 +2,7 @@ import json
 import logging
 
 import pytest
+from pydantic import ValidationError
 from sqlalchemy import text
 from typer.testing import CliRunner
 
@@ -9,6 +10,7 @@ from ronda import cli
 from ronda.accounts import service
 from ronda.body_limit import MAX_JSON_BODY_BYTES
 from ronda.database import open_transaction
+from ronda.settings import Settings
 from tests.support.clients import PASSWORD, read_error
 from tests.support.concurrency import wait_until
 
@@ -33,6 +35,15 @@ def test_lost_database_connection_fails_one_request_only(anonymous):
 
         assert read_error(anonymous.get("/ready")) == (503, "serverError")
         assert anonymous.get("/ready").status_code == 204
+
+
+def test_settings_error_names_the_missing_variable_and_no_value(settings, monkeypatch):
+    monkeypatch.delenv("RONDA_SMTP_HOST")
+
+    with pytest.raises(ValidationError, match="RONDA_SMTP_HOST") as error_info:
+        Settings()
+
+    assert "postgresql" not in str(error_info.value)
 
 
 def test_unknown_route_gets_an_error_body(anonymous):

@@ -12,7 +12,10 @@ class DatabaseSettings(BaseSettings):
     """The only configuration that migrations need."""
 
     model_config = SettingsConfigDict(
-        env_prefix="RONDA_", env_ignore_empty=True, hide_input_in_errors=True
+        # Unlike env_prefix, an alias puts the variable's name in validation errors.
+        alias_generator=lambda field_name: f"RONDA_{field_name.upper()}",
+        env_ignore_empty=True,
+        hide_input_in_errors=True,
     )
 
     database_url: SecretStr = Field(validation_alias="DATABASE_URL")

@@ -95,6 +95,16 @@ def test_revoked_invitation_cannot_be_accepted(admin, invitee):
     assert read_error(accept_invitation(invitee, membership_id)) == (404, "notFound")
 
 
+def test_revoked_invitation_reaches_the_admins_phone_as_removed(admin):
+    membership_id = invite_member(admin)
+    cursor = admin.pull_page()["cursor"]
+
+    admin.apply_operation("member.remove", {"membershipId": membership_id})
+
+    (member,) = admin.pull_page(cursor)["members"]
+    assert (member["displayName"], member["userId"], member["status"]) == (EMAIL, None, "removed")
+
+
 def test_inviting_again_resends_and_updates_the_one_invitation(admin, mailbox):
     invite_member(admin, role="manager")
 

@@ -32,6 +32,7 @@ class Membership(Base):
     user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
     """Null for an invitation that nobody has accepted."""
     invited_email: Mapped[str | None]
+    """The address that an invitation went to. Cleared when the invitation is accepted."""
     role: Mapped[Role]
     has_field_role: Mapped[bool] = mapped_column(default=False)
     """Lets an admin or manager log visits."""

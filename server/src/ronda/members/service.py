@@ -84,7 +84,7 @@ def update_membership(
     membership.role = role
     membership.has_field_role = has_field_role and role in ("admin", "manager")
     membership.change_counter = change_counter
-    if status != "invited":
+    if status != "invited" and membership.user_id is not None:
         membership.invited_email = None
     if _can_log_visits(membership):
         membership.field_access_ended_at = None
