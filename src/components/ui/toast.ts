@@ -12,21 +12,37 @@ export interface ToastOptions {
   onUndo?: () => void;
 }
 
-let visibleToast: ToastOptions | null = null;
+interface TimedToast {
+  options: ToastOptions;
+  expiresAt: number;
+}
+
+let visibleToast: TimedToast | null = null;
+
+function presentToast(toast: TimedToast): void {
+  Toast.show({
+    type: 'message',
+    props: toast.options,
+    visibilityTime: toast.expiresAt - Date.now(),
+    onShow: () => {
+      visibleToast = toast;
+    },
+    onHide: () => {
+      if (visibleToast === toast) {
+        visibleToast = null;
+      }
+    },
+  });
+}
 
 export function showToast(options: ToastOptions): void {
   AccessibilityInfo.announceForAccessibility(options.message);
-  Toast.show({
-    type: 'message',
-    props: options,
-    visibilityTime: options.onUndo ? UNDO_DURATION_MS : DURATION_MS,
-    onShow: () => {
-      visibleToast = options;
-    },
-    onHide: () => {
-      visibleToast = null;
-    },
-  });
+  const durationMs = options.onUndo ? UNDO_DURATION_MS : DURATION_MS;
+  presentToast({options, expiresAt: Date.now() + durationMs});
+}
+
+export function hideToast(): void {
+  Toast.hide();
 }
 
 /** Moves the visible toast to the remaining host, so that closing a sheet does not remove its Undo. */
@@ -34,7 +50,7 @@ export function transferVisibleToast(): void {
   const toast = visibleToast;
   visibleToast = null;
   if (toast) {
-    showToast(toast);
+    presentToast(toast);
   }
 }
 

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {type Action, useErrorToast} from '../../components/ui';
 import {startEditDraft} from '../../database/drafts/writes';
 import type {SyncEntry} from '../../database/syncOverview/queries';
-import {useSession} from '../../session/hooks';
+import {useCurrentMembership, useSession} from '../../session/hooks';
 
 /** Returns the action that removes the cause of a refusal, or null where the user has none. */
 export function useRemedy({
@@ -15,6 +15,7 @@ export function useRemedy({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const session = useSession();
+  const membership = useCurrentMembership();
   const showError = useErrorToast();
 
   async function correctVisit(): Promise<void> {
@@ -31,10 +32,14 @@ export function useRemedy({
       };
     case 'versionConflict':
     case 'invalidForm':
-      return {
-        label: t('syncStatus.remedies.openDraft'),
-        onPress: () => navigation.navigate('FormEditor', {formId: recordId}),
-      };
+      // The editor works in the current company.
+      return syncOp?.companyId === membership?.companyId
+        ? {
+            label: t('syncStatus.remedies.openDraft'),
+            onPress: () =>
+              navigation.navigate('FormEditor', {formId: recordId}),
+          }
+        : null;
     case 'invalidRequest':
     case 'limitExceeded':
     case 'unsupportedFile':
