@@ -1,12 +1,13 @@
 """The declarative base, the engine and transactions."""
 
-from collections.abc import Iterator
+from collections.abc import AsyncIterator, Iterator
 from contextlib import contextmanager
 from datetime import datetime
 from functools import cache
 from typing import Annotated, Any, ClassVar, Literal
 
 from fastapi import Depends
+from fastapi.concurrency import run_in_threadpool
 from pydantic_core import from_json, to_json
 from sqlalchemy import DateTime, Engine, MetaData, Text, create_engine, make_url
 from sqlalchemy.dialects.postgresql import JSONB
@@ -53,17 +54,28 @@ def get_engine() -> Engine:
     )
 
 
+def _create_session() -> Session:
+    return Session(get_engine(), expire_on_commit=False)
+
+
 @contextmanager
 def open_transaction() -> Iterator[Session]:
     """Yield a session that commits on exit and rolls back on an exception."""
-    with Session(get_engine(), expire_on_commit=False) as session:
+    with _create_session() as session:
         yield session
         session.commit()
 
 
-def provide_session() -> Iterator[Session]:
-    with open_transaction() as session:
+async def provide_session() -> AsyncIterator[Session]:
+    """Like `open_transaction`, but hands off to a worker thread only when there is I/O to do."""
+    session = _create_session()
+    try:
         yield session
+        if session.in_transaction():
+            await run_in_threadpool(session.commit)
+    except BaseException:
+        await run_in_threadpool(session.close)
+        raise
 
 
 # The function scope commits before the response is sent. The concurrency limit queues requests on

@@ -31,6 +31,14 @@ def test_push_needs_a_session(anonymous):
     assert read_error(anonymous.post("/sync/operations", json={})) == (401, "unauthenticated")
 
 
+def test_push_and_pull_refuse_an_ended_session(admin):
+    body = {"deviceId": str(uuid4()), "sentAt": "2027-01-08T10:00:00Z", "operations": []}
+    admin.post("/auth/sign-out")
+
+    assert admin.post("/sync/operations", json=body).status_code == 401
+    assert admin.get(f"/companies/{admin.company_id}/changes").status_code == 401
+
+
 def test_lost_reply_and_two_simultaneous_retries_leave_one_visit(
     field_user, manager, form, mailbox
 ):
