@@ -1,0 +1,1 @@
+"""Sample data for development, written through the server's own services."""
