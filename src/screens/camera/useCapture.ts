@@ -1,4 +1,5 @@
 import {useEffect, useState} from 'react';
+import {formatTimestamp} from '../../database/writeContext';
 import {useServices, StorageFullError} from '../../services';
 import type {FileRef} from '../../services';
 import type {PhotoPickerResult} from '../../services/photoLibrary';
@@ -36,7 +37,8 @@ export function useCapture(
   {target, shots, remainingCount, prepareTarget}: CameraTarget,
   isCameraReady: boolean,
 ): CaptureControls {
-  const {captureQueue} = useSession().media;
+  const {clock, media} = useSession();
+  const {captureQueue} = media;
   const {files, haptics, photoLibrary} = useServices();
   const getPosition = usePhotoLocation(target);
   const [savingCount, setSavingCount] = useState(0);
@@ -76,7 +78,7 @@ export function useCapture(
       const details = {
         source,
         ...getPosition(),
-        takenAt: new Date().toISOString(),
+        takenAt: formatTimestamp(clock.now()),
       };
       await captureQueue.addCapture(target, details, writeFile);
       return true;

@@ -22,11 +22,11 @@ export function usePhotoLocation(scope: PhotoScope): () => Position {
   return useCallback((): Position => {
     if (
       latestRequest.current &&
-      Date.now() - latestRequest.current.startedAt < MAX_FIX_AGE_MS
+      session.clock.now() - latestRequest.current.startedAt < MAX_FIX_AGE_MS
     ) {
       return latestRequest.current.position;
     }
-    const startedAt = Date.now();
+    const startedAt = session.clock.now();
     latestRequest.current = {startedAt, position: {lat: null, lng: null}};
 
     async function applyFreshFix(): Promise<void> {

@@ -61,7 +61,10 @@ export class CaptureQueue {
     writeFile: (destination: FileRef) => Promise<void>,
   ): Promise<void> {
     const id = createUuid();
-    this.lastSequence = Math.max(Date.now(), this.lastSequence + 1);
+    this.lastSequence = Math.max(
+      this.context.clock.now(),
+      this.lastSequence + 1,
+    );
     const capture: QueuedCapture = {
       id,
       holderId: getHolderId(target),

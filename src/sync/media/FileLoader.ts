@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+import {formatAuthorization} from '../../api/createApi';
 import type {FileRef} from '../../services';
 import type {MediaContext} from './mediaContext';
 import {getMediaFile} from './mediaPaths';
@@ -63,7 +64,7 @@ export class FileLoader {
       services.files
         .download({
           url: api.baseUrl + urlPath,
-          headers: {Authorization: `Bearer ${api.getToken()}`},
+          headers: {Authorization: formatAuthorization(api.getToken())},
           destination,
         })
         .finally(() => this.downloadsByPath.delete(urlPath));

@@ -13,7 +13,8 @@ const UPLOAD_CONCURRENCY = 3;
 /** Sends the files of acknowledged operations, a few at a time, with its own backoff. */
 export class Uploader {
   private readonly runInOrder = pLimit(1);
-  private readonly abortController = new AbortController();
+  private abortController = new AbortController();
+  private isStopped = false;
   private failureCount = 0;
   private resetCount = 0;
   private retryTimer: ReturnType<typeof setTimeout> | null = null;
@@ -27,16 +28,20 @@ export class Uploader {
         return;
       }
       const {resetCount} = this;
+      this.abortController = new AbortController();
+      // A request on the lost network would hold the queue until its timeout.
+      const unsubscribe = this.context.services.connectivity.subscribe(() =>
+        this.abortController.abort(),
+      );
       const isComplete = await this.sendReadyFiles().catch(() => false);
+      unsubscribe();
       if (isComplete) {
         this.failureCount = 0;
-      } else if (this.canSend()) {
+      } else if (resetCount !== this.resetCount) {
         // A reset during the attempt, such as a reconnection, outranks its failure.
-        this.scheduleRetry(
-          resetCount === this.resetCount
-            ? computeBackoffDelay(++this.failureCount)
-            : 0,
-        );
+        void this.sendUploads();
+      } else if (this.canSend()) {
+        this.scheduleRetry();
       }
     });
   }
@@ -51,23 +56,21 @@ export class Uploader {
   }
 
   async stop(): Promise<void> {
+    this.isStopped = true;
     this.abortController.abort();
     this.resetBackoff();
     await this.runInOrder(() => {});
   }
 
   private canSend(): boolean {
-    return (
-      !this.abortController.signal.aborted &&
-      this.context.services.connectivity.isOnline()
-    );
+    return !this.isStopped && this.context.services.connectivity.isOnline();
   }
 
-  private scheduleRetry(delayMs: number): void {
+  private scheduleRetry(): void {
     this.retryTimer = setTimeout(() => {
       this.retryTimer = null;
       void this.sendUploads();
-    }, delayMs);
+    }, computeBackoffDelay(++this.failureCount));
   }
 
   private async fetchReadyFiles(): Promise<MediaFile[]> {
@@ -100,13 +103,14 @@ export class Uploader {
   /** Returns false when a file is left to retry. */
   private async sendReadyFiles(): Promise<boolean> {
     const {context} = this;
+    const {signal} = this.abortController;
     let isPaused = false;
     const sendFile = async (file: MediaFile): Promise<boolean> => {
       const result = isPaused
         ? 'pause'
-        : await uploadFile(context, file, this.abortController.signal);
+        : await uploadFile(context, file, signal);
       if (result === 'pause' || result === 'retry') {
-        isPaused ||= result === 'pause' || !this.canSend();
+        isPaused ||= result === 'pause' || signal.aborted;
         return false;
       }
       await updateMediaFiles(context.database, Q.where('id', file.id), result);

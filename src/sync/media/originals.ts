@@ -24,7 +24,7 @@ export class UnsupportedFileError extends Error {
 
 /** Returns the row for a file that is already in the `originals` directory. */
 export async function describeOriginal(
-  {userId, services}: MediaContext,
+  {userId, clock, services}: MediaContext,
   identity: FileIdentity,
 ): Promise<MediaFile> {
   const file = getMediaFile(userId, 'originals', identity.id, identity.kind);
@@ -34,7 +34,7 @@ export async function describeOriginal(
     notePhoto: null,
     sha256: await services.files.computeSha256(file),
     sizeBytes: await services.files.getSize(file),
-    storedAt: Date.now(),
+    storedAt: clock.now(),
   };
 }
 

@@ -11,6 +11,7 @@ import {
   whereFileOf,
 } from '../../database/media/uploads';
 import {syncOpsTable} from '../../database/syncOps/table';
+import type {Clock} from '../../database/writeContext';
 import type {FileEntry} from '../../services';
 import type {MediaContext} from './mediaContext';
 import {getMediaDirectory} from './mediaPaths';
@@ -33,8 +34,8 @@ export interface StorageUsage {
 
 const IS_CONFIRMED = Q.where('uploadState', 'done');
 
-function getRetentionStart(): number {
-  return Date.now() - milliseconds({days: RETENTION_DAYS});
+function getRetentionStart(clock: Clock): number {
+  return clock.now() - milliseconds({days: RETENTION_DAYS});
 }
 
 /** The rows go last, so that an interrupted removal is repeated. */
@@ -92,7 +93,7 @@ async function removeCopies(
 export function removeExpiredCopies(context: MediaContext): Promise<void> {
   return removeCopies(
     context,
-    Q.where('confirmedAt', Q.lt(getRetentionStart())),
+    Q.where('confirmedAt', Q.lt(getRetentionStart(context.clock))),
   );
 }
 
@@ -109,7 +110,10 @@ export async function removeCompanyCopies(
 }
 
 /** After a restore, sends again the files of every operation that will be replayed. */
-export async function requeueUploads({database}: MediaContext): Promise<void> {
+export async function requeueUploads({
+  database,
+  clock,
+}: MediaContext): Promise<void> {
   const operationIds = await database.fetchIds(syncOpsTable);
   const uploads = await database.fetchRows(
     uploadsTable,
@@ -119,7 +123,7 @@ export async function requeueUploads({database}: MediaContext): Promise<void> {
     database,
     Q.or(
       whereFileOf(uploads),
-      Q.where('confirmedAt', Q.gte(getRetentionStart())),
+      Q.where('confirmedAt', Q.gte(getRetentionStart(clock))),
     ),
     PENDING_OUTCOME,
   );
@@ -131,6 +135,7 @@ function sumSizes(entries: FileEntry[]): number {
 
 export async function measureStorage({
   userId,
+  clock,
   database,
   services,
 }: MediaContext): Promise<StorageUsage> {
@@ -150,7 +155,7 @@ export async function measureStorage({
     );
   }
 
-  const retentionStart = getRetentionStart();
+  const retentionStart = getRetentionStart(clock);
   const recentBytes = await sumConfirmed(Q.gte(retentionStart));
   const expiredBytes = await sumConfirmed(Q.lt(retentionStart));
   const ownBytes = sumSizes([...originals, ...(await listFiles('captures'))]);

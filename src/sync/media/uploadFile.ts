@@ -30,7 +30,7 @@ function buildRefusal(errorCode: ErrorCode): UploadOutcome {
 }
 
 export async function uploadFile(
-  {userId, services, api}: MediaContext,
+  {userId, clock, services, api}: MediaContext,
   {id, kind, sha256, sizeBytes}: MediaFile,
   signal: AbortSignal,
 ): Promise<UploadResult> {
@@ -59,7 +59,7 @@ export async function uploadFile(
     );
     // A captive portal also answers 200.
     return data?.remoteKey
-      ? {uploadState: 'done', errorCode: null, confirmedAt: Date.now()}
+      ? {uploadState: 'done', errorCode: null, confirmedAt: clock.now()}
       : 'pause';
   } catch (error) {
     const code = getErrorCode(error);

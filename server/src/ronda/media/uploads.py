@@ -57,7 +57,7 @@ _RECEIVE_FOR_FOLLOW_UP = _build_owner_update(FollowUp, "follow_up_id")
 _RECEIVE_FOR_COMPANY = (
     update(Company)
     .where(Company.id == _RECEIVED_FILE.c.company_id)
-    .values(settings_change_counter=bindparam("counter"))
+    .values(record_change_counter=bindparam("counter"))
 )
 
 

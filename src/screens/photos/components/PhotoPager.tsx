@@ -44,7 +44,7 @@ export function PhotoPager({
                   styles.page,
                   {left: (firstIndex + offset) * frameSize.width},
                 ]}>
-                {frameSize.width > 0 && (
+                {(photo === currentPhoto || frameSize.width > 0) && (
                   <FullPhoto
                     photo={photo}
                     isReceived={receivedMediaIds?.includes(photo.id)}

@@ -32,7 +32,7 @@ export function TextSheet({
         />
       }>
       <TextField
-        label={sheetProps.title}
+        label={t('photos.markup.kinds.text')}
         isLabelHidden
         autoFocus
         multiline={isMultiline}

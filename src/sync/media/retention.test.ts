@@ -1,0 +1,172 @@
+import {waitFor} from '@testing-library/react-native';
+import {milliseconds} from 'date-fns';
+import {
+  discardDraft,
+  startEditDraft,
+  startTryOutDraft,
+  submitDraft,
+} from '../../database/drafts/writes';
+import {deletePhotos} from '../../database/media/writes';
+import {
+  createSessionWithDraft,
+  listDraftPhotos,
+  listUserFiles,
+  readPhotoLabels,
+  takePhotos,
+} from '../../testing/photos';
+import {buildDefinition, COMPANY_ID} from '../../testing/records';
+
+const FILES_PER_PHOTO = 2;
+
+let phone: Awaited<ReturnType<typeof createSessionWithDraft>>;
+
+beforeEach(async () => {
+  phone = await createSessionWithDraft();
+});
+
+async function addPhotoToNewDraft() {
+  const draftId = await phone.startVisit();
+  await takePhotos(phone, {...phone.target, draftId}, 1);
+  const [photo] = await listDraftPhotos(phone, draftId);
+  return {draftId, mediaId: photo!.id};
+}
+
+async function submitPhoto({isSent}: {isSent: boolean}) {
+  const {draftId, mediaId} = await addPhotoToNewDraft();
+  await submitDraft(phone.session, draftId);
+  phone.services.device.setOnline(isSent);
+  await phone.services.device.runBackgroundFetch();
+  phone.services.device.setOnline(false);
+  return mediaId;
+}
+
+function advanceClock(days: number) {
+  const time = phone.session.clock.now() + milliseconds({days});
+  jest.spyOn(phone.session.clock, 'now').mockReturnValue(time);
+}
+
+afterEach(() => jest.spyOn(phone.session.clock, 'now').mockRestore());
+
+async function listStoredMediaIds() {
+  return new Set(
+    (await listUserFiles(phone)).map(({name}) => name.split('.')[0]),
+  );
+}
+
+describe('Free up space', () => {
+  it('removes only downloads and photos confirmed over 14 days ago', async () => {
+    const {mediaId: draftPhotoId} = await addPhotoToNewDraft();
+    await submitPhoto({isSent: true});
+    advanceClock(2);
+    const recentPhotoId = await submitPhoto({isSent: true});
+    const unsentPhotoId = await submitPhoto({isSent: false});
+    phone.services.device.fetchDownload.mockResolvedValue('jpeg');
+    await phone.session.media.loadFile('downloaded', 'photo');
+    advanceClock(13);
+
+    await phone.session.media.freeUpSpace();
+
+    expect(await listStoredMediaIds()).toEqual(
+      new Set([draftPhotoId, recentPhotoId, unsentPhotoId]),
+    );
+  });
+
+  it('frees the bytes that it announced', async () => {
+    await submitPhoto({isSent: true});
+    await submitPhoto({isSent: false});
+    advanceClock(15);
+    const usage = await phone.session.media.measureStorage();
+
+    await phone.session.media.freeUpSpace();
+
+    expect(usage.expiredBytes).toBeGreaterThan(0);
+    expect(await phone.session.media.measureStorage()).toEqual({
+      ...usage,
+      expiredBytes: 0,
+    });
+  });
+});
+
+it('keeps only the unsent photos of a company that removed the user', async () => {
+  await submitPhoto({isSent: true});
+  const unsentPhotoId = await submitPhoto({isSent: false});
+
+  await phone.session.media.dropCompany(COMPANY_ID);
+
+  expect(await listStoredMediaIds()).toEqual(new Set([unsentPhotoId]));
+});
+
+it('removes the photos of a discarded draft and of no other', async () => {
+  const kept = await addPhotoToNewDraft();
+  const discarded = await addPhotoToNewDraft();
+
+  await discardDraft(phone.session, discarded.draftId);
+
+  await waitFor(async () =>
+    expect(await listStoredMediaIds()).toEqual(new Set([kept.mediaId])),
+  );
+});
+
+it('keeps the photos of a visit when an edit of it is cancelled', async () => {
+  const {draftId: visitId, mediaId} = await addPhotoToNewDraft();
+  await submitDraft(phone.session, visitId);
+  const draftId = await startEditDraft(phone.session, visitId);
+  await takePhotos(phone, {...phone.target, draftId}, 1);
+  await deletePhotos(phone.session, {draftId}, [mediaId]);
+
+  await discardDraft(phone.session, draftId);
+
+  await waitFor(async () =>
+    expect(await listStoredMediaIds()).toEqual(new Set([mediaId])),
+  );
+});
+
+it('removes the photos of a try-out at the next start', async () => {
+  const draftId = await startTryOutDraft(phone.session, {
+    companyId: COMPANY_ID,
+    definition: buildDefinition(),
+  });
+  await takePhotos(phone, {...phone.target, draftId}, 1);
+  expect(await listUserFiles(phone)).toHaveLength(FILES_PER_PHOTO);
+
+  const restarted = await phone.restartApp();
+
+  await waitFor(async () => expect(await listUserFiles(restarted)).toEqual([]));
+});
+
+it('puts deleted photos back in their positions on Undo', async () => {
+  await takePhotos(phone, phone.target, 4);
+  const [first, , third] = await listDraftPhotos(phone, phone.draftId);
+  const undoDeletion = await deletePhotos(phone.session, phone.target, [
+    first!.id,
+    third!.id,
+  ]);
+
+  await undoDeletion();
+
+  const photos = await listDraftPhotos(phone, phone.draftId);
+  expect(readPhotoLabels(phone, photos)).toEqual([
+    'shot 1',
+    'shot 2',
+    'shot 3',
+    'shot 4',
+  ]);
+});
+
+it('downloads a photo once and keeps it when the cache is emptied', async () => {
+  const {media} = phone.session;
+  const {fetchDownload} = phone.services.device;
+  fetchDownload.mockResolvedValue('jpeg');
+  await Promise.all([
+    media.loadFile('remote', 'photo'),
+    media.loadFile('remote', 'photo'),
+  ]);
+
+  await phone.services.files.remove({root: 'cache', path: ''});
+  const file = await media.loadFile('remote', 'photo');
+
+  expect(phone.services.device.readFile(file).toString()).toBe('jpeg');
+  expect(fetchDownload.mock.calls).toMatchObject([
+    [{headers: {Authorization: 'Bearer token-1'}}],
+  ]);
+});
