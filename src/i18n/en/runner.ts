@@ -45,6 +45,7 @@ export const runner = {
     aboveMax: 'Enter {{limit}} or less.',
     notInteger: 'Enter a whole number.',
     ambiguous: 'Choose what you mean.',
+    missingUnit: 'Add the unit.',
     invalidNumber: 'Enter a number, such as 12.5.',
     invalidLength: 'Enter a length, such as {{example}}.',
   },
@@ -61,7 +62,7 @@ export const runner = {
   repeat: {
     add: 'Add {{item}}',
     addAnother: 'Add another',
-    nextUnfinished: 'Next to finish',
+    nextUnfinished: 'Next unfinished',
     all: 'All {{count}}',
     walkAndShoot: 'Walk and shoot',
     walkAndShootHint: 'Photograph each one now and fill it in later',

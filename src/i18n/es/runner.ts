@@ -48,6 +48,7 @@ export const runner: Translation<typeof english> = {
     aboveMax: 'Escriba {{limit}} o menos.',
     notInteger: 'Escriba un número entero.',
     ambiguous: 'Elija lo que quiso decir.',
+    missingUnit: 'Agregue la unidad.',
     invalidNumber: 'Escriba un número, como 12.5.',
     invalidLength: 'Escriba una medida, como {{example}}.',
   },

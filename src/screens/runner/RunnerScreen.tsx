@@ -1,4 +1,4 @@
-import {type ReactElement, useEffect, useMemo, useRef, useState} from 'react';
+import {type ReactElement, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   EmptyState,
@@ -7,8 +7,8 @@ import {
   ScreenHeader,
   ScreenScrollView,
 } from '../../components/ui';
-import type {VisitDraft} from '../../database/drafts/table';
 import {useDraft} from '../../hooks/useDraft';
+import {useRetainedValue} from '../../hooks/useRetainedValue';
 import type {RootScreenProps} from '../../navigation/routes';
 import {Runner} from './components/Runner';
 import {useDraftSaving} from './hooks/useDraftSaving';
@@ -18,7 +18,9 @@ import {RunnerContext} from './RunnerContext';
 export function RunnerScreen({route}: RootScreenProps<'Runner'>): ReactElement {
   const {draftId} = route.params;
   const {t} = useTranslation();
-  const draft = useRetainedDraft(draftId);
+  const storedDraft = useDraft(draftId);
+  // A submitted or discarded draft stays on screen while the runner slides away.
+  const draft = useRetainedValue(storedDraft ?? undefined);
   const {saveChange, hasSaveFailed} = useDraftSaving(draftId);
   const [focus, setFocus] = useState<QuestionFocus | null>(null);
   const actions = useMemo(
@@ -39,7 +41,7 @@ export function RunnerScreen({route}: RootScreenProps<'Runner'>): ReactElement {
         <ScreenHeader title={t('runner.missingDraft.header')} leading="close" />
       }>
       <ScreenScrollView>
-        {draft === undefined ? (
+        {storedDraft === undefined ? (
           <ListSkeleton />
         ) : (
           <EmptyState
@@ -52,14 +54,4 @@ export function RunnerScreen({route}: RootScreenProps<'Runner'>): ReactElement {
       </ScreenScrollView>
     </Screen>
   );
-}
-
-/** Keeps a submitted or discarded draft on screen while the runner slides away. */
-function useRetainedDraft(draftId: string): VisitDraft | null | undefined {
-  const draft = useDraft(draftId);
-  const lastDraft = useRef<VisitDraft>(undefined);
-  useEffect(() => {
-    lastDraft.current = draft ?? lastDraft.current;
-  }, [draft]);
-  return draft ?? lastDraft.current ?? draft;
 }

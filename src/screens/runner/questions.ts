@@ -137,7 +137,9 @@ function sumInstanceValues(
   }
   const summedFieldIds = new Set(
     listFields(definition).flatMap(field =>
-      field.type === 'calculated' && field.calculation.operator === 'repeatSum'
+      field.type === 'calculated' &&
+      field.calculation.operator === 'repeatSum' &&
+      !field.calculation.where
         ? field.calculation.operands
         : [],
     ),

@@ -42,6 +42,10 @@ export function applyTapeKey(
   }
 }
 
+export function hasUnitMark(text: string): boolean {
+  return /[′″'"a-z]/i.test(text);
+}
+
 /** A fraction completes the inches, and replaces one that is already there. */
 function appendFraction(text: string, fraction: string): string {
   const whole = text

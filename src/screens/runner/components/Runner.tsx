@@ -46,6 +46,7 @@ export function Runner({draft, focus, hasSaveFailed}: Props): ReactElement {
   const {closeRunner, discardAndClose, discardDialog} = useRunnerExit({
     draft,
     hasSaveFailed,
+    isFinishing,
     onSystemBack: keypadQuestion
       ? () => setFocus(null)
       : pages.openPreviousPage,
@@ -115,6 +116,7 @@ export function Runner({draft, focus, hasSaveFailed}: Props): ReactElement {
             draft={draft}
             progress={progress}
             locationStatus={location.status}
+            isLocked={isFinishing}
             pages={pages}
             onDiscard={discardDialog.open}
           />

@@ -4,7 +4,6 @@ import {StyleSheet} from 'react-native';
 import {
   Banner,
   Column,
-  Pill,
   ScreenHeader,
   StepProgress,
 } from '../../../components/ui';
@@ -14,6 +13,7 @@ import {useLanguage} from '../../../i18n';
 import {spacing} from '../../../theme';
 import {useVisitSubject} from '../hooks/useVisitSubject';
 import {useRunnerActions} from '../RunnerContext';
+import {SaveStatus} from './SaveStatus';
 
 interface Props {
   draft: VisitDraft;
@@ -37,30 +37,6 @@ export function RunnerHeader({
   const {customerName, siteName} = useVisitSubject(draft);
   const stepNumber = Math.min(pageIndex + 1, stepCount);
 
-  function renderStatus(): ReactElement {
-    if (hasSaveFailed) {
-      return (
-        <Pill
-          tone="red"
-          icon="triangleAlert"
-          label={t('runner.status.notSaved')}
-        />
-      );
-    }
-    switch (draft.purpose) {
-      case 'visit':
-        return <Pill tone="green" icon="check" label={t('common.saved')} />;
-      case 'edit':
-        return (
-          <Pill tone="blue" icon="pencil" label={t('runner.status.edit')} />
-        );
-      case 'tryOut':
-        return (
-          <Pill tone="violet" icon="eye" label={t('runner.status.tryOut')} />
-        );
-    }
-  }
-
   return (
     <>
       <ScreenHeader
@@ -68,7 +44,7 @@ export function RunnerHeader({
         subtitle={joinLabels(siteName ?? customerName, draft.workOrder)}
         leading="close"
         onBack={onClose}
-        right={renderStatus()}
+        right={<SaveStatus status={hasSaveFailed ? 'failed' : draft.purpose} />}
       />
       <Column gap="md" style={styles.status}>
         <StepProgress

@@ -64,22 +64,7 @@ export function StepBody({
   }
   const {instance} = section;
   return (
-    <QuestionScrollView>
-      <StepTitle
-        caption={instance ? joinLabels(position, stepLabel) : position}
-        title={instance ? formatInstanceNumber(section, language) : stepLabel}
-        onPress={onOpenOverview}>
-        {draft.definition.allowPassRemaining && (
-          <PassRemainingButton questions={questions} />
-        )}
-        {instance && (
-          <InstanceMenu
-            step={step}
-            instance={instance}
-            actions={instanceActions}
-          />
-        )}
-      </StepTitle>
+    <>
       {instance && (
         <InstanceChips
           stepStatus={stepStatus}
@@ -87,9 +72,26 @@ export function StepBody({
           onOpen={onOpenInstance}
         />
       )}
-      {groupQuestions(questions).map(group => (
-        <QuestionGroupCard key={group[0].key} questions={group} />
-      ))}
-    </QuestionScrollView>
+      <QuestionScrollView>
+        <StepTitle
+          caption={instance ? joinLabels(position, stepLabel) : position}
+          title={instance ? formatInstanceNumber(section, language) : stepLabel}
+          onPress={onOpenOverview}>
+          {draft.definition.allowPassRemaining && (
+            <PassRemainingButton questions={questions} />
+          )}
+          {instance && (
+            <InstanceMenu
+              step={step}
+              instance={instance}
+              actions={instanceActions}
+            />
+          )}
+        </StepTitle>
+        {groupQuestions(questions).map(group => (
+          <QuestionGroupCard key={group[0].key} questions={group} />
+        ))}
+      </QuestionScrollView>
+    </>
   );
 }

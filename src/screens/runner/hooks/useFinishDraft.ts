@@ -11,6 +11,7 @@ import {
 } from '../../../database/drafts/writes';
 import {useServices} from '../../../services';
 import {useSession} from '../../../session/hooks';
+import {leaveRunner} from '../leaveRunner';
 import type {DraftLocation} from './useDraftLocation';
 
 /** Submit waits this long for a fix. The attempt has been running since Review opened. */
@@ -34,7 +35,7 @@ export function useFinishDraft(
 
   function closeWithMessage(message: string): void {
     showToast({message});
-    navigation.dispatch(StackActions.pop());
+    leaveRunner(navigation);
   }
 
   async function submitVisit(): Promise<void> {
@@ -44,7 +45,7 @@ export function useFinishDraft(
     await session.media.flushCaptures(draft.id);
     const visitId = await submitDraft(session, draft.id);
     haptics.play('success');
-    navigation.dispatch(StackActions.replace('VisitSubmitted', {visitId}));
+    leaveRunner(navigation, StackActions.replace('VisitSubmitted', {visitId}));
   }
 
   async function saveEdit(): Promise<void> {
@@ -66,7 +67,6 @@ export function useFinishDraft(
     mutationFn: {visit: submitVisit, edit: saveEdit, tryOut: endTryOut}[
       draft.purpose
     ],
-    networkMode: 'always',
     onError: showError,
   });
   return {finishDraft: () => mutate(), isFinishing: isPending};

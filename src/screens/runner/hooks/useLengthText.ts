@@ -5,15 +5,17 @@ import type {LengthUnit} from '../../../types';
 import {changeValue} from '../draftChanges';
 import type {Question} from '../questions';
 import {useRunnerActions} from '../RunnerContext';
+import {hasUnitMark} from '../tapeKeys';
 
 interface LengthText {
   /** As typed while the keypad is open, and the formatted value afterwards. */
   text: string;
   /** The value that the text was read as; empty when there is none. */
   formattedValue: string;
-  /** Why the text gave no value; null when it did, or is blank. */
+  /** Why the text gave no value, where `ok` means a missing unit. Null when it did, or is blank. */
   unreadResult: LengthParseResult | null;
-  saveText: (text: string) => void;
+  /** With `needsUnit`, a number without a unit is kept as text and gives no value. */
+  saveText: (text: string, needsUnit?: boolean) => void;
 }
 
 export function useLengthText(
@@ -36,15 +38,11 @@ export function useLengthText(
     formattedValue,
     unreadResult:
       value === null && typedText?.trim() ? parseText(typedText) : null,
-    saveText: text => {
+    saveText: (text, needsUnit = false) => {
       const result = parseText(text);
-      saveChange(
-        changeValue(
-          key,
-          result.status === 'ok' ? result.nanometers : null,
-          text,
-        ),
-      );
+      const isRead =
+        result.status === 'ok' && (!needsUnit || hasUnitMark(text));
+      saveChange(changeValue(key, isRead ? result.nanometers : null, text));
     },
   };
 }

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {Keyboard} from 'react-native';
+import Toast from 'react-native-toast-message';
 import {v4 as createUuid} from 'uuid';
 import type {VisitDraft} from '../../../database/drafts/table';
 import type {EvaluatedAnswer} from '../../../forms/evaluationTypes';
@@ -42,13 +43,19 @@ export function usePageNavigation(
   const stepIndex = page?.stepIndex ?? steps.length;
   const nextStep = mode === 'filling' ? steps[stepIndex + 1] : undefined;
 
+  function leavePage(): void {
+    Keyboard.dismiss();
+    // An Undo must not change a page that is no longer in view.
+    Toast.hide();
+    setFocus(null);
+  }
+
   function openInstance(
     stepId: string,
     instanceId: string | null,
     change?: DraftChange,
   ): void {
-    Keyboard.dismiss();
-    setFocus(null);
+    leavePage();
     setMode(mode === 'filling' ? 'filling' : 'correcting');
     saveChange(latest => ({...change?.(latest), stepId, instanceId}));
   }
@@ -73,8 +80,7 @@ export function usePageNavigation(
   }
 
   function openReview(): void {
-    Keyboard.dismiss();
-    setFocus(null);
+    leavePage();
     setMode('reviewing');
   }
 

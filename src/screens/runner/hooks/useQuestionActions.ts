@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import {Keyboard} from 'react-native';
+import {Keyboard, Platform} from 'react-native';
+import {KeyboardController} from 'react-native-keyboard-controller';
 import type {AnswerValue} from '../../../types';
 import {changeValue} from '../draftChanges';
 import type {Question} from '../questions';
@@ -31,6 +32,10 @@ export function useQuestionActions(): QuestionActions {
       // Editing resumes from the formatted value that is on screen.
       if (value !== null && typedText !== undefined) {
         saveChange(changeValue(key, value));
+      }
+      // Android leaves the previous input's keyboard open, on top of the keypad.
+      if (Platform.OS === 'android') {
+        void KeyboardController.dismiss({keepFocus: true});
       }
       setFocus({key, target: 'keypad'});
     },

@@ -1,8 +1,4 @@
-import {
-  StackActions,
-  useNavigation,
-  usePreventRemove,
-} from '@react-navigation/native';
+import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {
   type Disclosure,
@@ -13,10 +9,13 @@ import {
 import type {VisitDraft} from '../../../database/drafts/table';
 import {discardDraft, hasEditChanges} from '../../../database/drafts/writes';
 import {useSession} from '../../../session/hooks';
+import {leaveRunner} from '../leaveRunner';
 
 interface Options {
   draft: VisitDraft;
   hasSaveFailed: boolean;
+  /** Submit is under way, and will leave the runner itself. */
+  isFinishing: boolean;
   /** What Android's back button does. With null it closes the runner. */
   onSystemBack: (() => void) | null;
 }
@@ -31,6 +30,7 @@ interface RunnerExit {
 export function useRunnerExit({
   draft,
   hasSaveFailed,
+  isFinishing,
   onSystemBack,
 }: Options): RunnerExit {
   const {t} = useTranslation();
@@ -39,21 +39,20 @@ export function useRunnerExit({
   const showError = useErrorToast();
   const discardDialog = useDisclosure();
 
-  function leaveScreen(): void {
-    navigation.dispatch(StackActions.pop());
-  }
-
   function discardAndClose(): void {
     discardDraft(session, draft.id).catch(showError);
-    leaveScreen();
+    leaveRunner(navigation);
   }
 
   function closeRunner(): void {
+    if (isFinishing) {
+      return;
+    }
     if (draft.purpose === 'visit') {
       if (hasSaveFailed) {
         showToast({message: t('runner.status.notSavedMessage'), tone: 'error'});
       }
-      leaveScreen();
+      leaveRunner(navigation);
     } else if (hasEditChanges(draft)) {
       discardDialog.open();
     } else {
@@ -62,10 +61,10 @@ export function useRunnerExit({
   }
 
   usePreventRemove(true, ({data: {action}}) => {
-    if (action.type === 'GO_BACK') {
-      (onSystemBack ?? closeRunner)();
-    } else {
+    if (action.type !== 'GO_BACK') {
       navigation.dispatch(action);
+    } else if (!isFinishing) {
+      (onSystemBack ?? closeRunner)();
     }
   });
 

@@ -1,12 +1,15 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {FieldFrame, type IconName, Row} from '../../../../components/ui';
 import {colors, spacing, tones} from '../../../../theme';
 import type {BinaryField} from '../../../../types';
 import {useQuestionActions} from '../../hooks/useQuestionActions';
 import {AnswerButton} from './AnswerButton';
 import type {InputProps} from './inputProps';
+
+/** Fits an icon and the longest word of an answer at the default text size. */
+const MIN_OPTION_WIDTH = 92;
 
 interface BinaryOption {
   value: 'pass' | 'fail' | 'yes' | 'no' | 'na';
@@ -34,6 +37,7 @@ interface Props extends InputProps {
 export function BinaryInput({question, frame, field}: Props): ReactElement {
   const {t} = useTranslation();
   const {selectValue} = useQuestionActions();
+  const {fontScale} = useWindowDimensions();
   const options =
     field.allowNotApplicable || question.value === NOT_APPLICABLE.value
       ? [...OPTIONS[field.type], NOT_APPLICABLE]
@@ -58,7 +62,9 @@ export function BinaryInput({question, frame, field}: Props): ReactElement {
             }
             style={[
               styles.option,
-              value === NOT_APPLICABLE.value && styles.notApplicable,
+              value === NOT_APPLICABLE.value
+                ? styles.notApplicable
+                : {flexBasis: MIN_OPTION_WIDTH * fontScale},
             ]}
           />
         ))}
@@ -69,10 +75,10 @@ export function BinaryInput({question, frame, field}: Props): ReactElement {
 
 const styles = StyleSheet.create({
   option: {
-    minWidth: 80,
+    flexGrow: 3,
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
   },
-  notApplicable: {flexGrow: 0, minWidth: 72},
+  notApplicable: {flexGrow: 1},
 });

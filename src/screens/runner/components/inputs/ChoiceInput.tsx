@@ -12,7 +12,7 @@ import {ChoicePicker} from './ChoicePicker';
 import type {InputProps} from './inputProps';
 
 /** More options than this open in a sheet with a search box. */
-const MAX_INLINE_OPTION_COUNT = 12;
+const MAX_INLINE_OPTION_COUNT = 10;
 
 const MODES = {
   choice: {

@@ -16,6 +16,12 @@ const EXAMPLES: Record<LengthUnit, string> = {
   mm: '900 mm',
 };
 
+const UNREAD_ERRORS = {
+  ok: 'missingUnit',
+  ambiguous: 'ambiguous',
+  invalid: 'invalidLength',
+} as const;
+
 interface Props extends InputProps {
   unit: LengthUnit;
 }
@@ -44,11 +50,10 @@ export function LengthInput({question, frame, unit}: Props): ReactElement {
     if (isActive && !question.focus?.showsError) {
       return undefined;
     }
-    if (unreadResult?.status === 'ambiguous') {
-      return t('runner.errors.ambiguous');
-    }
     return unreadResult
-      ? t('runner.errors.invalidLength', {example: EXAMPLES[unit]})
+      ? t(`runner.errors.${UNREAD_ERRORS[unreadResult.status]}`, {
+          example: EXAMPLES[unit],
+        })
       : frame.error;
   }
 

@@ -36,7 +36,12 @@ export function TapeKeypad({
 
   function pressKey(key: TapeKey): void {
     setShowsFractions(false);
-    saveText(applyTapeKey(text, key, question.typedText === undefined));
+    // A bare number on the metric keys is not in the feet of its field, nor the reverse.
+    const needsUnit = isMetric === isImperialUnit(unit);
+    saveText(
+      applyTapeKey(text, key, question.typedText === undefined),
+      needsUnit,
+    );
   }
 
   function switchUnits(): void {

@@ -96,6 +96,6 @@ function getChipLabel(section: SectionStatus, language: Language): string {
 }
 
 const styles = StyleSheet.create({
-  row: {marginVertical: -spacing.xs, marginRight: -spacing.lg},
+  row: {paddingLeft: spacing.lg, paddingTop: spacing.xs},
   chips: {gap: spacing.sm, paddingRight: spacing.lg},
 });

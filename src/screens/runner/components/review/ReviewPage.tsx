@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {useCaptureCount} from '../../../../components/photos/useCaptures';
 import {
   Button,
@@ -30,6 +31,8 @@ interface Props {
   draft: VisitDraft;
   progress: DraftProgress;
   locationStatus: DraftLocation['status'];
+  /** Set while Submit is under way. */
+  isLocked: boolean;
   pages: PageNavigation;
   onDiscard: () => void;
 }
@@ -38,6 +41,7 @@ export function ReviewPage({
   draft,
   progress,
   locationStatus,
+  isLocked,
   pages,
   onDiscard,
 }: Props): ReactElement {
@@ -78,7 +82,7 @@ export function ReviewPage({
   const completeHint = draft.purpose === 'edit' ? 'editHint' : 'ready';
 
   return (
-    <ScreenScrollView>
+    <ScreenScrollView style={isLocked && styles.locked}>
       <Row>
         <Heading
           variant="page"
@@ -121,3 +125,7 @@ export function ReviewPage({
     </ScreenScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  locked: {pointerEvents: 'none'},
+});

@@ -1,0 +1,295 @@
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {startEditDraft, startTryOutDraft} from '../../database/drafts/writes';
+import {buildForm} from '../../forms/testing/buildForm';
+import {pressButton} from '../../testing/interactions';
+import {addShot, holdNextCall} from '../../testing/photos';
+import {
+  buildContent,
+  buildPublishedForm,
+  buildVisit,
+  COMPANY_ID,
+} from '../../testing/records';
+import {
+  createTestSession,
+  listQueuedOperations,
+} from '../../testing/testSession';
+import {createSessionWithForm} from '../../testing/visits';
+import {
+  chooseAnswer,
+  getInput,
+  getQuestion,
+  openDraft,
+  pressAction,
+  REQUIRED_CHECK,
+  waitForActions,
+} from './testing/renderRunner';
+
+const definition = buildForm([
+  {id: 'Ladders', fields: [{id: 'Footing', ...REQUIRED_CHECK}]},
+  {id: 'Cleanup', fields: [{id: 'Remarks', type: 'text'}]},
+]);
+const NO_FIX = {status: 'unavailable', fix: null};
+
+/** Opens Review on a visit whose first attempts at a location give `locationResults`. */
+async function renderReview(values, locationResults = []) {
+  const phone = await createSessionWithForm({definition});
+  locationResults.forEach(result =>
+    phone.services.location.getFreshFix.mockResolvedValueOnce(result),
+  );
+  const draftId = await phone.startVisit({
+    stepId: 'Cleanup',
+    content: buildContent(values),
+  });
+  await openDraft(phone, draftId);
+  await pressAction('Review');
+  return {...phone, draftId};
+}
+
+async function waitForSubmission({session}) {
+  await screen.findByText('Saved on this phone');
+  const operations = await listQueuedOperations(session);
+  expect(operations).toHaveLength(1);
+  return operations[0].payload;
+}
+
+function waitForDraftDeletion({session}, draftId) {
+  return waitFor(async () =>
+    expect(await session.drafts.findDraft(draftId)).toBeNull(),
+  );
+}
+
+describe('a new visit', () => {
+  it('disables Submit and leads to the missing answer', async () => {
+    await renderReview({});
+    expect(screen.getByRole('button', {name: 'Submit'})).toBeDisabled();
+
+    await pressButton(/Footing/);
+
+    expect(
+      getQuestion('Footing').getByText('Answer this to go on.'),
+    ).toBeVisible();
+  });
+
+  it('says that the office has not been told of a bad result yet', async () => {
+    await renderReview({Footing: 'fail'});
+
+    await pressAction('Submit');
+
+    expect(
+      await screen.findByText(/The office hasn’t been told yet/),
+    ).toBeVisible();
+    expect(
+      screen.getByText('If this can’t wait, call the office.'),
+    ).toBeVisible();
+  });
+
+  it('confirms the sending once signal returns', async () => {
+    const phone = await renderReview({Footing: 'pass'});
+    await pressAction('Submit');
+    await waitForSubmission(phone);
+
+    await act(() => phone.services.device.setOnline(true));
+
+    expect(await screen.findByText('Visit sent')).toBeVisible();
+  });
+
+  it('queues one visit on a double tap of Submit', async () => {
+    const phone = await renderReview({Footing: 'pass'});
+    await waitForActions();
+    const button = screen.getByRole('button', {name: 'Submit'});
+
+    await fireEvent.press(button);
+    await fireEvent.press(button);
+
+    expect(await waitForSubmission(phone)).toMatchObject({
+      visitId: phone.draftId,
+    });
+  });
+
+  it('waits for a photo that is still being processed', async () => {
+    const phone = await renderReview({Footing: 'pass'});
+    const releaseResize = holdNextCall(phone.services.images.resizeImage);
+    await act(() =>
+      addShot(phone, {
+        draftId: phone.draftId,
+        fieldId: 'Footing',
+        instanceId: null,
+      }),
+    );
+
+    await pressAction('Submit');
+    await screen.findByRole('button', {name: 'Submit', busy: true});
+    releaseResize();
+
+    expect((await waitForSubmission(phone)).content.photos).toHaveLength(1);
+  });
+
+  it('keeps the draft when Submit cannot be saved', async () => {
+    const {services, session, draftId} = await renderReview({Footing: 'pass'});
+    services.device.setDatabaseFull(true);
+
+    await pressAction('Submit');
+
+    expect(await screen.findByRole('alert')).toBeOnTheScreen();
+    expect(await session.drafts.findDraft(draftId)).not.toBeNull();
+  });
+
+  it('submits on its own version after the form is republished and archived', async () => {
+    const phone = await renderReview({Footing: 'pass'});
+    const {form, formVersion} = phone;
+    const stricterForm = buildForm([
+      {id: 'Gear', fields: [{id: 'Gloves', ...REQUIRED_CHECK}]},
+    ]);
+    const nextVersion = {
+      ...buildPublishedForm(stricterForm).formVersion,
+      formId: form.id,
+      version: 2,
+    };
+    await act(() =>
+      phone.receiveChanges({
+        forms: [
+          {
+            ...form,
+            currentVersion: 2,
+            currentVersionId: nextVersion.id,
+            isArchived: true,
+          },
+        ],
+        formVersions: [nextVersion],
+      }),
+    );
+
+    await pressAction('Submit');
+
+    expect(await waitForSubmission(phone)).toMatchObject({
+      formVersionId: formVersion.id,
+    });
+  });
+});
+
+describe('the location', () => {
+  it('does not block typing while it is being found', async () => {
+    const phone = await createSessionWithForm({definition});
+    phone.services.location.getFreshFix.mockReturnValue(new Promise(() => {}));
+    await openDraft(phone, await phone.startVisit({stepId: 'Cleanup'}));
+
+    await fireEvent.changeText(getInput('Remarks'), 'Swept');
+
+    expect(getInput('Remarks')).toHaveDisplayValue('Swept');
+  });
+
+  it('is tried again at Submit', async () => {
+    const fix = {lat: 30.5, lng: -97.5, accuracyM: 8};
+    const phone = await renderReview({Footing: 'pass'}, [
+      NO_FIX,
+      NO_FIX,
+      {status: 'found', fix},
+    ]);
+    expect(screen.getByText('No location')).toBeVisible();
+
+    await pressAction('Submit');
+
+    expect(await waitForSubmission(phone)).toMatchObject({
+      lat: 30.5,
+      lng: -97.5,
+      gpsAccuracyM: 8,
+    });
+  });
+
+  it('is left empty when permission is denied', async () => {
+    const denial = {status: 'denied', fix: null};
+    const phone = await renderReview({Footing: 'pass'}, [
+      denial,
+      denial,
+      denial,
+    ]);
+
+    await pressAction('Submit');
+
+    expect(await waitForSubmission(phone)).toMatchObject({
+      lat: null,
+      lng: null,
+    });
+  });
+});
+
+describe('an edit', () => {
+  async function renderEdit(values) {
+    const phone = await createSessionWithForm({definition});
+    const visit = buildVisit(phone.formVersion, {
+      content: buildContent(values),
+    });
+    await phone.receiveChanges({visits: [visit]});
+    const draftId = await startEditDraft(phone.session, visit.id);
+    await openDraft(phone, draftId);
+    return {...phone, draftId};
+  }
+
+  async function changeRemarks(text) {
+    await pressButton(/Cleanup/);
+    await fireEvent.changeText(getInput('Remarks'), text);
+  }
+
+  it('saves a correction without the answers that the visit already lacked', async () => {
+    const phone = await renderEdit({Remarks: 'Swept'});
+    await changeRemarks('Mopped');
+    await pressAction('Review');
+
+    await pressAction('Save changes');
+
+    await screen.findByText('Changes saved');
+    expect(await listQueuedOperations(phone.session)).toMatchObject([
+      {
+        type: 'visit.edit',
+        payload: {changes: [{kind: 'value', key: 'Remarks', value: 'Mopped'}]},
+      },
+    ]);
+  });
+
+  it('cannot be saved once a required answer is cleared', async () => {
+    await renderEdit({Footing: 'pass'});
+    await pressButton(/Ladders/);
+
+    await chooseAnswer('Footing', 'Pass');
+    await pressAction('Back');
+
+    expect(screen.getByRole('button', {name: 'Save changes'})).toBeDisabled();
+  });
+
+  it('makes no revision when it is closed unchanged', async () => {
+    const phone = await renderEdit({Footing: 'pass'});
+
+    await pressButton('Close');
+
+    await waitForDraftDeletion(phone, phone.draftId);
+    expect(await listQueuedOperations(phone.session)).toEqual([]);
+  });
+
+  it('asks before it drops a change', async () => {
+    await renderEdit({Footing: 'pass'});
+    await changeRemarks('Mopped');
+
+    await pressButton('Close');
+    await pressButton('Keep editing');
+
+    expect(getInput('Remarks')).toHaveDisplayValue('Mopped');
+  });
+});
+
+it('keeps and queues nothing of a try-out', async () => {
+  const phone = await createTestSession({role: 'admin'});
+  const draftId = await startTryOutDraft(phone.session, {
+    companyId: COMPANY_ID,
+    definition,
+  });
+  await openDraft(phone, draftId);
+  await chooseAnswer('Footing', 'Fail');
+  await pressAction('Next');
+  await pressAction('Review');
+
+  await pressAction('Finish try-out');
+
+  await waitForDraftDeletion(phone, draftId);
+  expect(await listQueuedOperations(phone.session)).toEqual([]);
+  expect(phone.services.location.getFreshFix).not.toHaveBeenCalled();
+});
