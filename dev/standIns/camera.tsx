@@ -10,6 +10,7 @@ import {createObservableValue} from '../../src/services/observableValue';
 import {addExifBlock} from '../../src/testing/jpegFiles';
 import {getDeviceState, subscribeToDeviceState} from './deviceState';
 import {writeBlob} from './fileStore';
+import {encodeDrawing} from './imageEncoder';
 import {drawJobSiteScene, type SceneView} from './jobSiteScene';
 
 const CAPABILITIES = {hasFlash: true, minZoom: 0.5, maxZoom: 8};
@@ -26,12 +27,15 @@ const shotCount = createObservableValue(0);
 
 /** Stores the pixels sideways with an EXIF orientation, as a phone held upright does. */
 async function renderPhoto(view: SceneView): Promise<Blob> {
-  const canvas = new OffscreenCanvas(SENSOR_SIZE.width, SENSOR_SIZE.height);
-  const context = canvas.getContext('2d')!;
-  context.translate(0, SENSOR_SIZE.height);
-  context.rotate(-Math.PI / 2);
-  drawJobSiteScene(context, SENSOR_SIZE.height, view);
-  const blob = await canvas.convertToBlob({type: 'image/jpeg', quality: 0.9});
+  const blob = await encodeDrawing(
+    SENSOR_SIZE,
+    {type: 'image/jpeg', quality: 0.9},
+    context => {
+      context.translate(0, SENSOR_SIZE.height);
+      context.rotate(-Math.PI / 2);
+      drawJobSiteScene(context, SENSOR_SIZE.height, view);
+    },
+  );
   const jpeg = new Uint8Array(await blob.arrayBuffer());
   return new Blob([addExifBlock(jpeg, {orientation: 6})], {type: blob.type});
 }

@@ -5,6 +5,7 @@ import {
   UnreadableImageError,
 } from '../../src/services/images';
 import {readBlob, writeBlob} from './fileStore';
+import {encodeDrawing} from './imageEncoder';
 
 const MIME_TYPES = {jpg: 'image/jpeg', png: 'image/png'};
 const EXIF_SEARCH_BYTES = 64 * 1024;
@@ -29,18 +30,18 @@ export const imagesStandIn: Images = {
     const {degrees, isMirrored} = getOrientationTransform(request.orientation);
     const size =
       degrees % 180 ? {width: height, height: width} : {width, height};
-    const canvas = new OffscreenCanvas(size.width, size.height);
-    const context = canvas.getContext('2d')!;
-    context.imageSmoothingQuality = 'medium';
-    context.translate(size.width / 2, size.height / 2);
-    context.scale(isMirrored ? -1 : 1, 1);
-    context.rotate((degrees * Math.PI) / 180);
-    context.drawImage(bitmap, -width / 2, -height / 2, width, height);
-    bitmap.close();
-    const blob = await canvas.convertToBlob({
+    const options = {
       type: MIME_TYPES[request.format],
       quality: request.quality / 100,
+    };
+    const blob = await encodeDrawing(size, options, context => {
+      context.imageSmoothingQuality = 'medium';
+      context.translate(size.width / 2, size.height / 2);
+      context.scale(isMirrored ? -1 : 1, 1);
+      context.rotate((degrees * Math.PI) / 180);
+      context.drawImage(bitmap, -width / 2, -height / 2, width, height);
     });
+    bitmap.close();
     await writeBlob(request.destination, blob);
     return size;
   },

@@ -3,9 +3,9 @@ from io import BytesIO
 import pytest
 from PIL import Image
 
+from ronda.media import tasks
 from ronda.media.images import render_upright_jpeg
 from ronda.media.storage import read_object
-from ronda.media.tasks import render_thumbnails
 from ronda.media.thumbnails import build_thumbnail_key
 from tests.support.clients import read_error
 from tests.support.media import UPRIGHT_CORNERS, create_image, read_corners
@@ -44,7 +44,7 @@ def test_worker_stores_the_thumbnail_that_the_upload_left_out(company_id, viewer
     with pytest.raises(FileNotFoundError):
         read_object(key)
 
-    render_thumbnails()
+    tasks.render_thumbnails()
 
     assert viewer.get(f"/media/{media_id}/thumbnail").content == read_object(key)
 
@@ -53,7 +53,7 @@ def test_damaged_photo_holds_back_no_other_thumbnail(company_id, viewer, store_p
     intact_id = store_photo(create_image())["id"]
     damaged_id = store_photo(create_image()[:2000])["id"]
 
-    render_thumbnails()
+    tasks.render_thumbnails()
 
     assert read_object(build_thumbnail_key(company_id, intact_id)).startswith(b"\xff\xd8")
     assert read_error(viewer.get(f"/media/{damaged_id}/thumbnail")) == (415, "unsupportedFile")

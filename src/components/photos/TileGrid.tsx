@@ -2,7 +2,7 @@ import {Children} from 'react';
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-const HALF_GAP = 3;
+export const TILE_GAP = 6;
 
 interface Props {
   columnCount: number;
@@ -24,6 +24,6 @@ export function TileGrid({columnCount, children}: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  grid: {flexDirection: 'row', flexWrap: 'wrap', margin: -HALF_GAP},
-  cell: {padding: HALF_GAP},
+  grid: {flexDirection: 'row', flexWrap: 'wrap', margin: -TILE_GAP / 2},
+  cell: {padding: TILE_GAP / 2},
 });

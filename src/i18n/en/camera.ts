@@ -42,7 +42,7 @@ export const camera = {
     notSaved: 'That photo wasn’t saved. Take it again.',
     limitReached: 'No more photos fit here. Delete some to add others.',
     unreadable:
-      'A file was left out because it isn’t a photo that Ronda can read.',
+      'A file was left out because it isn’t a photo, or is over 120 megapixels.',
     pickerDenied: 'Allow access to your photos in your phone’s settings.',
     pickerFailed: 'The phone couldn’t get the photo. Try again.',
   },

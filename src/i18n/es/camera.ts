@@ -46,7 +46,7 @@ export const camera: Translation<typeof english> = {
     limitReached:
       'Aquí no caben más fotos. Elimine algunas para agregar otras.',
     unreadable:
-      'Se omitió un archivo porque no es una foto que Ronda pueda leer.',
+      'Se omitió un archivo porque no es una foto o pasa de 120 megapíxeles.',
     pickerDenied: 'Permita el acceso a sus fotos en los ajustes del teléfono.',
     pickerFailed: 'El teléfono no pudo obtener la foto. Intente de nuevo.',
   },

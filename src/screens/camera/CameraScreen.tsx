@@ -3,6 +3,7 @@ import {useRef, useState} from 'react';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated, {
+  useAnimatedStyle,
   useSharedValue,
   withSequence,
   withTiming,
@@ -44,6 +45,7 @@ export function CameraScreen({
   const [flashMode, setFlashMode] = useState<FlashMode>('off');
   const [rotation, setRotation] = useState(0);
   const blinkOpacity = useSharedValue(0);
+  const blinkStyle = useAnimatedStyle(() => ({opacity: blinkOpacity.get()}));
   const state = permission === 'denied' ? 'denied' : status.state;
   const capabilities = status.state === 'ready' ? status.capabilities : null;
 
@@ -98,11 +100,7 @@ export function CameraScreen({
             />
           )}
           <Animated.View
-            style={[
-              StyleSheet.absoluteFill,
-              styles.blink,
-              {opacity: blinkOpacity},
-            ]}
+            style={[StyleSheet.absoluteFill, styles.blink, blinkStyle]}
           />
           {state !== 'ready' && state !== 'starting' && (
             <CameraUnavailable

@@ -1,7 +1,9 @@
 import {useState} from 'react';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {TileGrid} from '../../components/photos/TileGrid';
+import {CaptureTile} from '../../components/photos/CaptureTile';
+import {TILE_GAP, TileGrid} from '../../components/photos/TileGrid';
+import {useCaptures} from '../../components/photos/useCaptures';
 import {usePhotos} from '../../components/photos/usePhotos';
 import {
   Button,
@@ -30,6 +32,7 @@ export function DraftPhotosScreen({
   const {t} = useTranslation();
   const scope = route.params;
   const photos = usePhotos(scope);
+  const blockedCapture = useCaptures(scope).find(capture => capture.error);
   const questions = useQuestions(scope);
   const {deleteWithUndo, moveWithUndo} = usePhotoActions(scope);
   const moveSheet = useDisclosure();
@@ -135,6 +138,13 @@ export function DraftPhotosScreen({
       }>
       <List
         items={photos && buildPhotoRows(photos, questions, hiddenHeading)}
+        header={
+          blockedCapture && (
+            <TileGrid columnCount={COLUMN_COUNT}>
+              <CaptureTile capture={blockedCapture} />
+            </TileGrid>
+          )
+        }
         keyExtractor={row => row.key}
         renderItem={renderRow}
         ItemSeparatorComponent={null}
@@ -158,6 +168,6 @@ export function DraftPhotosScreen({
 }
 
 const styles = StyleSheet.create({
-  row: {paddingBottom: 6},
+  row: {paddingBottom: TILE_GAP},
   heading: {paddingTop: spacing.md, paddingBottom: spacing.sm},
 });

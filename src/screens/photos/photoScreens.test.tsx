@@ -1,8 +1,9 @@
-import {act, screen, waitFor} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {PhotoStrip} from '../../components/photos/PhotoGrid';
 import {PhotoProgressPill} from '../../components/photos/PhotoProgressPill';
 import {fillField, pressButton, pressRole} from '../../testing/interactions';
 import {
+  addShot,
   buildPhoto,
   createSessionWithDraft,
   listDraftPhotos,
@@ -73,6 +74,17 @@ it('moves the selected photos of a draft to another question', async () => {
     {fieldId: 'guardrails'},
     {fieldId: 'remarks'},
   ]);
+});
+
+it('lets the user delete a shot that can never be processed', async () => {
+  phone.services.images.resizeImage.mockRejectedValue(new Error('Corrupt'));
+  await addShot(phone, phone.target);
+  await renderApp(phone, 'DraftPhotos', {draftId: phone.draftId});
+
+  await pressButton('This photo isn’t ready yet');
+  await fireEvent.press(await screen.findByText('Delete it for good'));
+
+  await waitFor(async () => expect(await listUserFiles(phone)).toEqual([]));
 });
 
 it('says that a photo never seen needs signal', async () => {

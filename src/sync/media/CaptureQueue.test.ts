@@ -235,6 +235,17 @@ describe('a library photo', () => {
     },
   );
 
+  it('of 400 megapixels is refused without being decoded', async () => {
+    const jpeg = Buffer.from(createLabeledJpeg('panorama'));
+    const sizeOffset = jpeg.indexOf(Buffer.from([0xff, 0xc0])) + 5;
+    jpeg.writeUInt16BE(20_000, sizeOffset);
+    jpeg.writeUInt16BE(20_000, sizeOffset + 2);
+
+    await importFromLibrary(jpeg);
+
+    expect(phone.services.images.resizeImage).not.toHaveBeenCalled();
+  });
+
   it('that is no picture holds back no other', async () => {
     await importFromLibrary('plain text');
     await importFromLibrary(createLabeledJpeg('porch'));

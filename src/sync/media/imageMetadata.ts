@@ -6,18 +6,29 @@ import {
   DateTimeOriginal,
   OffsetTimeOriginal,
   Orientation,
+  PixelXDimension,
+  PixelYDimension,
 } from 'exifreader/tags/exif';
 import type {FileRef, Files} from '../../services';
+import {UnreadableImageError} from '../../services/images';
 
 const JPEG_HEADER_BYTES = 128 * 1024;
 /** An earlier year comes from a camera whose clock was never set. */
 const MIN_YEAR = 2001;
 const MAX_YEAR = 2099;
+/** Decoding more could get the app killed, and again at each start as the queue resumes. */
+const MAX_PIXEL_COUNT = 120_000_000;
 
 const reader = createReader({
   formats: [jpeg, heic],
   groups: [gps],
-  tags: [Orientation, DateTimeOriginal, OffsetTimeOriginal],
+  tags: [
+    Orientation,
+    DateTimeOriginal,
+    OffsetTimeOriginal,
+    PixelXDimension,
+    PixelYDimension,
+  ],
 });
 
 export interface ImageMetadata {
@@ -66,6 +77,13 @@ export async function readImageMetadata(
   const bytes = await readMetadataBytes(files, file);
   // The reader rejects other formats, such as a screenshot's PNG.
   const tags = await reader.load(bytes).catch(() => null);
+  const width = tags?.file?.['Image Width'] ?? tags?.exif?.PixelXDimension;
+  const height = tags?.file?.['Image Height'] ?? tags?.exif?.PixelYDimension;
+  if (Number(width?.value) * Number(height?.value) > MAX_PIXEL_COUNT) {
+    throw new UnreadableImageError(
+      `${file.path} exceeds ${MAX_PIXEL_COUNT} pixels`,
+    );
+  }
   return {
     orientation: Number(tags?.exif?.Orientation?.value ?? 1),
     takenAt: parseExifTime(

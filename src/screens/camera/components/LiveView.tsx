@@ -1,4 +1,4 @@
-import {memo, useState} from 'react';
+import {memo, useEffect, useState} from 'react';
 import type {RefObject} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -8,13 +8,7 @@ import {
   usePinchGesture,
   useTapGesture,
 } from 'react-native-gesture-handler';
-import Animated, {
-  clamp,
-  useSharedValue,
-  withDelay,
-  withSequence,
-  withTiming,
-} from 'react-native-reanimated';
+import {clamp} from 'react-native-reanimated';
 import {Icon} from '../../../components/ui';
 import {useServices} from '../../../services';
 import type {
@@ -22,7 +16,7 @@ import type {
   ViewfinderHandle,
   ViewfinderProps,
 } from '../../../services/camera';
-import {colors, durations, radii, spacing} from '../../../theme';
+import {colors, radii, spacing} from '../../../theme';
 import {mediaColors} from '../../../theme/media';
 import {OverlayButton} from './OverlayButton';
 import {ZoomPresets} from './ZoomPresets';
@@ -49,8 +43,20 @@ export const LiveView = memo(function LiveView({
   const {Viewfinder} = useServices().camera;
   const [zoom, setZoom] = useState(1);
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const [focusPosition, setFocusPosition] = useState({left: 0, top: 0});
-  const focusOpacity = useSharedValue(0);
+  const [focusPosition, setFocusPosition] = useState<{
+    left: number;
+    top: number;
+  }>();
+
+  useEffect(() => {
+    if (focusPosition) {
+      const timer = setTimeout(
+        () => setFocusPosition(undefined),
+        FOCUS_FRAME_DURATION_MS,
+      );
+      return () => clearTimeout(timer);
+    }
+  }, [focusPosition]);
 
   const pinch = usePinchGesture({
     runOnJS: true,
@@ -71,12 +77,6 @@ export const LiveView = memo(function LiveView({
     onActivate({x, y}) {
       viewfinderRef.current?.focusAt({x, y});
       setFocusPosition({left: x, top: y});
-      focusOpacity.set(
-        withSequence(
-          withTiming(1, {duration: durations.short}),
-          withDelay(FOCUS_FRAME_DURATION_MS, withTiming(0)),
-        ),
-      );
     },
   });
   const gesture = useCompetingGestures(pinch, tap);
@@ -93,9 +93,7 @@ export const LiveView = memo(function LiveView({
           />
         </View>
       </GestureDetector>
-      <Animated.View
-        style={[styles.focusFrame, focusPosition, {opacity: focusOpacity}]}
-      />
+      {focusPosition && <View style={[styles.focusFrame, focusPosition]} />}
       {capabilities && (
         <View style={styles.zoom}>
           <ZoomPresets

@@ -68,5 +68,5 @@ export function PhotoBrowser({
 }
 
 const styles = StyleSheet.create({
-  details: {minHeight: 88, padding: spacing.sm},
+  details: {minHeight: 88, padding: spacing.sm, paddingVertical: spacing.md},
 });
