@@ -6,7 +6,7 @@ from collections.abc import Mapping
 from typing import Any
 from uuid import UUID, uuid5
 
-from sqlalchemy import Connection, and_, bindparam, func, select
+from sqlalchemy import Connection, bindparam, exists, func, select
 
 from ronda.companies.models import Company
 from ronda.follow_ups.models import FollowUp
@@ -29,15 +29,15 @@ _PAGE_KEYS = [str(field.alias) for field in ChangePage.model_fields.values()]
 _SELECT_COUNTER_AND_EPOCH = select(Company.change_counter, CURRENT_EPOCH).where(
     Company.id == bindparam("company_id")
 )
-_COUNT_OPEN_FOLLOW_UPS = (
-    select(func.count())
-    .select_from(FollowUp)
-    .join(Visit, and_(Visit.company_id == FollowUp.company_id, Visit.id == FollowUp.visit_id))
-    .where(
-        FollowUp.company_id == bindparam("company_id"),
-        FollowUp.state != "closed",
-        Visit.void_reason.is_(None),
-    )
+_IS_FROM_VOIDED_VISIT = exists().where(
+    Visit.company_id == FollowUp.company_id,
+    Visit.id == FollowUp.visit_id,
+    Visit.void_reason.is_not(None),
+)
+_COUNT_OPEN_FOLLOW_UPS = select(func.count(FollowUp.id)).where(
+    FollowUp.company_id == bindparam("company_id"),
+    FollowUp.state != "closed",
+    ~_IS_FROM_VOIDED_VISIT,
 )
 
 

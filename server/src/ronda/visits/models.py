@@ -4,7 +4,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Index, Text, Uuid
+from sqlalchemy import BigInteger, Index, Text, Uuid, text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -27,6 +27,7 @@ class Visit(EditableRow):
         build_member_foreign_key("user_id"),
         build_pull_index(),
         Index(None, "company_id", "submitted_at", "id"),
+        Index(None, "company_id", "id", postgresql_where=text("void_reason IS NOT NULL")),
     )
 
     form_id: Mapped[UUID]
