@@ -365,6 +365,13 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_visits_company_id_id"),
+        "visits",
+        ["company_id", "id"],
+        unique=False,
+        postgresql_where=sa.text("void_reason IS NOT NULL"),
+    )
+    op.create_index(
         op.f("ix_visits_company_id_submitted_at_id"),
         "visits",
         ["company_id", "submitted_at", "id"],
@@ -546,6 +553,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_follow_ups_company_id_assignee_id"), table_name="follow_ups")
     op.drop_table("follow_ups")
     op.drop_index(op.f("ix_visits_company_id_submitted_at_id"), table_name="visits")
+    op.drop_index(
+        op.f("ix_visits_company_id_id"),
+        table_name="visits",
+        postgresql_where=sa.text("void_reason IS NOT NULL"),
+    )
     op.drop_index(op.f("ix_visits_company_id_change_counter_id"), table_name="visits")
     op.drop_table("visits")
     op.drop_index(op.f("ix_sites_company_id_change_counter_id"), table_name="sites")
