@@ -10,6 +10,7 @@ import {membersTable} from './members/table';
 import {migrations} from './migrations';
 import {nextStepsTable} from './nextSteps/table';
 import {pullStatesTable} from './pullStates/table';
+import {recentSearchesTable} from './recentSearches/table';
 import {settingsTable} from './settings';
 import {syncOpsTable} from './syncOps/table';
 import {visitsTable} from './visits/table';
@@ -25,6 +26,7 @@ const TABLES = [
   membersTable,
   nextStepsTable,
   pullStatesTable,
+  recentSearchesTable,
   settingsTable,
   sitesTable,
   syncOpsTable,

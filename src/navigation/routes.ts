@@ -3,23 +3,33 @@ import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {AuthRoutes} from '../screens/auth/routes';
 import type {CameraRoutes} from '../screens/camera/routes';
 import type {CompanyRoutes} from '../screens/companies/routes';
+import type {CustomerRoutes} from '../screens/customers/routes';
 import type {FormBuilderRoutes} from '../screens/formBuilder/routes';
 import type {PhotoRoutes} from '../screens/photos/routes';
 import type {RunnerRoutes} from '../screens/runner/routes';
+import type {SearchRoutes} from '../screens/search/routes';
 import type {SettingsRoutes} from '../screens/settings/routes';
+import type {StartVisitRoutes} from '../screens/startVisit/routes';
+import type {SubscriptionRoutes} from '../screens/subscription/routes';
 import type {SyncStatusRoutes} from '../screens/syncStatus/routes';
 
 export type TabRoutes = {
+  Home: undefined;
+  Customers: undefined;
   More: undefined;
 };
 
 export type RootRoutes = AuthRoutes &
   CameraRoutes &
   CompanyRoutes &
+  CustomerRoutes &
   FormBuilderRoutes &
   PhotoRoutes &
   RunnerRoutes &
+  SearchRoutes &
   SettingsRoutes &
+  StartVisitRoutes &
+  SubscriptionRoutes &
   SyncStatusRoutes & {Tabs: NavigatorScreenParams<TabRoutes> | undefined};
 
 export type RootScreenProps<Name extends keyof RootRoutes> =

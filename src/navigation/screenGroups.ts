@@ -1,19 +1,27 @@
 import type {ReactElement} from 'react';
 import {cameraScreens} from '../screens/camera/navigator';
 import {companyScreens} from '../screens/companies/navigator';
+import {customerScreens} from '../screens/customers/navigator';
 import {formBuilderScreens} from '../screens/formBuilder/navigator';
 import {photoScreens} from '../screens/photos/navigator';
 import {runnerScreens} from '../screens/runner/navigator';
+import {searchScreens} from '../screens/search/navigator';
 import {settingsScreens} from '../screens/settings/navigator';
+import {startVisitScreens} from '../screens/startVisit/navigator';
+import {subscriptionScreens} from '../screens/subscription/navigator';
 import {syncStatusScreens} from '../screens/syncStatus/navigator';
 
 /** The screens that a signed-in user can open above the tabs, by module. */
 export const SCREEN_GROUPS: Record<string, ReactElement> = {
   cameraScreens,
   companyScreens,
+  customerScreens,
   formBuilderScreens,
   photoScreens,
   runnerScreens,
+  searchScreens,
   settingsScreens,
+  startVisitScreens,
+  subscriptionScreens,
   syncStatusScreens,
 };

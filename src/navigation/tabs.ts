@@ -1,5 +1,7 @@
 import type {ComponentType} from 'react';
 import type {IconName} from '../components/ui';
+import {CustomersScreen} from '../screens/customers/CustomersScreen';
+import {HomeScreen} from '../screens/home/HomeScreen';
 import {MoreScreen} from '../screens/more/MoreScreen';
 import type {Permission} from '../types';
 import type {TabRoutes} from './routes';
@@ -15,5 +17,12 @@ export interface TabDefinition {
 
 /** In the order shown. The app opens on the first that the member has. */
 export const TABS: TabDefinition[] = [
+  {name: 'Home', icon: 'house', component: HomeScreen, permission: 'logVisits'},
+  {
+    name: 'Customers',
+    icon: 'users',
+    component: CustomersScreen,
+    permission: 'editCustomers',
+  },
   {name: 'More', icon: 'layoutGrid', component: MoreScreen},
 ];

@@ -62,6 +62,7 @@ export {default as lock} from 'lucide-react-native/icons/lock';
 export {default as logOut} from 'lucide-react-native/icons/log-out';
 export {default as mail} from 'lucide-react-native/icons/mail';
 export {default as mapPin} from 'lucide-react-native/icons/map-pin';
+export {default as merge} from 'lucide-react-native/icons/merge';
 export {default as messageSquarePlus} from 'lucide-react-native/icons/message-square-plus';
 export {default as notebookPen} from 'lucide-react-native/icons/notebook-pen';
 export {default as package} from 'lucide-react-native/icons/package';

@@ -5,6 +5,7 @@ import {SyncStatusPill} from '../../components/sync/SyncStatusPill';
 import type {IconName} from '../../components/ui';
 import type {RootRoutes} from '../../navigation/routes';
 import type {Permission, Tone} from '../../types';
+import {SubscriptionPill} from '../subscription/components/SubscriptionPill';
 
 type RouteWithoutParams = {
   [Name in keyof RootRoutes]: undefined extends RootRoutes[Name] ? Name : never;
@@ -51,6 +52,14 @@ export function listAccountRows(t: TFunction): MoreRow[] {
       tone: 'amber',
       title: t('syncStatus.title'),
       Badge: SyncStatusPill,
+    },
+    {
+      route: 'Subscription',
+      icon: 'creditCard',
+      tone: 'green',
+      title: t('subscription.title'),
+      permission: 'logVisits',
+      Badge: SubscriptionPill,
     },
     {
       route: 'Settings',

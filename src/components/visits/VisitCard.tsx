@@ -1,0 +1,100 @@
+import {memo, type ReactElement, useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import type {VisitListItem} from '../../database/visits/queries';
+import {evaluateVisit} from '../../forms/evaluateVisit';
+import {formatAnswer} from '../../forms/formatAnswer';
+import {getFormTitle, getLabel, joinLabels} from '../../forms/labels';
+import {findRoleAnswer} from '../../forms/summary';
+import {useCurrentTime} from '../../hooks/useCurrentTime';
+import {useFormatters, useLanguage} from '../../i18n';
+import {spacing} from '../../theme';
+import {PhotoStrip} from '../photos/PhotoGrid';
+import {PhotoProgressPill} from '../photos/PhotoProgressPill';
+import {isUnsent, SyncStatePill} from '../sync/SyncStatePill';
+import {Card, Column, Divider, IconTile, LabeledValues, Row, Text} from '../ui';
+import {VisitResultPill} from './VisitResultPill';
+
+interface Props {
+  item: VisitListItem;
+  authorName: string | undefined;
+  onPress: (visitId: string) => void;
+}
+
+export const VisitCard = memo(function VisitCard({
+  item,
+  authorName,
+  onPress,
+}: Props): ReactElement {
+  const {t} = useTranslation();
+  const language = useLanguage();
+  const {formatRelativeTime} = useFormatters();
+  // Keeps "5 min ago" true on a screen that stays open.
+  useCurrentTime();
+
+  const {visit, definition, customer, site} = item;
+  const {content, receivedMediaIds} = visit.record;
+  const {photos} = content;
+  const evaluation = useMemo(
+    () => evaluateVisit(definition, content),
+    [definition, content],
+  );
+  const subject = customer ? null : findRoleAnswer(evaluation, 'instanceTitle');
+  const details = [
+    subject && {
+      label: getLabel(subject.field, language),
+      value: formatAnswer(subject, language),
+    },
+    customer && {label: t('common.customer'), value: customer.record.name},
+    site && {label: t('common.site'), value: site.record.name},
+    visit.workOrder
+      ? {label: t('common.workOrder'), value: visit.workOrder}
+      : null,
+  ].filter(detail => detail !== null);
+  const hasMissingPhotos = photos.some(
+    ({id}) => !receivedMediaIds.includes(id),
+  );
+
+  return (
+    <Card
+      isAlert={visit.syncState === 'failed'}
+      onPress={() => onPress(visit.id)}>
+      <Row gap="md">
+        <IconTile icon={definition.icon} tone={definition.tone} />
+        <Column gap="xxs" isFlexible>
+          <Row justify="space-between" isWrapping style={styles.titleRow}>
+            <Text variant="card">{getFormTitle(definition, language)}</Text>
+            <VisitResultPill visit={visit} evaluation={evaluation} />
+          </Row>
+          <Text variant="caption">
+            {joinLabels(authorName, formatRelativeTime(visit.submittedAt))}
+          </Text>
+        </Column>
+      </Row>
+      {details.length > 0 && (
+        <>
+          <Divider />
+          <LabeledValues items={details} />
+        </>
+      )}
+      <PhotoStrip
+        photos={photos}
+        receivedMediaIds={receivedMediaIds}
+        isInteractive={false}
+      />
+      {(isUnsent(visit.syncState) || hasMissingPhotos) && (
+        <Row isWrapping>
+          <SyncStatePill syncState={visit.syncState} />
+          <PhotoProgressPill
+            photos={photos}
+            receivedMediaIds={receivedMediaIds}
+          />
+        </Row>
+      )}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  titleRow: {rowGap: spacing.xxs},
+});

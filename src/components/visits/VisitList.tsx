@@ -1,0 +1,79 @@
+import {useNavigation} from '@react-navigation/native';
+import {type ReactElement, type ReactNode, useCallback, useState} from 'react';
+import Animated, {FadeInUp} from 'react-native-reanimated';
+import {observeMemberNames} from '../../database/members/queries';
+import type {VisitFilter} from '../../database/visits/filter';
+import {observeVisits, type VisitListItem} from '../../database/visits/queries';
+import {useLiveQuery, useRetainedLiveQuery} from '../../hooks/useLiveQuery';
+import {usePageLimit} from '../../hooks/usePageLimit';
+import {durations} from '../../theme';
+import {SyncedList} from '../lists/SyncedList';
+import {useDownloadState} from '../sync/useDownloadState';
+import type {EmptyStateProps} from '../ui';
+import {VisitCard} from './VisitCard';
+
+const ARRIVAL_ANIMATION = FadeInUp.duration(durations.medium);
+
+interface Props {
+  filter: VisitFilter;
+  emptyState?: EmptyStateProps;
+  /** Scrolls with the visits, and stays in every state. */
+  header?: ReactNode;
+  /** An empty list then says that nothing matches. */
+  isFiltered?: boolean;
+  onClearFilters?: () => void;
+  /** Runs before a visit opens. */
+  onOpenVisit?: () => void;
+}
+
+/** The visits that match `filter`, newest first, loaded a page at a time. */
+export function VisitList({
+  filter,
+  onOpenVisit,
+  ...listProps
+}: Props): ReactElement {
+  const navigation = useNavigation();
+  const [mountedAt] = useState(Date.now);
+  const {limit, loadNextPage} = usePageLimit(JSON.stringify(filter));
+  const items = useRetainedLiveQuery(observeVisits, filter, limit);
+  const memberNames = useLiveQuery(observeMemberNames, filter.companyId);
+  const downloadState = useDownloadState(filter.companyId, 'visits');
+
+  const openVisit = useCallback(
+    (visitId: string) => {
+      onOpenVisit?.();
+      navigation.navigate('VisitDetail', {visitId});
+    },
+    [navigation, onOpenVisit],
+  );
+
+  function renderItem({item}: {item: VisitListItem}): ReactElement {
+    const {id, userId, record} = item.visit;
+    const card = (
+      <VisitCard
+        item={item}
+        authorName={memberNames?.get(userId)}
+        onPress={openVisit}
+      />
+    );
+    // The list recycles its cells, so only a new key replays the animation.
+    return Date.parse(record.receivedAt) > mountedAt ? (
+      <Animated.View key={id} entering={ARRIVAL_ANIMATION}>
+        {card}
+      </Animated.View>
+    ) : (
+      card
+    );
+  }
+
+  return (
+    <SyncedList
+      {...listProps}
+      items={items}
+      downloadState={downloadState}
+      loadNextPage={loadNextPage}
+      renderItem={renderItem}
+      keyExtractor={item => item.visit.id}
+    />
+  );
+}

@@ -1,0 +1,4 @@
+export const visitList = {
+  allPassed: 'All passed',
+  voided: 'Voided',
+} as const;

@@ -1,0 +1,24 @@
+import type {home as english} from '../en/home';
+import type {Translation} from '../types';
+
+export const home: Translation<typeof english> = {
+  greeting: {
+    morning: 'Buenos días, {{name}}',
+    afternoon: 'Buenas tardes, {{name}}',
+    evening: 'Buenas noches, {{name}}',
+  },
+  drafts: {
+    inProgress: 'En curso',
+    others: 'También en curso',
+    saved: 'Guardada: {{time}}',
+    discard: 'Descartar {{name}}',
+  },
+  needsAttention_one: '1 envío necesita su atención',
+  needsAttention_other: '{{count}} envíos necesitan su atención',
+  notSent: 'No se envió. Vea por qué.',
+  nextSteps: 'Pasos pendientes',
+  forms: {
+    all: 'Ver los {{total}}',
+    start: 'Empezar {{title}}',
+  },
+};

@@ -1,0 +1,12 @@
+import type {lists as english} from '../en/lists';
+import type {Translation} from '../types';
+
+export const lists: Translation<typeof english> = {
+  showAll: 'Ver todo ({{total}})',
+  showFewer: 'Ver menos',
+  stalledTitle: 'Aún no está todo en este teléfono',
+  stalledMessage:
+    'Lo que falta se descarga solo cuando Ronda pueda conectarse.',
+  missingTitle: 'Esto no está en este teléfono',
+  missingMessage: 'Aún no se ha descargado, o usted ya no tiene acceso.',
+};

@@ -1,0 +1,13 @@
+import type {search as english} from '../en/search';
+import type {Translation} from '../types';
+
+export const search: Translation<typeof english> = {
+  title: 'Buscar visitas',
+  filters: 'Filtros',
+  recent: 'Búsquedas recientes',
+  emptyTitle: 'Encuentre una visita',
+  emptyMessage:
+    'Escriba un cliente, obra u orden de trabajo. También funciona sin señal.',
+  resultCount_one: '1 visita',
+  resultCount_other: '{{count}} visitas',
+};

@@ -1,0 +1,48 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {NextStepDatePill} from '../../../components/customers/NextStepDatePill';
+import {Card, Row, Text} from '../../../components/ui';
+import type {CustomerRow} from '../../../database/customers/table';
+import {observeNextSteps} from '../../../database/nextSteps/queries';
+import {getFormTitle} from '../../../forms/labels';
+import {useLiveQuery} from '../../../hooks/useLiveQuery';
+import {useLanguage} from '../../../i18n';
+
+interface Props {
+  customer: CustomerRow;
+}
+
+export function NextStepCard({customer}: Props): ReactElement | null {
+  const {t} = useTranslation();
+  const language = useLanguage();
+  const navigation = useNavigation();
+  const [item] =
+    useLiveQuery(observeNextSteps, {
+      companyId: customer.companyId,
+      customerId: customer.id,
+    }) ?? [];
+  if (!item) {
+    return null;
+  }
+
+  const {visit, definition} = item;
+  return (
+    <Card
+      gap="sm"
+      onPress={() => navigation.navigate('VisitDetail', {visitId: visit.id})}>
+      <Row justify="space-between" isWrapping>
+        <Text variant="card">{t('customers.nextStep.title')}</Text>
+        {visit.nextStepDate ? (
+          <NextStepDatePill dueDate={visit.nextStepDate} />
+        ) : null}
+      </Row>
+      <Text>{visit.nextStep}</Text>
+      <Text variant="label">
+        {t('customers.nextStep.closedBy', {
+          title: getFormTitle(definition, language),
+        })}
+      </Text>
+    </Card>
+  );
+}

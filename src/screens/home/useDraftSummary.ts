@@ -1,0 +1,53 @@
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {VisitDraft} from '../../database/drafts/table';
+import {formatAnswer} from '../../forms/formatAnswer';
+import {getFormTitle, joinLabels} from '../../forms/labels';
+import {findRoleAnswer} from '../../forms/summary';
+import {useCurrentTime} from '../../hooks/useCurrentTime';
+import {useFormatters, useLanguage} from '../../i18n';
+import {useMembership, useMemberships} from '../../session/hooks';
+import {useVisitSubject} from '../runner/hooks/useVisitSubject';
+import {findStepPage} from '../runner/page';
+import {getDraftProgress} from '../runner/progress';
+
+interface DraftSummary {
+  title: string;
+  /** "Maple Court · WO-1042", with the company for a member of several. */
+  subject: string;
+  stepLabel: string;
+  savedLabel: string;
+  /** From 0 to 1. */
+  progress: number;
+}
+
+export function useDraftSummary(draft: VisitDraft): DraftSummary {
+  const {t} = useTranslation();
+  const language = useLanguage();
+  const {formatTime, formatShortDate, toCalendarDate} = useFormatters();
+  const {customerName, siteName} = useVisitSubject(draft);
+  const hasSeveralCompanies = useMemberships().length > 1;
+  const companyName = useMembership(draft.companyId)?.companyName;
+  const {steps, evaluation} = useMemo(() => getDraftProgress(draft), [draft]);
+  const page = findStepPage(draft, steps);
+  const stepNumber = page ? page.stepIndex + 1 : steps.length;
+  const titleAnswer = findRoleAnswer(evaluation, 'instanceTitle');
+  const isSavedToday =
+    toCalendarDate(useCurrentTime()) === toCalendarDate(draft.updatedAt);
+
+  return {
+    title: getFormTitle(draft.definition, language),
+    subject: joinLabels(
+      siteName ??
+        customerName ??
+        (titleAnswer && formatAnswer(titleAnswer, language)),
+      draft.workOrder,
+      hasSeveralCompanies && companyName,
+    ),
+    stepLabel: t('runner.stepOf', {number: stepNumber, total: steps.length}),
+    savedLabel: t('home.drafts.saved', {
+      time: (isSavedToday ? formatTime : formatShortDate)(draft.updatedAt),
+    }),
+    progress: stepNumber / Math.max(steps.length, 1),
+  };
+}

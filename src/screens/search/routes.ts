@@ -1,0 +1,3 @@
+export type SearchRoutes = {
+  Search: undefined;
+};
