@@ -1,12 +1,7 @@
 import {Q} from '@nozbe/watermelondb';
 import {NEVER, type Observable} from 'rxjs';
 import {listDefinitionChanges} from '../../forms/editing/changes';
-import type {
-  ErrorCode,
-  FormDefinition,
-  FormRecord,
-  FormVersionRecord,
-} from '../../types';
+import type {ErrorCode, FormRecord, FormVersionRecord} from '../../types';
 import {formsTable, formVersionsTable} from '../forms/table';
 import type {LocalDatabase} from '../LocalDatabase';
 import {pullStatesTable} from '../pullStates/table';

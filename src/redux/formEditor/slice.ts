@@ -30,7 +30,7 @@ export interface OpenEditor {
   isGroupingEdits: boolean;
   /** The language in which the outline shows labels. */
   language: Language;
-  expandedStepId: string | null;
+  expandedStepIds: Record<string, boolean>;
   sheet: EditorSheet | null;
 }
 
@@ -51,7 +51,7 @@ function hasUserInput(element: FormStep | FormField): boolean {
 }
 
 /** Wraps a reducer that has nothing to do while no form is open. */
-function reduceOpenEditor<Payload = void>(
+function reduceOpenEditor<Payload>(
   reduceEditor: (editor: OpenEditor, payload: Payload) => void,
 ) {
   return (
@@ -96,7 +96,9 @@ export const formEditorSlice = createSlice({
         redoStack: [],
         isGroupingEdits: false,
         language,
-        expandedStepId: steps.length === 1 ? (steps[0]?.id ?? null) : null,
+        expandedStepIds: Object.fromEntries(
+          steps.map(({id}) => [id, steps.length === 1]),
+        ),
         sheet: titleEn || titleEs ? null : {kind: 'form'},
       };
     },
@@ -129,23 +131,23 @@ export const formEditorSlice = createSlice({
       editor.redoStack = [];
       editor.isGroupingEdits = canGroup;
     }),
-    editUndone: reduceOpenEditor(editor =>
+    editUndone: reduceOpenEditor<void>(editor =>
       restoreDefinition(editor, editor.undoStack, editor.redoStack),
     ),
-    editRedone: reduceOpenEditor(editor =>
+    editRedone: reduceOpenEditor<void>(editor =>
       restoreDefinition(editor, editor.redoStack, editor.undoStack),
     ),
     sheetOpened: reduceOpenEditor<EditorSheet>((editor, sheet) => {
       editor.sheet = sheet;
       editor.isGroupingEdits = Boolean(sheet.isNew);
     }),
-    typeChoiceToggled: reduceOpenEditor(({sheet}) => {
+    typeChoiceToggled: reduceOpenEditor<void>(({sheet}) => {
       if (sheet) {
         sheet.isChoosingType = !sheet.isChoosingType;
       }
     }),
     /** A new element or an option that was left blank is removed again. */
-    sheetClosed: reduceOpenEditor(editor => {
+    sheetClosed: reduceOpenEditor<void>(editor => {
       const {sheet, draft, isGroupingEdits} = original(editor) ?? editor;
       const elements =
         sheet?.kind === 'step'
@@ -174,8 +176,11 @@ export const formEditorSlice = createSlice({
       }
       editor.sheet = null;
     }),
-    stepExpanded: reduceOpenEditor<string | null>((editor, stepId) => {
-      editor.expandedStepId = stepId;
+    stepExpanded: reduceOpenEditor<string>((editor, stepId) => {
+      editor.expandedStepIds[stepId] = true;
+    }),
+    stepCollapsed: reduceOpenEditor<string>((editor, stepId) => {
+      editor.expandedStepIds[stepId] = false;
     }),
     languageSelected: reduceOpenEditor<Language>((editor, language) => {
       editor.language = language;
@@ -194,6 +199,7 @@ export const {
   publicationChanged,
   sheetClosed,
   sheetOpened,
+  stepCollapsed,
   stepExpanded,
   typeChoiceToggled,
 } = formEditorSlice.actions;

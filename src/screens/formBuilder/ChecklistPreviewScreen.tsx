@@ -5,12 +5,12 @@ import {
   Banner,
   Button,
   Card,
+  ChipTabs,
   Column,
   FieldFrame,
   List,
   Screen,
   ScreenHeader,
-  SectionHeader,
   SegmentedControl,
   Text,
 } from '../../components/ui';
@@ -29,7 +29,7 @@ import {ImportErrorBanner} from './checklist/ImportErrorBanner';
 import {requestPreview} from './checklist/requestPreview';
 import {TableOptions} from './checklist/TableOptions';
 import {StepOutline} from './components/StepOutline';
-import {joinDetails, summarizeSize, useWording} from './descriptions';
+import {summarizeSize, useWording} from './descriptions';
 import {useCreateForm} from './useCreateForm';
 
 /** The title goes to the language that the questions are in. */
@@ -76,6 +76,7 @@ export function ChecklistPreviewScreen({
   const companyId = useCurrentCompanyId();
   const createForm = useCreateForm();
   const [options, setOptions] = useState<ChecklistOptions>({language});
+  const [showsSkippedLines, setShowsSkippedLines] = useState(false);
   const request = {companyId, source, options};
   const {
     data: preview,
@@ -94,7 +95,6 @@ export function ChecklistPreviewScreen({
   const definition = preview?.steps.length
     ? buildDefinition(preview, fileName)
     : null;
-  const skippedCount = preview?.skippedLines.length ?? 0;
 
   useEffect(
     () => () => {
@@ -124,21 +124,28 @@ export function ChecklistPreviewScreen({
           />
         </FieldFrame>
       )}
-      {definition ? (
-        <>
-          <SectionHeader title={summarizeSize(t, definition.steps)} />
-          <StepOutline key={options.sheetIndex} definition={definition} />
-        </>
-      ) : (
+      <ChipTabs
+        label={t('formBuilder.view')}
+        options={[
+          {value: false, label: summarizeSize(t, preview.steps)},
+          {
+            value: true,
+            label: t('formBuilder.import.skippedCount', {
+              count: preview.skippedLines.length,
+            }),
+          },
+        ]}
+        value={showsSkippedLines}
+        onChange={setShowsSkippedLines}
+      />
+      {definition && !showsSkippedLines && (
+        <StepOutline key={options.sheetIndex} definition={definition} />
+      )}
+      {!definition && (
         <Banner
           tone="amber"
           title={t('formBuilder.import.noQuestions')}
           message={t('formBuilder.import.noQuestionsMessage')}
-        />
-      )}
-      {skippedCount > 0 && (
-        <SectionHeader
-          title={t('formBuilder.import.skippedCount', {count: skippedCount})}
         />
       )}
     </>
@@ -149,11 +156,7 @@ export function ChecklistPreviewScreen({
       header={
         <ScreenHeader
           title={t('formBuilder.import.previewTitle')}
-          subtitle={joinDetails(
-            fileName || t('formBuilder.import.pastedText'),
-            skippedCount > 0 &&
-              t('formBuilder.import.skippedCount', {count: skippedCount}),
-          )}
+          subtitle={fileName || t('formBuilder.import.pastedText')}
         />
       }
       footer={
@@ -177,7 +180,9 @@ export function ChecklistPreviewScreen({
         )
       }>
       <List
-        items={error ? [] : preview?.skippedLines}
+        items={
+          error || (preview && !showsSkippedLines) ? [] : preview?.skippedLines
+        }
         keyExtractor={(_, index) => String(index)}
         renderItem={({item}) => <SkippedLineCard line={item} />}
         maintainVisibleContentPosition={{disabled: true}}

@@ -78,7 +78,7 @@ export function FormVersionScreen({
           <>
             {previousDefinition && (
               <ChipTabs
-                label={t('formBuilder.versions.view')}
+                label={t('formBuilder.view')}
                 options={VIEWS.map(value => ({
                   value,
                   label: t(`formBuilder.versions.${value}`),

@@ -103,7 +103,7 @@ export function PublishFormScreen({
               </Text>
             </RowGroup>
             <ErrorList />
-            <TranslationsBanner />
+            {errorCount === 0 && <TranslationsBanner />}
             {changes.length > 0 && (
               <SectionHeader
                 title={t('formBuilder.publish.changesSince', {

@@ -67,7 +67,9 @@ function OutlineFields({
 /** The read-only steps and questions of a template, a version or an import. */
 export function StepOutline({definition}: Props): ReactElement {
   const wording = useWording();
-  const [expandedIndex, setExpandedIndex] = useState<number | null>(0);
+  const [expandedIndexes, setExpandedIndexes] = useState<
+    Record<number, boolean>
+  >({0: true});
   return (
     <>
       {definition.steps.map((step, index) => (
@@ -75,9 +77,12 @@ export function StepOutline({definition}: Props): ReactElement {
           key={step.id}
           title={joinDetails(String(index + 1), getStepName(wording, step))}
           subtitle={summarizeStep(wording, step)}
-          isExpanded={index === expandedIndex}
+          isExpanded={Boolean(expandedIndexes[index])}
           onToggle={() =>
-            setExpandedIndex(index === expandedIndex ? null : index)
+            setExpandedIndexes({
+              ...expandedIndexes,
+              [index]: !expandedIndexes[index],
+            })
           }>
           <OutlineFields definition={definition} step={step} />
         </Accordion>

@@ -20,7 +20,7 @@ import {
 /** Fixing one error reveals the next, and one deletion can cause hundreds. */
 const MAX_LISTED_ERROR_COUNT = 30;
 
-/** The errors that stop Publish. Each opens the sheet or the step in which it is fixed. */
+/** The errors that stop Publish. Each opens the sheet in which it is fixed. */
 export function ErrorList(): ReactElement | null {
   const wording = useWording();
   const navigation = useNavigation();
@@ -42,7 +42,6 @@ export function ErrorList(): ReactElement | null {
   }
 
   function openCause({code, stepId, fieldId}: DefinitionError): void {
-    dispatch(stepExpanded(stepId ?? null));
     if (fieldId) {
       dispatch(sheetOpened({kind: 'field', elementId: fieldId}));
     } else if (stepId) {

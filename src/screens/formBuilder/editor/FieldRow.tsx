@@ -1,3 +1,4 @@
+import {useIsInPortalOutlet} from 'react-native-sortables';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {Column, Icon, Row} from '../../../components/ui';
@@ -5,7 +6,7 @@ import {findMissingLanguage} from '../../../forms/editing/translations';
 import {selectErrors} from '../../../redux/formEditor/selectors';
 import {sheetOpened} from '../../../redux/formEditor/slice';
 import {useAppDispatch, useAppSelector} from '../../../redux/hooks';
-import {colors} from '../../../theme';
+import {colors, radii, shadows, spacing} from '../../../theme';
 import {FieldSummaryRow} from '../components/FieldSummaryRow';
 import {
   getFieldName,
@@ -30,6 +31,7 @@ export function FieldRow({fieldId}: Props): ReactElement | null {
   const hasError = useAppSelector(state =>
     selectErrors(state).some(error => error.fieldId === fieldId),
   );
+  const isDragged = useIsInPortalOutlet();
   if (!subject) {
     return null;
   }
@@ -42,7 +44,7 @@ export function FieldRow({fieldId}: Props): ReactElement | null {
     summarizeField(wording, subject, source),
   );
   return (
-    <Row style={styles.row}>
+    <Row style={isDragged ? styles.dragged : styles.row}>
       <Column isFlexible>
         <FieldSummaryRow
           field={field}
@@ -60,5 +62,12 @@ export function FieldRow({fieldId}: Props): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
+  dragged: {
+    marginHorizontal: -spacing.sm,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.control,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.card,
+  },
   row: {borderBottomWidth: 1, borderBottomColor: colors.divider},
 });

@@ -1,6 +1,6 @@
 import {type ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import Sortable from 'react-native-sortables';
+import Sortable, {useIsInPortalOutlet} from 'react-native-sortables';
 import {Accordion} from '../../../components/ui';
 import {
   selectDefinition,
@@ -8,7 +8,7 @@ import {
   selectErrors,
   selectReferences,
 } from '../../../redux/formEditor/selectors';
-import {stepExpanded} from '../../../redux/formEditor/slice';
+import {stepCollapsed, stepExpanded} from '../../../redux/formEditor/slice';
 import {useAppDispatch, useAppSelector} from '../../../redux/hooks';
 import {colors, radii, shadows} from '../../../theme';
 import {getStepName, joinDetails, summarizeStep} from '../descriptions';
@@ -36,7 +36,7 @@ export function StepCard({
     selectDefinition(state).steps.findIndex(({id}) => id === stepId),
   );
   const isExpanded = useAppSelector(
-    state => selectEditor(state).expandedStepId === stepId,
+    state => selectEditor(state).expandedStepIds[stepId] === true,
   );
   const hasError = useAppSelector(state =>
     selectErrors(state).some(
@@ -44,6 +44,7 @@ export function StepCard({
     ),
   );
   const [isDropTarget, setIsDropTarget] = useState(false);
+  const isDragged = useIsInPortalOutlet();
   if (!step) {
     return null;
   }
@@ -65,6 +66,7 @@ export function StepCard({
 
   return (
     <Sortable.BaseZone
+      style={isDragged && styles.dragged}
       onItemEnter={enterZone}
       onItemLeave={leaveZone}
       onItemDrop={() => setIsDropTarget(false)}>
@@ -76,21 +78,28 @@ export function StepCard({
           summarizeStep(wording, step),
         )}
         isExpanded={isExpanded}
-        onToggle={() => dispatch(stepExpanded(isExpanded ? null : stepId))}>
+        onToggle={() =>
+          dispatch(isExpanded ? stepCollapsed(stepId) : stepExpanded(stepId))
+        }>
         <FieldList
           stepId={stepId}
           scrollRef={scrollRef}
           fieldDrag={fieldDrag}
         />
       </Accordion>
-      {(isDropTarget || hasError) && (
-        <View style={[styles.outline, isDropTarget && styles.dropTarget]} />
+      {hasError && <View style={styles.outline} />}
+      {isDropTarget && (
+        <View
+          testID="drop-target"
+          style={[styles.outline, styles.dropTarget]}
+        />
       )}
     </Sortable.BaseZone>
   );
 }
 
 const styles = StyleSheet.create({
+  dragged: {borderRadius: radii.card, backgroundColor: colors.surface},
   outline: {
     ...StyleSheet.absoluteFill,
     pointerEvents: 'none',

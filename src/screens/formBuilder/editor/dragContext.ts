@@ -18,6 +18,8 @@ export const SORTABLE_PROPS = {
   customHandle: true,
   overDrag: 'vertical',
   dragActivationDelay: 0,
+  // A touch on a handle is never a scroll, so a fast start must not cancel the drag.
+  dragActivationFailOffset: Infinity,
   enableActiveItemSnap: false,
   activeItemScale: 1.02,
   inactiveItemOpacity: 0.7,

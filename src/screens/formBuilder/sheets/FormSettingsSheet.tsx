@@ -4,6 +4,7 @@ import {StyleSheet} from 'react-native';
 import {
   BottomSheet,
   Button,
+  ChipRow,
   type ChoiceProps,
   FieldFrame,
   FORM_ICONS,
@@ -11,7 +12,6 @@ import {
   IconTile,
   type Option,
   type OverlayProps,
-  Row,
   SelectField,
   SwitchRow,
   TONES,
@@ -43,7 +43,7 @@ function TilePicker<Value extends string>({
 }: TilePickerProps<Value>): ReactElement {
   return (
     <FieldFrame label={label}>
-      <Row role="radiogroup" aria-label={label} gap="none" isWrapping>
+      <ChipRow role="radiogroup" label={label}>
         {options.map(option => (
           <Touchable
             key={option.value}
@@ -59,7 +59,7 @@ function TilePicker<Value extends string>({
             <IconTile icon={option.icon} tone={option.tone} />
           </Touchable>
         ))}
-      </Row>
+      </ChipRow>
     </FieldFrame>
   );
 }
