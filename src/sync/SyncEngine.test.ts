@@ -101,6 +101,21 @@ it('pulls when the event stream reports a new counter', async () => {
   expect(customers).toMatchObject([{record: {name: 'New'}}]);
 });
 
+it('learns of an expired token when the event stream ends', async () => {
+  const {session, server, syncNow} = await createSessionWithForm();
+  await syncNow();
+  server.counters.next(0);
+  server.setRoute('GET /me', () => buildErrorResponse(401, 'unauthenticated'));
+
+  server.counters.error(new Error('Stream ended'));
+
+  const status = await waitUntil(
+    session.sync.status,
+    ({isSessionExpired}) => isSessionExpired,
+  );
+  expect(status.isLive).toBe(false);
+});
+
 it('is live only while the app is in the foreground', async () => {
   const {session, server, services, syncNow} = await createSessionWithForm();
   await syncNow();

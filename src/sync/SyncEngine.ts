@@ -224,7 +224,8 @@ export class SyncEngine {
     const wasLive = this.status.value.isLive;
     this.updateStatus({isLive: counter !== null});
     if (counter === null || companyId === null) {
-      return;
+      // The server ends the stream along with a session or a membership.
+      return wasLive ? this.queueCycle() : undefined;
     }
     // The server is reachable again, so waiting out the backoff serves no purpose.
     if (!wasLive && this.status.value.errorCode === 'noConnection') {

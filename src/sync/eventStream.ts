@@ -27,7 +27,7 @@ export type ConnectEvents = (api: Api, companyId: string) => Observable<number>;
 
 export const connectEventSource: ConnectEvents = (api, companyId) =>
   new Observable(subscriber => {
-    const source = new EventSource<'counter' | 'heartbeat'>(
+    const source = new EventSource<'counter' | 'heartbeat' | 'end'>(
       api.baseUrl + api.client.getStreamEventsUrl(companyId),
       {
         headers: {Authorization: formatAuthorization(api.getToken())},
@@ -41,7 +41,9 @@ export const connectEventSource: ConnectEvents = (api, companyId) =>
         subscriber.next(Number(event.data)),
       );
     }
-    source.addEventListener('error', event => subscriber.error(event));
+    for (const type of ['error', 'end'] as const) {
+      source.addEventListener(type, event => subscriber.error(event));
+    }
     return () => source.close();
   });
 

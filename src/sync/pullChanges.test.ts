@@ -166,16 +166,21 @@ it('deletes the records that arrive as removals', async () => {
 });
 
 describe('a reset', () => {
-  it('drops pulled visits and keeps unsent ones', async () => {
-    const {database, formVersion, submitVisit, receiveChanges} =
-      await createSessionWithForm();
-    await receiveChanges({visits: [buildVisit(formVersion)]});
-    const unsentId = await submitVisit();
+  it.each([1, 450])(
+    'drops %i pulled visits and keeps an unsent one',
+    async visitCount => {
+      const {database, formVersion, submitVisit, receiveChanges} =
+        await createSessionWithForm();
+      await receiveChanges({
+        visits: Array.from({length: visitCount}, () => buildVisit(formVersion)),
+      });
+      const unsentId = await submitVisit();
 
-    await receiveChanges({isReset: true});
+      await receiveChanges({isReset: true});
 
-    expect(await database.fetchIds(visitsTable)).toEqual([unsentId]);
-  });
+      expect(await database.fetchIds(visitsTable)).toEqual([unsentId]);
+    },
+  );
 
   it('applies an unsent edit again when its record returns', async () => {
     const customer = buildCustomer();

@@ -1,12 +1,18 @@
 import {addDays} from 'date-fns/addDays';
 import {companiesTable} from '../database/companies/table';
 import {customersTable} from '../database/customers/table';
+import {createCustomer} from '../database/customers/writes';
 import {followUpsTable} from '../database/followUps/table';
 import {formsTable, formVersionsTable} from '../database/forms/table';
 import {membersTable} from '../database/members/table';
 import {syncOpsTable} from '../database/syncOps/table';
 import {visitsTable} from '../database/visits/table';
-import {buildContent, buildCustomer, buildMembership} from '../testing/records';
+import {
+  buildContent,
+  buildCustomer,
+  buildMembership,
+  COMPANY_ID,
+} from '../testing/records';
 import {
   buildErrorResponse,
   PULL_ROUTE,
@@ -109,6 +115,20 @@ describe('a member who was removed while offline', () => {
     );
     expect(server.appliedOperations).toHaveLength(1);
     expect(rows.flat()).toEqual([]);
+  });
+
+  it('also drops the records that this phone once created', async () => {
+    const {session, database, server, syncNow} = await createSessionWithForm();
+    const id = await createCustomer(session, COMPANY_ID, {name: 'Acme'});
+    server.addPages({customers: [buildCustomer({id})]});
+    await syncNow();
+    updateAccount(server, {
+      memberships: [buildMembership({status: 'removed'})],
+    });
+
+    await syncNow();
+
+    expect(await database.countRows(customersTable)).toBe(0);
   });
 
   it('can still open a draft', async () => {

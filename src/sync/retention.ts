@@ -5,7 +5,9 @@ import {draftsTable} from '../database/drafts/table';
 import {formVersionsTable} from '../database/forms/table';
 import type {LocalDatabase} from '../database/LocalDatabase';
 import {hasUnconfirmedUploads} from '../database/media/uploads';
+import {prepareReset} from '../database/pullStates/prepareReset';
 import {pullStatesTable} from '../database/pullStates/table';
+import {findSetting} from '../database/settings';
 import {IS_SENT, IS_UNSENT, syncOpsTable} from '../database/syncOps/table';
 import {updateQueue} from '../database/syncOps/updateQueue';
 import {RETENTION_DAYS} from './media/retention';
@@ -81,6 +83,7 @@ async function dropCompany(
     return;
   }
   await media.dropCompany(companyId);
+  await prepareReset(database, companyId);
   await database.writeBatch(async batch => {
     // No pull follows, so an acknowledged operation stops applying now.
     const sentOps = await database.fetchRows(syncOpsTable, IS_SENT, inCompany);
@@ -101,7 +104,11 @@ async function dropCompany(
 export async function dropRemovedCompanies(
   context: SyncContext,
 ): Promise<void> {
-  const {memberships} = context.accountStore.account.value;
+  const {epoch, memberships} = context.accountStore.account.value;
+  // Until they are queued again, operations that a restore lost still look delivered.
+  if (epoch !== (await findSetting(context.database, 'epoch'))) {
+    return;
+  }
   for (const {companyId, status} of memberships) {
     if (status !== 'active') {
       await dropCompany(context, companyId);

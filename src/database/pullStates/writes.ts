@@ -5,6 +5,7 @@ import type {LocalDatabase} from '../LocalDatabase';
 import {syncOpsTable} from '../syncOps/table';
 import type {SyncOp} from '../syncOps/table';
 import {updateQueue} from '../syncOps/updateQueue';
+import {prepareReset} from './prepareReset';
 import {pullStatesTable} from './table';
 
 /** Finds the acknowledged operations whose results the pull has now delivered. */
@@ -25,12 +26,15 @@ async function fetchDeliveredOps(
 }
 
 /** Stores a page's records and its cursor in one transaction. */
-export function storeChangePage(
+export async function storeChangePage(
   database: LocalDatabase,
   companyId: string,
   page: ChangePage,
 ): Promise<void> {
-  return database.writeBatch(async batch => {
+  if (page.isReset) {
+    await prepareReset(database, companyId);
+  }
+  await database.writeBatch(async batch => {
     for (const record of page.formVersions) {
       const {id, formId, version} = record;
       batch.putRow(formVersionsTable, {id, companyId, formId, version, record});

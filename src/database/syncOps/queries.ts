@@ -28,16 +28,6 @@ export function observeRecordOperations(
   );
 }
 
-export function observeUnsentVisitCount(
-  database: LocalDatabase,
-): Observable<number> {
-  return database.observeCount(
-    syncOpsTable,
-    IS_UNSENT,
-    Q.where('type', 'visit.submit'),
-  );
-}
-
 export function observeQueueCounts(
   database: LocalDatabase,
 ): Observable<QueueCounts> {

@@ -128,7 +128,7 @@ export async function rebuildEntity(
     const storedRow = storedRows.get(id);
     const syncOps = opsByRecordId.get(id) ?? [];
     const serverRecord =
-      storedRow && !serverRecords.has(id)
+      storedRow && !serverRecords.has(id) && !pulled?.isReset
         ? getServerRecord(storedRow)
         : (serverRecords.get(id) ?? null);
     const record = syncOps

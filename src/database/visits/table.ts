@@ -52,5 +52,6 @@ export const visitsTable = defineTable<VisitRow>({
     ['companyId', 'customerId', 'submittedAt'],
     ['customerId', 'asksNextStep', 'submittedAt'],
     ['companyId', 'siteId', 'submittedAt'],
+    ['companyId', 'userId', 'submittedAt'],
   ],
 });
