@@ -79,6 +79,8 @@ export function useEntryDescription({
     : sentLabel;
   const createdAt = syncOp?.createdAt ?? submittedAt;
   const timeLabel = createdAt ? formatDateTime(createdAt) : null;
+  const progressLabel = upload ? describeUpload(t, upload) : timeLabel;
+  const isRefused = syncOp?.status === 'failed';
   const entityIcon = syncOp
     ? ENTITY_ICONS[getTarget(syncOp.operation).entity]
     : 'cloudUpload';
@@ -94,7 +96,7 @@ export function useEntryDescription({
     title: recordTitle || fallbackTitle,
     subtitle: joinParts(
       kindLabel,
-      upload ? describeUpload(t, upload) : timeLabel,
+      isRefused ? t('common.notSent') : progressLabel,
     ),
     icon: definition?.icon ?? entityIcon,
     tone: definition?.tone ?? 'blue',
