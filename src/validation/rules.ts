@@ -3,7 +3,7 @@ import type {TranslationKey} from '../i18n';
 
 export const MAILED_CODE_LENGTH = 6;
 const JOIN_CODE_LENGTH = 8;
-const MAX_NAME_LENGTH = 200;
+export const MAX_NAME_LENGTH = 200;
 const MIN_PASSWORD_LENGTH = 8;
 // yup's own rule accepts a domain without a dot, which the server refuses.
 const EMAIL_PATTERN = /^[^\s@,;]+@[^\s@,;.]+(\.[^\s@,;.]+)+$/;

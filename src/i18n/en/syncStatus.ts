@@ -40,6 +40,7 @@ export const syncStatus = {
   remedies: {
     correct: 'Correct it',
     openDraft: 'Open draft',
+    renew: 'Renew',
   },
   discard: {
     action: 'Discard this change',

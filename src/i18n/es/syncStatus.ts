@@ -43,6 +43,7 @@ export const syncStatus: Translation<typeof english> = {
   remedies: {
     correct: 'Corregir',
     openDraft: 'Abrir borrador',
+    renew: 'Renovar',
   },
   discard: {
     action: 'Descartar este cambio',

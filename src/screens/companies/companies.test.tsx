@@ -1,10 +1,10 @@
 import {screen, waitFor} from '@testing-library/react-native';
+import {fillField, pressButton, pressRole} from '../../testing/interactions';
 import {
   buildAccount,
   buildMembership,
   MEMBERSHIP_ID,
 } from '../../testing/records';
-import {fillField, pressButton, pressRole} from '../../testing/interactions';
 import {renderApp} from '../../testing/renderApp';
 import {
   buildErrorResponse,

@@ -25,6 +25,11 @@ export function useRemedy({
   }
 
   switch (errorCode) {
+    case 'subscriptionRequired':
+      return {
+        label: t('syncStatus.remedies.renew'),
+        onPress: () => navigation.navigate('Subscription'),
+      };
     case 'accessEnded':
       return {
         label: t('companies.join.title'),
