@@ -61,6 +61,7 @@ module.exports = mergeConfig(phoneConfig, {
         '/dev/preview/$1.bundle?platform=web&dev=true',
       ),
   },
+  transformerPath: require.resolve('./transformWorker'),
   transformer: {
     assetRegistryPath: 'react-native-web/dist/modules/AssetRegistry',
   },
