@@ -7,6 +7,7 @@ import type {LocalDatabase} from '../database/LocalDatabase';
 import {hasUnconfirmedUploads} from '../database/media/uploads';
 import {prepareReset} from '../database/pullStates/prepareReset';
 import {pullStatesTable} from '../database/pullStates/table';
+import {recentSearchesTable} from '../database/recentSearches/table';
 import {findSetting} from '../database/settings';
 import {IS_SENT, IS_UNSENT, syncOpsTable} from '../database/syncOps/table';
 import {updateQueue} from '../database/syncOps/updateQueue';
@@ -93,6 +94,7 @@ async function dropCompany(
     });
     deliveredIds.forEach(id => batch.deleteRow(syncOpsTable, id));
     await deleteUnusedFormVersions(batch, inCompany);
+    batch.deleteRow(recentSearchesTable, companyId);
     batch.deleteRow(pullStatesTable, companyId);
   });
 }
