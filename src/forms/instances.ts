@@ -24,12 +24,23 @@ export function addInstance(
   step: FormStep,
   instanceId: string,
 ): VisitContent {
-  const previous = listInstances(content, step.id).at(-1);
   const extended = appendBlankInstance(content, step.id, instanceId);
+  return carryOverValues(extended, step, instanceId);
+}
+
+/** Fills an instance's blank carry-over fields from the instance before it. */
+export function carryOverValues(
+  content: VisitContent,
+  step: FormStep,
+  instanceId: string,
+): VisitContent {
+  const instances = listInstances(content, step.id);
+  const previous =
+    instances[instances.findIndex(({id}) => id === instanceId) - 1];
   const fields = step.fields.filter(field => field.copyFromPreviousInstance);
   return previous
-    ? copyValues(extended, fields, previous.id, instanceId)
-    : extended;
+    ? copyValues(content, fields, previous.id, instanceId)
+    : content;
 }
 
 /** Appends an instance with the values of `sourceId`, without its notes and media. */
@@ -112,8 +123,13 @@ function copyValues(
   const answers = {...content.answers};
   for (const field of fields) {
     const value = answers[buildAnswerKey(field.id, sourceId)]?.value ?? null;
+    const targetKey = buildAnswerKey(field.id, targetId);
+    const target = answers[targetKey];
     if (value !== null) {
-      answers[buildAnswerKey(field.id, targetId)] = {value, note: null};
+      answers[targetKey] = {
+        value: target?.value ?? value,
+        note: target?.note ?? null,
+      };
     }
   }
   return {...content, answers};

@@ -12,7 +12,7 @@ const definition = buildForm([
     repeat: {...ROOM_REPEAT, minCount: 1},
     fields: [
       {id: 'Floor', type: 'text', copyFromPreviousInstance: true},
-      {id: 'Boxes', type: 'number', required: true},
+      {id: 'Boxes', type: 'number', required: true, min: 0},
       {
         id: 'Tiles',
         type: 'calculated',
@@ -99,13 +99,22 @@ it('updates the total of all items while one is typed', async () => {
   expect(screen.getByText('70')).toBeVisible();
 });
 
-it('leads to an unfinished item before the next step', async () => {
-  await renderRooms(3, {'Boxes:1': 3, 'Boxes:3': 4});
+it('leads to the error in an unfinished item before the next step', async () => {
+  await renderRooms(3, {'Boxes:1': 3, 'Boxes:2': -1, 'Boxes:3': 4});
 
   await pressAction('Next unfinished');
 
   expect(screen.getByRole('tab', {name: 'Room 2'})).toBeSelected();
-  expect(screen.getByText('Answer this to go on.')).toBeVisible();
+  expect(screen.getByText('Enter 0 or more.')).toBeVisible();
+});
+
+it('carries answers over to an item that has only been photographed', async () => {
+  await renderRooms(3, {'Floor:1': 'Upstairs', 'Boxes:1': 3, 'Boxes:3': 4});
+
+  await pressAction('Next unfinished');
+
+  expect(screen.getByRole('tab', {name: 'Room 2'})).toBeSelected();
+  expect(getInput('Floor')).toHaveDisplayValue('Upstairs');
 });
 
 it('opens the camera on a new item for Walk and shoot', async () => {

@@ -7,6 +7,7 @@ import {useVisitSubject} from '../hooks/useVisitSubject';
 
 interface Props {
   draft: VisitDraft;
+  onPress: () => void;
 }
 
 export function hasCustomerDetails({purpose, definition}: VisitDraft): boolean {
@@ -14,7 +15,7 @@ export function hasCustomerDetails({purpose, definition}: VisitDraft): boolean {
 }
 
 /** The visit's customer, site and work order. */
-export function CustomerRow({draft}: Props): ReactElement {
+export function CustomerRow({draft, onPress}: Props): ReactElement {
   const {t} = useTranslation();
   const {customerName, siteName} = useVisitSubject(draft);
   return (
@@ -22,6 +23,7 @@ export function CustomerRow({draft}: Props): ReactElement {
       icon="building"
       title={customerName ?? t('runner.review.noCustomer')}
       subtitle={joinLabels(siteName, draft.workOrder)}
+      onPress={onPress}
     />
   );
 }

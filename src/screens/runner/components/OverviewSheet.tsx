@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -32,6 +33,7 @@ export function OverviewSheet({
   onDiscard,
 }: Props): ReactElement {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const {closeThenRun, runPendingAction} = useActionAfterClose(
     disclosure.close,
   );
@@ -65,7 +67,16 @@ export function OverviewSheet({
           />
         ))}
         {draft.purpose === 'visit' && <Divider />}
-        {hasCustomerDetails(draft) && <CustomerRow draft={draft} />}
+        {hasCustomerDetails(draft) && (
+          <CustomerRow
+            draft={draft}
+            onPress={() =>
+              closeThenRun(() =>
+                navigation.navigate('VisitCustomer', {draftId: draft.id}),
+              )
+            }
+          />
+        )}
         {draft.purpose === 'visit' && (
           <ListRow
             isDestructive

@@ -33,11 +33,11 @@ export function StepFooter({page, pages, onAddItem}: Props): ReactElement {
         },
       };
     }
-    const [otherAnswer] = sections.flatMap(item => item.blockingAnswers);
-    if (otherAnswer) {
+    const unfinished = sections.find(item => item.blockingAnswers.length > 0);
+    if (unfinished) {
       return {
         label: t('runner.repeat.nextUnfinished'),
-        onPress: () => pages.openAnswer(otherAnswer),
+        onPress: () => pages.openUnfinished(unfinished),
       };
     }
     if (missingInstanceCount > 0) {

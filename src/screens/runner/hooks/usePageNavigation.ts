@@ -1,13 +1,17 @@
 import {useState} from 'react';
 import {Keyboard} from 'react-native';
-import Toast from 'react-native-toast-message';
 import {v4 as createUuid} from 'uuid';
+import {hideToast} from '../../../components/ui';
 import type {VisitDraft} from '../../../database/drafts/table';
 import type {EvaluatedAnswer} from '../../../forms/evaluationTypes';
-import {addInstance, canAddInstance} from '../../../forms/instances';
+import {
+  addInstance,
+  canAddInstance,
+  carryOverValues,
+} from '../../../forms/instances';
 import type {DraftChange} from '../draftChanges';
 import {findStepPage, type StepPage} from '../page';
-import type {StepStatus} from '../progress';
+import type {SectionStatus, StepStatus} from '../progress';
 import {useRunnerActions} from '../RunnerContext';
 
 /** In `correcting`, a step was opened from Review, and Next and Back return there. */
@@ -26,6 +30,8 @@ export interface PageNavigation {
   ) => void;
   /** Scrolls to an answer on its page, and shows its error if it has one. */
   openAnswer: (answer: EvaluatedAnswer) => void;
+  /** Opens an instance that still blocks Next. */
+  openUnfinished: (section: SectionStatus) => void;
   openReview: () => void;
   openNextPage: () => void;
   /** Null on the first page. */
@@ -46,7 +52,7 @@ export function usePageNavigation(
   function leavePage(): void {
     Keyboard.dismiss();
     // An Undo must not change a page that is no longer in view.
-    Toast.hide();
+    hideToast();
     setFocus(null);
   }
 
@@ -79,6 +85,28 @@ export function usePageNavigation(
     setFocus({key, target: 'question', showsError: true});
   }
 
+  function openUnfinished({
+    step,
+    instance,
+    answers,
+    blockingAnswers: [firstAnswer],
+  }: SectionStatus): void {
+    const isOnlyPhotographed = answers.every(
+      ({field, value}) =>
+        value === null ||
+        field.type === 'photos' ||
+        field.copyFromPreviousInstance,
+    );
+    if (instance && isOnlyPhotographed) {
+      // It opens at its photo, like a new item, with what was typed for the one before.
+      openInstance(step.id, instance.id, ({content}) => ({
+        content: carryOverValues(content, step, instance.id),
+      }));
+    } else if (firstAnswer) {
+      openAnswer(firstAnswer);
+    }
+  }
+
   function openReview(): void {
     leavePage();
     setMode('reviewing');
@@ -107,6 +135,7 @@ export function usePageNavigation(
     openStep,
     openInstance,
     openAnswer,
+    openUnfinished,
     openReview,
     openNextPage: nextStep ? () => openStep(nextStep) : openReview,
     openPreviousPage: findBackAction(),

@@ -61,7 +61,15 @@ export function ReviewPage({
       value: formatAnswer(answer, language),
     }));
   const detailRows = [
-    hasCustomerDetails(draft) && <CustomerRow key="customer" draft={draft} />,
+    hasCustomerDetails(draft) && (
+      <CustomerRow
+        key="customer"
+        draft={draft}
+        onPress={() =>
+          navigation.navigate('VisitCustomer', {draftId: draft.id})
+        }
+      />
+    ),
     isNewVisit && (
       <LocationRow
         key="location"
