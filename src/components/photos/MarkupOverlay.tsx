@@ -15,7 +15,7 @@ import {
 /** A dark outline keeps every color visible on any background. */
 const OUTLINE_SCALE = 1.5;
 
-const Shape = memo(function Shape({
+const Shape = memo(function ShapeContent({
   shape,
   ...size
 }: ImageSize & {shape: MarkupShape}) {

@@ -15,7 +15,7 @@ interface Props {
   size?: number;
 }
 
-export const PhotoThumbnail = memo(function PhotoThumbnail({
+export const PhotoThumbnail = memo(function PhotoThumbnailContent({
   photo,
   isReceived = true,
   size,

@@ -17,7 +17,7 @@ interface Props {
 }
 
 /** The thumbnail of an unsent photo, which opens the editor. */
-export const ShotTile = memo(function ShotTile({
+export const ShotTile = memo(function ShotTileContent({
   shot,
   number,
   scope,

@@ -1,10 +1,10 @@
 import {useMemo} from 'react';
+import type {VisitDraft} from '../../database/drafts/table';
 import {observeNotePhotos} from '../../database/media/queries';
 import type {PhotoScope} from '../../database/media/tables';
 import {buildAnswerKey} from '../../forms/answerKeys';
 import {useDraft} from '../../hooks/useDraft';
 import {useLiveQuery} from '../../hooks/useLiveQuery';
-import type {VisitDraft} from '../../database/drafts/table';
 import type {Photo} from '../../types';
 import {getScopeAnswerKey} from './photoScope';
 

@@ -1,11 +1,11 @@
 import {Q} from '@nozbe/watermelondb';
 import type {Photo, VisitPhoto} from '../../types';
+import type {BatchExtension} from '../Batch';
 import {updateDraft} from '../drafts/writes';
 import type {WriteContext} from '../writeContext';
 import {mediaFilesTable} from './tables';
 import type {PhotoScope} from './tables';
 import {fetchUnqueuedFiles, updateMediaFiles} from './uploads';
-import type {BatchExtension} from '../Batch';
 
 export type PhotoChanges = Partial<
   Pick<

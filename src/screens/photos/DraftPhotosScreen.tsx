@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {CaptureTile} from '../../components/photos/CaptureTile';
 import {TILE_GAP, TileGrid} from '../../components/photos/TileGrid';
 import {useCaptures} from '../../components/photos/useCaptures';
@@ -15,14 +16,13 @@ import {
   useDisclosure,
 } from '../../components/ui';
 import type {RootScreenProps} from '../../navigation/routes';
+import {spacing} from '../../theme';
 import {MoveSheet} from './components/MoveSheet';
 import {SelectablePhoto} from './components/SelectablePhoto';
 import {buildPhotoRows, COLUMN_COUNT} from './photoRows';
 import type {PhotoRow} from './photoRows';
 import {usePhotoActions} from './usePhotoActions';
 import {useQuestions} from './useQuestions';
-import {StyleSheet, View} from 'react-native';
-import {spacing} from '../../theme';
 
 /** All of a draft's photos by question, where several can be moved or deleted at once. */
 export function DraftPhotosScreen({

@@ -1,7 +1,7 @@
-import {updateDraftPhotos} from '../../database/media/writes';
+import type {Batch} from '../../database/Batch';
 import {capturesTable, mediaFilesTable} from '../../database/media/tables';
 import type {Capture} from '../../database/media/tables';
-import type {Batch} from '../../database/Batch';
+import {updateDraftPhotos} from '../../database/media/writes';
 import type {FileRef} from '../../services';
 import {FileTooLargeError} from '../../services';
 import type {ImageSize, ResizeRequest} from '../../services/images';

@@ -25,6 +25,11 @@ const MIN_BYTES_PER_MS = 4;
 /** `retry` concerns this file alone; `pause` means that no other would get through. */
 export type UploadResult = UploadOutcome | 'retry' | 'pause';
 
+/** React Native's `FormData`, which takes a file's descriptor as a value. */
+interface MultipartBody {
+  append(name: string, value: unknown): void;
+}
+
 function buildRefusal(errorCode: ErrorCode): UploadOutcome {
   return {uploadState: 'failed', errorCode, confirmedAt: null};
 }
@@ -43,7 +48,7 @@ export async function uploadFile(
     fileName: getMediaFileName(id, kind),
     mimeType: MIME_TYPES[kind],
   };
-  const body = new FormData();
+  const body: MultipartBody = new FormData();
   body.append('mediaId', id);
   body.append('sha256', sha256);
   body.append('file', await services.files.createUploadPart(file, metadata));

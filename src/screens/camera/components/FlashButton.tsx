@@ -18,7 +18,10 @@ interface Props {
   onChange: (mode: FlashMode) => void;
 }
 
-export const FlashButton = memo(function FlashButton({mode, onChange}: Props) {
+export const FlashButton = memo(function FlashButtonContent({
+  mode,
+  onChange,
+}: Props) {
   const {t} = useTranslation();
   return (
     <Upright>

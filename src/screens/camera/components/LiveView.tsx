@@ -34,7 +34,7 @@ interface Props extends Pick<
 }
 
 /** The live picture with zoom, torch and tap to focus. */
-export const LiveView = memo(function LiveView({
+export const LiveView = memo(function LiveViewContent({
   viewfinderRef,
   capabilities,
   ...viewfinderProps
