@@ -1,4 +1,5 @@
 import {findDefinitionErrors} from '../definitionChecks';
+import {canCopyFromLastVisit} from '../lastVisit';
 import {buildForm, ROOM_REPEAT} from '../testing/buildForm';
 import {
   buildFieldChange,
@@ -7,9 +8,15 @@ import {
   listOutline,
   VAN_CHECK,
 } from '../testing/editedForms';
+import {loadTemplates} from '../testing/templates';
 import {NANOMETERS_PER_UNIT} from '../units';
 import {applyEdit} from './edits';
-import {changeFieldType, createField, duplicateStep} from './elements';
+import {
+  changeFieldType,
+  createField,
+  duplicateStep,
+  listSemanticRoles,
+} from './elements';
 import {setOptionText} from './options';
 
 describe('applyEdit', () => {
@@ -129,5 +136,21 @@ describe('setOptionText', () => {
     const edited = setOptionText(options, 0, 'en', 'Low\n');
 
     expect(edited.map(({en}) => en)).toEqual(['Low', '', 'Full']);
+  });
+});
+
+describe.each(loadTemplates())('template $key', ({definition}) => {
+  it('uses only settings that the builder offers for the type and step', () => {
+    const unsupportedFields = definition.steps.flatMap(step =>
+      step.fields.filter(
+        field =>
+          (field.semanticRole &&
+            !listSemanticRoles(field.type).includes(field.semanticRole)) ||
+          (field.copyFromLastVisit && !canCopyFromLastVisit(field)) ||
+          (field.copyFromPreviousInstance && !step.repeat),
+      ),
+    );
+
+    expect(unsupportedFields).toEqual([]);
   });
 });

@@ -73,6 +73,7 @@ export const formBuilder = {
     moveUp: 'Move up',
     moveDown: 'Move down',
     undo: 'Undo last change',
+    unsupported: 'Update Ronda to edit this form',
   },
   settings: {
     title: 'Name and settings',

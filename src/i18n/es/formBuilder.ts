@@ -78,6 +78,7 @@ export const formBuilder: Translation<typeof english> = {
     moveUp: 'Subir',
     moveDown: 'Bajar',
     undo: 'Deshacer el último cambio',
+    unsupported: 'Actualice Ronda para editar este formulario',
   },
   settings: {
     title: 'Nombre y ajustes',

@@ -1,4 +1,9 @@
-import {createSlice, original, type PayloadAction} from '@reduxjs/toolkit';
+import {
+  createSlice,
+  freeze,
+  original,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 import type {
   PublicationState,
   WorkingCopy,
@@ -89,9 +94,9 @@ export const formEditorSlice = createSlice({
     ): OpenEditor {
       const {draft, publication, language} = payload;
       const {titleEn, titleEs, steps} = draft.definition;
+      // Immer does not freeze a state that replaces null.
       return {
-        draft,
-        publication,
+        ...freeze({draft, publication}, true),
         undoStack: [],
         redoStack: [],
         isGroupingEdits: false,

@@ -4,6 +4,7 @@ import {listOutline, VAN_CHECK} from '../../forms/testing/editedForms';
 import {fillField, pressButton, pressRole} from '../../testing/interactions';
 import {renderApp} from '../../testing/renderApp';
 import {listQueuedOperations} from '../../testing/testSession';
+import * as descriptions from './descriptions';
 import {chooseOption, pressRow, renderEditor} from './testing/renderBuilder';
 
 async function openTiresQuestion() {
@@ -48,6 +49,19 @@ describe('form editor', () => {
       labelEn: 'Tread',
       labelEs: 'Dibujo',
     });
+  });
+
+  it('renders only the edited row on a keystroke', async () => {
+    const phone = await renderEditor();
+    await openTiresQuestion();
+    const summarizeField = jest.spyOn(descriptions, 'summarizeField');
+
+    await fillField('Question in English', 'Tread');
+    await phone.waitForSave();
+
+    expect(summarizeField.mock.calls.map(([, {field}]) => field.id)).toEqual([
+      'tires',
+    ]);
   });
 
   it('removes a new question that is left blank', async () => {

@@ -1,6 +1,7 @@
 import {type ReactElement, useEffect, useState} from 'react';
 import {EmptyState, ErrorState} from '../../components/ui';
 import {findWorkingCopy} from '../../database/formDrafts/queries';
+import {isDefinitionSupported} from '../../forms/fields';
 import type {RootScreenProps} from '../../navigation/routes';
 import {editorOpened} from '../../redux/formEditor/slice';
 import {useAppDispatch} from '../../redux/hooks';
@@ -9,7 +10,7 @@ import {LoadingScreen} from './components/LoadingScreen';
 import {useWording} from './descriptions';
 import {FormEditor} from './editor/FormEditor';
 
-type LoadResult = {isFound: boolean} | {error: unknown};
+type LoadResult = 'open' | 'notFound' | 'unsupported' | {error: unknown};
 
 export function FormEditorScreen({
   route,
@@ -25,10 +26,14 @@ export function FormEditorScreen({
     let isCurrent = true;
     findWorkingCopy(database, companyId, formId).then(
       workingCopy => {
-        if (isCurrent && workingCopy) {
+        if (!workingCopy) {
+          setResult('notFound');
+        } else if (!isDefinitionSupported(workingCopy.draft.definition)) {
+          setResult('unsupported');
+        } else if (isCurrent) {
           dispatch(editorOpened({...workingCopy, language}));
+          setResult('open');
         }
-        setResult({isFound: workingCopy !== null});
       },
       (error: unknown) => setResult({error}),
     );
@@ -40,18 +45,18 @@ export function FormEditorScreen({
   if (!result) {
     return <LoadingScreen />;
   }
-  if ('isFound' in result && result.isFound) {
+  if (result === 'open') {
     return <FormEditor />;
   }
   return (
     <LoadingScreen>
-      {'error' in result ? (
+      {typeof result === 'object' ? (
         <ErrorState error={result.error} />
       ) : (
         <EmptyState
-          icon="searchX"
+          icon="circleAlert"
           tone="gray"
-          title={t('formBuilder.editor.notFound')}
+          title={t(`formBuilder.editor.${result}`)}
         />
       )}
     </LoadingScreen>

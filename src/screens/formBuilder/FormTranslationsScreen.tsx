@@ -14,6 +14,7 @@ import {
 } from '../../components/ui';
 import {MAX_HELP_LENGTH, MAX_LABEL_LENGTH} from '../../forms/definitionLimits';
 import {buildTranslationEdit} from '../../forms/editing/translations';
+import {joinLabels} from '../../forms/labels';
 import type {RootScreenProps} from '../../navigation/routes';
 import {
   selectDefinition,
@@ -26,12 +27,7 @@ import {
   sheetOpened,
 } from '../../redux/formEditor/slice';
 import {useAppStore} from '../../redux/hooks';
-import {
-  getFieldName,
-  getStepName,
-  joinDetails,
-  useWording,
-} from './descriptions';
+import {getFieldName, getStepName, useWording} from './descriptions';
 
 export function FormTranslationsScreen({
   navigation,
@@ -107,7 +103,7 @@ export function FormTranslationsScreen({
       header={
         <ScreenHeader
           title={t('formBuilder.translations.title')}
-          subtitle={joinDetails(progress, step && getStepName(wording, step))}
+          subtitle={joinLabels(progress, step && getStepName(wording, step))}
         />
       }
       footer={
@@ -134,7 +130,7 @@ export function FormTranslationsScreen({
         <Card>
           <Column gap="xs">
             <Text variant="caption">
-              {joinDetails(
+              {joinLabels(
                 t(`formBuilder.inLanguage.${sourceLanguage}`, {label}),
                 field && getFieldName(wording, field),
               )}

@@ -9,12 +9,13 @@ import {
 } from '../../components/ui';
 import {observeFormVersions} from '../../database/forms/queries';
 import {observeMemberNames} from '../../database/members/queries';
+import {joinLabels} from '../../forms/labels';
 import {useLiveQuery} from '../../hooks/useLiveQuery';
 import {useFormatters} from '../../i18n';
 import type {RootScreenProps} from '../../navigation/routes';
 import {selectEditor} from '../../redux/formEditor/selectors';
 import {useAppSelector} from '../../redux/hooks';
-import {getFormName, joinDetails, useWording} from './descriptions';
+import {getFormName, useWording} from './descriptions';
 
 export function FormVersionsScreen({
   navigation,
@@ -41,7 +42,7 @@ export function FormVersionsScreen({
           <RowGroup>
             <ListRow
               title={t('formBuilder.version', {version})}
-              subtitle={joinDetails(
+              subtitle={joinLabels(
                 formatDateTime(record.publishedAt),
                 memberNames?.get(record.publishedBy),
               )}

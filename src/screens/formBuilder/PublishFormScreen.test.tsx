@@ -58,7 +58,7 @@ describe('publishing a form', () => {
     ).toBeDisabled();
 
     await pressRow('horn');
-    await pressButton('Show only when');
+    await pressRow('Show only when');
     await pressButton('Remove');
     await pressButton('Done');
 
@@ -72,7 +72,7 @@ describe('publishing a form', () => {
 
     phone.server.addPages(phone.buildSecondVersion(definition, formVersionId));
     await act(phone.syncNow);
-    await pressRow('Version 2 · 0 visits');
+    await pressButton(/Version 2 · 0 visits/);
 
     expect(
       await screen.findByRole('button', {name: 'No changes to publish'}),
@@ -92,7 +92,7 @@ describe('publishing a form', () => {
     await act(phone.syncNow);
     await act(() => phone.services.device.setOnline(false));
 
-    await pressRow('Not published');
+    await pressButton(/Not published/);
     await pressButton('Combine both');
     await screen.findByText('Version 2 · 1 unpublished change');
     await pressButton('Publish version 3');

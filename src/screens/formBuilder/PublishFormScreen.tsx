@@ -16,6 +16,7 @@ import {
   hasVersionConflict,
 } from '../../database/formDrafts/queries';
 import {publishFormDraft} from '../../database/formDrafts/writes';
+import {useExclusiveAction} from '../../hooks/useExclusiveAction';
 import type {RootScreenProps} from '../../navigation/routes';
 import {selectIsOnline} from '../../redux/connectivity/slice';
 import {
@@ -34,7 +35,6 @@ import {usePublishBlocker} from './editor/hooks';
 import {PublicationBanner} from './editor/PublicationBanner';
 import {TranslationsBanner} from './editor/TranslationsBanner';
 import {EditorSheets} from './sheets/EditorSheets';
-import {useBuilderAction} from './useBuilderAction';
 
 export function PublishFormScreen({
   navigation,
@@ -58,7 +58,7 @@ export function PublishFormScreen({
     (errorCount > 0 &&
       t('formBuilder.publish.errorCount', {count: errorCount}));
 
-  const publishDraft = useBuilderAction(async () => {
+  const publishDraft = useExclusiveAction(async () => {
     dispatch(
       draftQueued(await publishFormDraft(session, {...draft, baseVersion})),
     );

@@ -2,7 +2,12 @@ import type {TFunction} from 'i18next';
 import {useTranslation} from 'react-i18next';
 import {countFields, type DefinitionError} from '../../forms/definitionChecks';
 import {formatAnswer} from '../../forms/formatAnswer';
-import {getFormTitle, getItemLabel, getLabel} from '../../forms/labels';
+import {
+  joinLabels,
+  getFormTitle,
+  getItemLabel,
+  getLabel,
+} from '../../forms/labels';
 import type {Quantity} from '../../forms/quantities';
 import {useLanguage} from '../../i18n';
 import type {
@@ -29,12 +34,6 @@ export interface Wording {
 export function useWording(): Wording {
   const {t} = useTranslation();
   return {t, language: useLanguage()};
-}
-
-export function joinDetails(
-  ...details: (string | false | null | undefined)[]
-): string {
-  return details.filter(Boolean).join(' · ');
 }
 
 export function getFormName(
@@ -125,7 +124,7 @@ export function summarizeField(
 ): string {
   const {t} = wording;
   const {type, visibleWhen, badWhen, officeOnly} = subject.field;
-  return joinDetails(
+  return joinLabels(
     t(`formBuilder.types.${type}`),
     visibleWhen &&
       source &&
@@ -145,7 +144,7 @@ export function summarizeStep(
   {repeat, fields, visibleWhen}: FormStep,
 ): string {
   const item = repeat && (getItemLabel(repeat, language).toLowerCase() || '…');
-  return joinDetails(
+  return joinLabels(
     item && t('formBuilder.step.repeatsPer', {item}),
     t('formBuilder.fieldCount', {count: fields.length}),
     visibleWhen && t('formBuilder.condition.sometimes'),
@@ -153,7 +152,7 @@ export function summarizeStep(
 }
 
 export function summarizeSize(t: TFunction, steps: FormStep[]): string {
-  return joinDetails(
+  return joinLabels(
     t('formBuilder.stepCount', {count: steps.length}),
     t('formBuilder.fieldCount', {count: countFields({steps})}),
   );

@@ -3,15 +3,15 @@ import {
   createFormDraft,
   type NewFormDraft,
 } from '../../database/formDrafts/writes';
+import {useExclusiveAction} from '../../hooks/useExclusiveAction';
 import {useCurrentCompanyId, useSession} from '../../session/hooks';
-import {useBuilderAction} from './useBuilderAction';
 
 /** Returns a function that saves a new draft and opens it above the forms list. */
 export function useCreateForm(): (draft: NewFormDraft) => void {
   const session = useSession();
   const companyId = useCurrentCompanyId();
   const navigation = useNavigation();
-  return useBuilderAction(async (draft: NewFormDraft) => {
+  return useExclusiveAction(async (draft: NewFormDraft) => {
     const formId = await createFormDraft(session, companyId, draft);
     navigation.dispatch(StackActions.popToTop());
     navigation.navigate('Forms');

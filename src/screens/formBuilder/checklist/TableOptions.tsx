@@ -2,9 +2,9 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Accordion, Column, SelectField} from '../../../components/ui';
+import {joinLabels} from '../../../forms/labels';
 import {spacing} from '../../../theme';
 import type {ChecklistOptions, ChecklistTable} from '../../../types';
-import {joinDetails} from '../descriptions';
 
 const COLUMN_ROLES = [
   {key: 'question', labelKey: 'field.title', language: 'en'},
@@ -56,7 +56,7 @@ export function TableOptions({
         icon="fileSpreadsheet"
         tone="green"
         title={t('formBuilder.import.columns')}
-        subtitle={joinDetails(...usedNames)}
+        subtitle={joinLabels(...usedNames)}
         isExpanded={isExpanded}
         onToggle={() => setIsExpanded(!isExpanded)}>
         <Column gap="md" style={styles.columns}>

@@ -2,9 +2,9 @@ import type {TFunction} from 'i18next';
 import type {ReactElement} from 'react';
 import {type IconName, ListRow, RowGroup} from '../../../components/ui';
 import type {DefinitionChange} from '../../../forms/editing/changes';
-import {getLabel} from '../../../forms/labels';
+import {joinLabels, getLabel} from '../../../forms/labels';
 import type {Tone} from '../../../types';
-import {joinDetails, useWording} from '../descriptions';
+import {useWording} from '../descriptions';
 
 const KIND_TILES: Record<
   DefinitionChange['kind'],
@@ -60,7 +60,7 @@ export function ChangeRow({
       <ListRow
         {...KIND_TILES[kind]}
         title={getLabel(element, language) || subjectName}
-        subtitle={joinDetails(
+        subtitle={joinLabels(
           subjectName,
           t(`formBuilder.changes.kinds.${kind}`),
           [...aspects].join(', '),

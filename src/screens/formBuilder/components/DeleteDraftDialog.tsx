@@ -6,8 +6,8 @@ import {
   useActionAfterClose,
 } from '../../../components/ui';
 import {deleteFormDraft} from '../../../database/formDrafts/writes';
+import {useExclusiveAction} from '../../../hooks/useExclusiveAction';
 import {useSession} from '../../../session/hooks';
-import {useBuilderAction} from '../useBuilderAction';
 
 interface Props {
   formId: string;
@@ -25,7 +25,7 @@ export function DeleteDraftDialog({
   const {t} = useTranslation();
   const session = useSession();
   const {closeThenRun, runPendingAction} = useActionAfterClose(dialog.close);
-  const deleteDraft = useBuilderAction(async () => {
+  const deleteDraft = useExclusiveAction(async () => {
     await deleteFormDraft(session, formId);
     onDeleted?.();
   });

@@ -14,14 +14,10 @@ import {
 } from '../../../components/ui';
 import type {WorkingCopy} from '../../../database/formDrafts/queries';
 import {observeVisitCount} from '../../../database/visits/queries';
+import {joinLabels} from '../../../forms/labels';
 import {useLiveQuery} from '../../../hooks/useLiveQuery';
 import {spacing} from '../../../theme';
-import {
-  getFormName,
-  joinDetails,
-  summarizeSize,
-  useWording,
-} from '../descriptions';
+import {getFormName, summarizeSize, useWording} from '../descriptions';
 
 interface Props {
   workingCopy: WorkingCopy;
@@ -65,7 +61,7 @@ export function FormCard({workingCopy, onOpenMenu}: Props): ReactElement {
   const title = getFormName(wording, definition);
   const pill = getStatusPill(t, workingCopy);
   const details = form
-    ? joinDetails(
+    ? joinLabels(
         t('formBuilder.version', {version: form.currentVersion}),
         visitCount !== undefined &&
           t('formBuilder.forms.visitCount', {count: visitCount}),

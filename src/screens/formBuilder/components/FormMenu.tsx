@@ -9,10 +9,10 @@ import {
 import type {WorkingCopy} from '../../../database/formDrafts/queries';
 import {setFormArchived} from '../../../database/forms/writes';
 import {MAX_LABEL_LENGTH} from '../../../forms/definitionLimits';
+import {useExclusiveAction} from '../../../hooks/useExclusiveAction';
 import {useSession} from '../../../session/hooks';
 import type {Language} from '../../../types';
 import {getFormName, useWording} from '../descriptions';
-import {useBuilderAction} from '../useBuilderAction';
 import {useCreateForm} from '../useCreateForm';
 import {DeleteDraftDialog} from './DeleteDraftDialog';
 
@@ -34,7 +34,7 @@ export function FormMenu({
   const {form, isWaiting} = publication;
   const title = getFormName(wording, definition);
 
-  const setArchived = useBuilderAction(
+  const setArchived = useExclusiveAction(
     async (isArchived: boolean): Promise<void> => {
       await setFormArchived(session, formId, isArchived);
       showToast(

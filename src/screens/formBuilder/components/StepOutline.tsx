@@ -2,12 +2,12 @@ import {Fragment, type ReactElement, useState} from 'react';
 import {Accordion, Divider} from '../../../components/ui';
 import {indexById} from '../../../forms/editing/comparison';
 import {listFields} from '../../../forms/fields';
+import {joinLabels} from '../../../forms/labels';
 import {getFieldQuantities} from '../../../forms/quantities';
 import type {FormDefinition, FormField, FormStep} from '../../../types';
 import {
   getFieldName,
   getStepName,
-  joinDetails,
   summarizeField,
   summarizeStep,
   useWording,
@@ -75,7 +75,7 @@ export function StepOutline({definition}: Props): ReactElement {
       {definition.steps.map((step, index) => (
         <Accordion
           key={step.id}
-          title={joinDetails(String(index + 1), getStepName(wording, step))}
+          title={joinLabels(String(index + 1), getStepName(wording, step))}
           subtitle={summarizeStep(wording, step)}
           isExpanded={Boolean(expandedIndexes[index])}
           onToggle={() =>

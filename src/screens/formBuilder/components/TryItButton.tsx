@@ -4,9 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {Button, showToast} from '../../../components/ui';
 import {startTryOutDraft} from '../../../database/drafts/writes';
 import {countFields} from '../../../forms/definitionChecks';
+import {useExclusiveAction} from '../../../hooks/useExclusiveAction';
 import {useCurrentCompanyId, useSession} from '../../../session/hooks';
 import type {FormDefinition} from '../../../types';
-import {useBuilderAction} from '../useBuilderAction';
 
 interface Props {
   /** Called on a press, so that the button need not render again with each edit. */
@@ -18,7 +18,7 @@ export function TryItButton({getDefinition}: Props): ReactElement {
   const session = useSession();
   const companyId = useCurrentCompanyId();
   const navigation = useNavigation();
-  const openRunner = useBuilderAction(async () => {
+  const openRunner = useExclusiveAction(async () => {
     const definition = getDefinition();
     if (countFields(definition) === 0) {
       showToast({message: t('formBuilder.editor.nothingToTry'), tone: 'info'});

@@ -7,6 +7,7 @@ import {
   ScreenHeader,
   useDisclosure,
 } from '../../../components/ui';
+import {joinLabels} from '../../../forms/labels';
 import {
   selectChanges,
   selectDefinition,
@@ -16,7 +17,7 @@ import {
 import {sheetOpened} from '../../../redux/formEditor/slice';
 import {useAppDispatch, useAppSelector} from '../../../redux/hooks';
 import {DeleteDraftDialog} from '../components/DeleteDraftDialog';
-import {getFormName, joinDetails} from '../descriptions';
+import {getFormName} from '../descriptions';
 import {useOutlineWording} from './hooks';
 
 export function EditorHeader(): ReactElement {
@@ -32,7 +33,7 @@ export function EditorHeader(): ReactElement {
   );
   const changeCount = useAppSelector(state => selectChanges(state).length);
   const {baseVersion, isWaiting} = useAppSelector(selectPublication);
-  const subtitle = joinDetails(
+  const subtitle = joinLabels(
     baseVersion
       ? t('formBuilder.version', {version: baseVersion.version})
       : t('formBuilder.draft'),

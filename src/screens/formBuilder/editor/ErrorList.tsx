@@ -7,7 +7,7 @@ import {
   selectErrors,
   selectReferences,
 } from '../../../redux/formEditor/selectors';
-import {sheetOpened, stepExpanded} from '../../../redux/formEditor/slice';
+import {sheetOpened} from '../../../redux/formEditor/slice';
 import {useAppDispatch, useAppSelector} from '../../../redux/hooks';
 import {
   describeError,

@@ -1,19 +1,15 @@
-import {useIsInPortalOutlet} from 'react-native-sortables';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
+import {useIsInPortalOutlet} from 'react-native-sortables';
 import {Column, Icon, Row} from '../../../components/ui';
 import {findMissingLanguage} from '../../../forms/editing/translations';
+import {joinLabels} from '../../../forms/labels';
 import {selectErrors} from '../../../redux/formEditor/selectors';
 import {sheetOpened} from '../../../redux/formEditor/slice';
 import {useAppDispatch, useAppSelector} from '../../../redux/hooks';
 import {colors, radii, shadows, spacing} from '../../../theme';
 import {FieldSummaryRow} from '../components/FieldSummaryRow';
-import {
-  getFieldName,
-  joinDetails,
-  summarizeField,
-  useWording,
-} from '../descriptions';
+import {getFieldName, summarizeField, useWording} from '../descriptions';
 import {DragHandle} from './DragHandle';
 import {useOutlineWording, useRuleSubject} from './hooks';
 
@@ -37,7 +33,7 @@ export function FieldRow({fieldId}: Props): ReactElement | null {
   }
 
   const {field} = subject;
-  const subtitle = joinDetails(
+  const subtitle = joinLabels(
     hasError && t('formBuilder.editor.hasError'),
     findMissingLanguage(field.labelEn, field.labelEs) === language &&
       t(`formBuilder.editor.missing.${language}`),

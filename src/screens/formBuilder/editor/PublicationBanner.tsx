@@ -4,6 +4,7 @@ import {Banner, showToast} from '../../../components/ui';
 import {hasVersionConflict} from '../../../database/formDrafts/queries';
 import {saveRebasedFormDraft} from '../../../database/formDrafts/writes';
 import {mergeDefinitions} from '../../../forms/editing/merge';
+import {useExclusiveAction} from '../../../hooks/useExclusiveAction';
 import {
   selectEditor,
   selectPublication,
@@ -12,7 +13,6 @@ import {draftRebased} from '../../../redux/formEditor/slice';
 import {useAppSelector, useAppStore} from '../../../redux/hooks';
 import {useSession} from '../../../session/hooks';
 import type {FormVersionRecord} from '../../../types';
-import {useBuilderAction} from '../useBuilderAction';
 
 /** Says why the draft cannot be published yet, and offers the merge that ends a conflict. */
 export function PublicationBanner(): ReactElement | null {
@@ -22,7 +22,7 @@ export function PublicationBanner(): ReactElement | null {
   const publication = useAppSelector(selectPublication);
   const {baseVersion, currentVersion, refusalCode, isWaiting} = publication;
 
-  const mergeVersion = useBuilderAction(
+  const mergeVersion = useExclusiveAction(
     async ({version, definition: remote}: FormVersionRecord) => {
       const {draft} = selectEditor(store.getState());
       const base = baseVersion?.definition ?? {...remote, steps: []};

@@ -2,6 +2,7 @@ import {type ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Sortable, {useIsInPortalOutlet} from 'react-native-sortables';
 import {Accordion} from '../../../components/ui';
+import {joinLabels} from '../../../forms/labels';
 import {
   selectDefinition,
   selectEditor,
@@ -11,7 +12,7 @@ import {
 import {stepCollapsed, stepExpanded} from '../../../redux/formEditor/slice';
 import {useAppDispatch, useAppSelector} from '../../../redux/hooks';
 import {colors, radii, shadows} from '../../../theme';
-import {getStepName, joinDetails, summarizeStep} from '../descriptions';
+import {getStepName, summarizeStep} from '../descriptions';
 import type {DragProps} from './dragContext';
 import {DragHandle} from './DragHandle';
 import {FieldList} from './FieldList';
@@ -72,8 +73,8 @@ export function StepCard({
       onItemDrop={() => setIsDropTarget(false)}>
       <Accordion
         left={<DragHandle elementId={stepId} />}
-        title={joinDetails(String(index + 1), getStepName(wording, step))}
-        subtitle={joinDetails(
+        title={joinLabels(String(index + 1), getStepName(wording, step))}
+        subtitle={joinLabels(
           hasError && t('formBuilder.editor.hasError'),
           summarizeStep(wording, step),
         )}

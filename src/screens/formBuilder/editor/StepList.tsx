@@ -1,21 +1,20 @@
 import {type ReactElement, useCallback, useRef} from 'react';
-import type {ScrollView} from 'react-native';
-import {useAnimatedRef} from 'react-native-reanimated';
+import Animated, {useAnimatedRef} from 'react-native-reanimated';
 import Sortable, {type SortableGridDragEndParams} from 'react-native-sortables';
 import {shallowEqual} from 'react-redux';
 import {
   Button,
   ListRow,
   RowGroup,
-  ScreenScrollView,
+  useContentPadding,
 } from '../../../components/ui';
 import {createStep} from '../../../forms/editing/elements';
+import {joinLabels} from '../../../forms/labels';
 import {selectDefinition} from '../../../redux/formEditor/selectors';
 import {sheetOpened, stepExpanded} from '../../../redux/formEditor/slice';
 import {useAppDispatch, useAppSelector} from '../../../redux/hooks';
 import {useServices} from '../../../services';
 import {spacing} from '../../../theme';
-import {joinDetails} from '../descriptions';
 import {type FieldDrag, SORTABLE_PROPS} from './dragContext';
 import {useCapacityCheck, useEdit, useOutlineWording} from './hooks';
 import {PublicationBanner} from './PublicationBanner';
@@ -30,7 +29,7 @@ function FormNameRow(): ReactElement {
     return {
       icon: definition.icon,
       tone: definition.tone,
-      titles: joinDetails(definition.titleEn, definition.titleEs),
+      titles: joinLabels(definition.titleEn, definition.titleEs),
     };
   }, shallowEqual);
   return (
@@ -52,7 +51,8 @@ export function StepList(): ReactElement {
   const dispatch = useAppDispatch();
   const edit = useEdit();
   const hasCapacity = useCapacityCheck();
-  const scrollRef = useAnimatedRef<ScrollView>();
+  const contentPadding = useContentPadding();
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const fieldDrag = useRef<FieldDrag>({sourceStepId: null, targetStepId: null});
   const stepIds = useAppSelector(
     state => selectDefinition(state).steps.map(({id}) => id),
@@ -86,7 +86,9 @@ export function StepList(): ReactElement {
   }
 
   return (
-    <ScreenScrollView ref={scrollRef}>
+    <Animated.ScrollView
+      ref={scrollRef}
+      contentContainerStyle={[contentPadding, {gap: spacing.md}]}>
       <PublicationBanner />
       <TranslationsBanner language={language} />
       <FormNameRow />
@@ -105,6 +107,6 @@ export function StepList(): ReactElement {
         label={t('formBuilder.editor.addStep')}
         onPress={addStep}
       />
-    </ScreenScrollView>
+    </Animated.ScrollView>
   );
 }

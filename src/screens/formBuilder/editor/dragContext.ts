@@ -1,4 +1,4 @@
-import type {ScrollView} from 'react-native';
+import type Animated from 'react-native-reanimated';
 import type {AnimatedRef} from 'react-native-reanimated';
 
 /** What the step cards share while a question is dragged from one to another. */
@@ -10,7 +10,7 @@ export interface FieldDrag {
 }
 
 export interface DragProps {
-  scrollRef: AnimatedRef<ScrollView>;
+  scrollRef: AnimatedRef<Animated.ScrollView>;
   fieldDrag: {current: FieldDrag};
 }
 

@@ -1,7 +1,8 @@
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {shallowEqual} from 'react-redux';
-import {showToast} from '../../../components/ui';
+import {showToast, useErrorToast} from '../../../components/ui';
+import {saveFormDraft} from '../../../database/formDrafts/writes';
 import {countFields} from '../../../forms/definitionChecks';
 import {MAX_FIELD_COUNT, MAX_STEP_COUNT} from '../../../forms/definitionLimits';
 import type {DefinitionEdit} from '../../../forms/editing/edits';
@@ -19,6 +20,7 @@ import {
   useAppSelector,
   useAppStore,
 } from '../../../redux/hooks';
+import {useSession} from '../../../session/hooks';
 import {describeError, type RuleSubject, type Wording} from '../descriptions';
 
 export function useEdit(): (edit: DefinitionEdit) => void {
@@ -36,7 +38,9 @@ export function useEditWithUndo(): (
   edit: DefinitionEdit,
   message: string,
 ) => void {
+  const session = useSession();
   const store = useAppStore();
+  const showError = useErrorToast();
   return (edit, message) => {
     store.dispatch(definitionEdited(edit));
     const editedDefinition = selectDefinition(store.getState());
@@ -44,6 +48,10 @@ export function useEditWithUndo(): (
       // After a later edit, the undo history no longer ends with this one.
       if (selectDefinition(store.getState()) === editedDefinition) {
         store.dispatch(editUndone());
+        // The toast can outlive the editor and its autosave.
+        saveFormDraft(session, selectEditor(store.getState()).draft).catch(
+          showError,
+        );
       }
     }
     showToast({message, onUndo: undoEdit});

@@ -1,6 +1,7 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TextField, type TextFieldProps} from '../../../components/ui';
+import {formatLength} from '../../../forms/formatLength';
 import {formatNumber} from '../../../forms/formatNumber';
 import {parseLength} from '../../../forms/parseLength';
 import {parseNumber} from '../../../forms/parseNumber';
@@ -23,6 +24,14 @@ interface Props extends Pick<
   maxCount?: number;
 }
 
+/** A whole number of units needs no unit mark beside the field's suffix. */
+function formatAmount(value: number, lengthUnit?: LengthUnit): string {
+  const unitCount = value / (lengthUnit ? NANOMETERS_PER_UNIT[lengthUnit] : 1);
+  return lengthUnit && !Number.isInteger(unitCount)
+    ? formatLength(value, lengthUnit)
+    : formatNumber(unitCount);
+}
+
 /** Reports only text that has exactly one reading. */
 export function AmountField({
   initialValue,
@@ -34,14 +43,11 @@ export function AmountField({
 }: Props): ReactElement {
   const {t} = useTranslation();
   const {locale} = useServices();
-  const [text, setText] = useState(() => {
-    if (typeof initialValue !== 'number') {
-      return '';
-    }
-    return formatNumber(
-      initialValue / (lengthUnit ? NANOMETERS_PER_UNIT[lengthUnit] : 1),
-    );
-  });
+  const [text, setText] = useState(
+    typeof initialValue === 'number'
+      ? formatAmount(initialValue, lengthUnit)
+      : '',
+  );
   const [isInvalid, setIsInvalid] = useState(false);
 
   function parseAmount(typedText: string): number | null {

@@ -1,9 +1,10 @@
 import type {ReactElement} from 'react';
 import {SelectField} from '../../../components/ui';
+import {joinLabels} from '../../../forms/labels';
 import type {FieldLocation} from '../../../forms/referenceChecks';
 import {selectDefinition} from '../../../redux/formEditor/selectors';
 import {useAppSelector} from '../../../redux/hooks';
-import {getStepName, joinDetails, useWording} from '../descriptions';
+import {getStepName, useWording} from '../descriptions';
 import {useMoveToStep} from '../editor/fieldActions';
 import {useEdit} from '../editor/hooks';
 import {PositionRow} from './PositionRow';
@@ -24,7 +25,7 @@ export function FieldPosition({location: {field, step}}: Props): ReactElement {
           label={wording.t('formBuilder.field.step')}
           options={steps.map((option, index) => ({
             value: option.id,
-            label: joinDetails(String(index + 1), getStepName(wording, option)),
+            label: joinLabels(String(index + 1), getStepName(wording, option)),
           }))}
           value={step.id}
           onChange={stepId => moveToStep(field.id, stepId)}
