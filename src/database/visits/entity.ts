@@ -21,10 +21,16 @@ function addVisitColumns(
 ): VisitRow {
   const {record} = row;
   const asksNextStep = definition !== undefined && hasNextStepField(definition);
+  // Without a customer or work order, a visit is found by its title, such as a vehicle's unit.
+  const isNamedByTitle = definition?.customerRequirement === 'none';
   const hasLocalChanges = row.syncState !== 'synced';
   // Most pulled visits need no evaluation, which keeps a first pull fast.
   const evaluation =
-    definition && (asksNextStep || hasLocalChanges || record.badResultCount > 0)
+    definition &&
+    (asksNextStep ||
+      isNamedByTitle ||
+      hasLocalChanges ||
+      record.badResultCount > 0)
       ? evaluateVisit(definition, record.content)
       : null;
   const badFieldIds = evaluation?.badAnswers.map(({field}) => field.id) ?? [];
@@ -46,7 +52,10 @@ function addVisitColumns(
     customerId: record.customerId,
     siteId: record.siteId,
     workOrder: record.workOrder,
-    searchText: buildSearchText(record.workOrder),
+    searchText: buildSearchText(
+      record.workOrder ??
+        (isNamedByTitle ? getRoleText('instanceTitle') : null),
+    ),
     submittedAt: Date.parse(record.submittedAt),
     isVoid: record.voidReason !== null,
     hasBadResult: badResultCount > 0,

@@ -10,7 +10,7 @@ export interface VisitRow extends SyncedRow<VisitRecord> {
   customerId: string | null;
   siteId: string | null;
   workOrder: string | null;
-  /** The normalized work order. */
+  /** The normalized work order, or the title of a visit whose form asks for no customer. */
   searchText: string;
   submittedAt: number;
   isVoid: boolean;
