@@ -18,8 +18,6 @@ import type {Runner} from './Runner';
 export interface FillOptions {
   /** By field id. Every other required field gets an answer that is not bad. */
   values?: Record<string, AnswerValue>;
-  /** Runs on each page once it is filled in. */
-  onPageFilled?: (step: FormStep) => Promise<unknown>;
 }
 
 function listCandidateValues(field: FormField): AnswerValue[] {
@@ -65,7 +63,7 @@ function chooseGoodValue(field: FormField): AnswerValue {
 export async function fillVisit(
   runner: Runner,
   definition: FormDefinition,
-  {values = {}, onPageFilled}: FillOptions = {},
+  {values = {}}: FillOptions = {},
 ): Promise<void> {
   const {phone, language, texts} = runner;
   // Mirrors the draft, to know which questions each answer reveals.
@@ -86,7 +84,6 @@ export async function fillVisit(
         content = updateAnswer(content, key, {value});
       }
     }
-    await onPageFilled?.(step);
   }
 
   for (const step of definition.steps) {
