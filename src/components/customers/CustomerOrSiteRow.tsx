@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
 import type {CustomerRow, SiteRow} from '../../database/customers/table';
-import {joinLabels} from '../../forms/labels';
 import {isUnsent, SyncStatePill} from '../sync/SyncStatePill';
 import {Avatar, IconTile, ListRow} from '../ui';
 
@@ -10,7 +9,7 @@ export type CustomerOrSite = CustomerRow | SiteRow;
 function getRowDetails({record}: CustomerOrSite): string {
   return 'address' in record
     ? (record.address ?? '')
-    : joinLabels(record.contactName, record.phone);
+    : (record.contactName ?? record.phone ?? '');
 }
 
 interface Props {

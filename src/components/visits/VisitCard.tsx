@@ -18,12 +18,15 @@ import {VisitResultPill} from './VisitResultPill';
 interface Props {
   item: VisitListItem;
   authorName: string | undefined;
+  /** For a list of one customer's visits. */
+  isCustomerHidden?: boolean;
   onPress: (visitId: string) => void;
 }
 
 export const VisitCard = memo(function VisitCard({
   item,
   authorName,
+  isCustomerHidden,
   onPress,
 }: Props): ReactElement {
   const {t} = useTranslation();
@@ -45,7 +48,9 @@ export const VisitCard = memo(function VisitCard({
       label: getLabel(subject.field, language),
       value: formatAnswer(subject, language),
     },
-    customer && {label: t('common.customer'), value: customer.record.name},
+    customer && !isCustomerHidden
+      ? {label: t('common.customer'), value: customer.record.name}
+      : null,
     site && {label: t('common.site'), value: site.record.name},
     visit.workOrder
       ? {label: t('common.workOrder'), value: visit.workOrder}

@@ -11,6 +11,7 @@ import {SyncedList} from '../lists/SyncedList';
 import {useDownloadState} from '../sync/useDownloadState';
 import type {EmptyStateProps} from '../ui';
 import {VisitCard} from './VisitCard';
+import {VisitCount} from './VisitCount';
 
 const ARRIVAL_ANIMATION = FadeInUp.duration(durations.medium);
 
@@ -19,6 +20,8 @@ interface Props {
   emptyState?: EmptyStateProps;
   /** Scrolls with the visits, and stays in every state. */
   header?: ReactNode;
+  /** Shows the number of matches below `header`. */
+  hasCount?: boolean;
   /** An empty list then says that nothing matches. */
   isFiltered?: boolean;
   onClearFilters?: () => void;
@@ -29,6 +32,8 @@ interface Props {
 /** The visits that match `filter`, newest first, loaded a page at a time. */
 export function VisitList({
   filter,
+  header,
+  hasCount,
   onOpenVisit,
   ...listProps
 }: Props): ReactElement {
@@ -53,6 +58,7 @@ export function VisitList({
       <VisitCard
         item={item}
         authorName={memberNames?.get(userId)}
+        isCustomerHidden={filter.customerId !== undefined}
         onPress={openVisit}
       />
     );
@@ -66,9 +72,21 @@ export function VisitList({
     );
   }
 
+  const count =
+    hasCount && items?.length ? (
+      <VisitCount filter={filter} loadedCount={items.length} />
+    ) : null;
   return (
     <SyncedList
       {...listProps}
+      header={
+        (header || count) && (
+          <>
+            {header}
+            {count}
+          </>
+        )
+      }
       items={items}
       downloadState={downloadState}
       loadNextPage={loadNextPage}

@@ -5,6 +5,4 @@ export const search = {
   emptyTitle: 'Find a past visit',
   emptyMessage:
     'Type a customer, site or work order. It works with no signal too.',
-  resultCount_one: '1 visit',
-  resultCount_other: '{{count}} visits',
 } as const;

@@ -15,6 +15,7 @@ export const startVisit = {
     search: 'Search forms',
     stepCount_one: '1 step',
     stepCount_other: '{{count}} steps',
+    stepRange: '{{minCount}}–{{maxCount}} steps',
     emptyTitle: 'No forms yet',
     askAdmin:
       'Ask an admin of the company to publish one. It will show up here by itself.',

@@ -1,4 +1,6 @@
 export const visitList = {
   allPassed: 'All passed',
+  count_one: '1 visit',
+  count_other: '{{count}} visits',
   voided: 'Voided',
 } as const;

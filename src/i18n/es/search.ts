@@ -8,6 +8,4 @@ export const search: Translation<typeof english> = {
   emptyTitle: 'Encuentre una visita',
   emptyMessage:
     'Escriba un cliente, obra u orden de trabajo. También funciona sin señal.',
-  resultCount_one: '1 visita',
-  resultCount_other: '{{count}} visitas',
 };

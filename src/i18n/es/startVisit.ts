@@ -18,6 +18,7 @@ export const startVisit: Translation<typeof english> = {
     search: 'Buscar formularios',
     stepCount_one: '1 paso',
     stepCount_other: '{{count}} pasos',
+    stepRange: '{{minCount}}–{{maxCount}} pasos',
     emptyTitle: 'Aún no hay formularios',
     askAdmin:
       'Pida a un administrador de la empresa que publique uno. Aparecerá aquí automáticamente.',

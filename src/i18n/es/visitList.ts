@@ -3,5 +3,7 @@ import type {Translation} from '../types';
 
 export const visitList: Translation<typeof english> = {
   allPassed: 'Todo cumple',
+  count_one: '1 visita',
+  count_other: '{{count}} visitas',
   voided: 'Anulada',
 };

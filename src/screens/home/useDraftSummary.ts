@@ -6,14 +6,14 @@ import {getFormTitle, joinLabels} from '../../forms/labels';
 import {findRoleAnswer} from '../../forms/summary';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {useFormatters, useLanguage} from '../../i18n';
-import {useMembership, useMemberships} from '../../session/hooks';
+import {useCurrentMembership, useMembership} from '../../session/hooks';
 import {useVisitSubject} from '../runner/hooks/useVisitSubject';
 import {findStepPage} from '../runner/page';
 import {getDraftProgress} from '../runner/progress';
 
 interface DraftSummary {
   title: string;
-  /** "Maple Court · WO-1042", with the company for a member of several. */
+  /** "Maple Court · WO-1042", with the company unless it is the current one. */
   subject: string;
   stepLabel: string;
   savedLabel: string;
@@ -26,7 +26,7 @@ export function useDraftSummary(draft: VisitDraft): DraftSummary {
   const language = useLanguage();
   const {formatTime, formatShortDate, toCalendarDate} = useFormatters();
   const {customerName, siteName} = useVisitSubject(draft);
-  const hasSeveralCompanies = useMemberships().length > 1;
+  const isOtherCompany = useCurrentMembership()?.companyId !== draft.companyId;
   const companyName = useMembership(draft.companyId)?.companyName;
   const {steps, evaluation} = useMemo(() => getDraftProgress(draft), [draft]);
   const page = findStepPage(draft, steps);
@@ -42,7 +42,7 @@ export function useDraftSummary(draft: VisitDraft): DraftSummary {
         customerName ??
         (titleAnswer && formatAnswer(titleAnswer, language)),
       draft.workOrder,
-      hasSeveralCompanies && companyName,
+      isOtherCompany && companyName,
     ),
     stepLabel: t('runner.stepOf', {number: stepNumber, total: steps.length}),
     savedLabel: t('home.drafts.saved', {

@@ -19,7 +19,6 @@ import type {RootScreenProps} from '../../navigation/routes';
 import {useCurrentCompanyId, useSession} from '../../session/hooks';
 import {MAX_NAME_LENGTH} from '../../validation/rules';
 import {RecentSearches} from './components/RecentSearches';
-import {ResultCount} from './components/ResultCount';
 import {SearchFilters} from './components/SearchFilters';
 
 export function SearchScreen({
@@ -81,7 +80,7 @@ export function SearchScreen({
       {normalizeSearchText(text) || dateRange ? (
         <VisitList
           filter={filter}
-          header={<ResultCount filter={filter} />}
+          hasCount
           isFiltered
           onClearFilters={hasFilters ? clearFilters : undefined}
           onOpenVisit={saveSearch}

@@ -15,6 +15,7 @@ import {useLanguage} from '../../i18n';
 import type {RootScreenProps} from '../../navigation/routes';
 import {useMembership} from '../../session/hooks';
 import {NoForms} from './components/NoForms';
+import {describeFormLength} from './formLength';
 import {useStartableForms} from './useStartableForms';
 import {useStartVisit} from './useStartVisit';
 
@@ -74,9 +75,7 @@ export function ChooseFormScreen({
                 title={getFormTitle(definition, language)}
                 subtitle={
                   getFormDescription(definition, language) ||
-                  t('startVisit.forms.stepCount', {
-                    count: definition.steps.length,
-                  })
+                  describeFormLength(t, definition)
                 }
                 onPress={() => startVisit({...request, formId: id})}
               />

@@ -1,12 +1,12 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Card, Column, IconTile, Text} from '../../../components/ui';
-import {isDefinitionSupported} from '../../../forms/fields';
 import {getFormTitle} from '../../../forms/labels';
 import {useLanguage} from '../../../i18n';
-import {spacing, tones} from '../../../theme';
+import {spacing} from '../../../theme';
 import type {FormDefinition} from '../../../types';
+import {describeFormLength} from '../../startVisit/formLength';
 
 interface Props {
   definition: FormDefinition;
@@ -16,6 +16,10 @@ interface Props {
 export function FormTile({definition, onPress}: Props): ReactElement {
   const {t} = useTranslation();
   const title = getFormTitle(definition, useLanguage());
+  const caption = useMemo(
+    () => describeFormLength(t, definition),
+    [t, definition],
+  );
 
   return (
     <Card
@@ -28,15 +32,7 @@ export function FormTile({definition, onPress}: Props): ReactElement {
         <Text variant="card" numberOfLines={3}>
           {title}
         </Text>
-        {isDefinitionSupported(definition) ? (
-          <Text variant="label">
-            {t('startVisit.forms.stepCount', {count: definition.steps.length})}
-          </Text>
-        ) : (
-          <Text variant="label" color={tones.amber.text}>
-            {t('startVisit.update.title')}
-          </Text>
-        )}
+        <Text variant="label">{caption}</Text>
       </Column>
     </Card>
   );

@@ -2,12 +2,13 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, Column, Icon, IconTile, Row, Text} from '../../../components/ui';
 import type {LastVisitCopy} from '../../../database/visits/suggestions';
+import {parseAnswerKey} from '../../../forms/answerKeys';
 import {evaluateVisit} from '../../../forms/evaluateVisit';
 import {formatAnswer} from '../../../forms/formatAnswer';
 import {getLabel, joinLabels} from '../../../forms/labels';
 import {useFormatters, useLanguage} from '../../../i18n';
 import {colors} from '../../../theme';
-import type {FormDefinition, Language, VisitContent} from '../../../types';
+import type {FormDefinition, Language} from '../../../types';
 
 interface Props {
   definition: FormDefinition;
@@ -18,12 +19,17 @@ interface Props {
 /** Names what is copied: a title such as "Kitchen" by its value, any other answer by its question. */
 function describeCopiedAnswers(
   definition: FormDefinition,
-  content: VisitContent,
+  {source, content}: LastVisitCopy,
   language: Language,
 ): string {
-  const answers = [
-    ...evaluateVisit(definition, content).answers.values(),
-  ].filter(({key}) => key in content.answers);
+  const fieldIds = Object.keys(content.answers).map(
+    key => parseAnswerKey(key).fieldId,
+  );
+  // In the new visit, a copied answer may be hidden until its condition is answered.
+  const evaluation = evaluateVisit(definition, source.visit.record.content);
+  const answers = [...evaluation.answers.values()].filter(
+    ({field, value}) => value !== null && fieldIds.includes(field.id),
+  );
   const titles = answers.filter(
     ({field}) => field.semanticRole === 'instanceTitle',
   );
@@ -65,11 +71,7 @@ export function LastVisitCard({
       <Column gap="xxs">
         <Text numberOfLines={2}>
           {t('startVisit.lastVisit.copies', {
-            answers: describeCopiedAnswers(
-              definition,
-              lastVisitCopy.content,
-              language,
-            ),
+            answers: describeCopiedAnswers(definition, lastVisitCopy, language),
           })}
         </Text>
         <Text variant="label">{t('startVisit.lastVisit.startsBlank')}</Text>

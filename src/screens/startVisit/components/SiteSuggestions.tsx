@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {CustomerOrSiteRow} from '../../../components/customers/CustomerOrSiteRow';
-import {formatDistance} from '../../../components/location/distance';
 import {RowSection} from '../../../components/lists/RowSection';
+import {formatDistance} from '../../../components/location/distance';
 import type {SiteDistance} from '../siteLocation';
 
 const MAX_SITE_COUNT = 4;
