@@ -22,6 +22,8 @@ export interface Formatters {
   formatRelativeTime(instant: Instant): string;
   /** Formats `YYYY-MM-DD`, which is the same day in every time zone. */
   formatCalendarDate(calendarDate: string): string;
+  /** Formats `YYYY-MM-DD` as "Friday", capitalized in both languages. */
+  formatWeekday(calendarDate: string): string;
   /** Formats `HH:mm`, which is the same time in every time zone. */
   formatTimeOfDay(timeOfDay: string): string;
   /** Returns the day of `instant` in the time zone, as `YYYY-MM-DD`. */
@@ -70,6 +72,10 @@ export function createFormatters(
     ...fullDate,
     timeZone: 'UTC',
   });
+  const formatUtcWeekday = createInstantFormatter(locale, {
+    weekday: 'long',
+    timeZone: 'UTC',
+  });
   const formatUtcTime = createInstantFormatter(locale, {
     ...time,
     timeZone: 'UTC',
@@ -114,6 +120,11 @@ export function createFormatters(
     }
   }
 
+  function formatWeekday(calendarDate: string): string {
+    const weekday = formatUtcWeekday(`${calendarDate}T00:00:00Z`);
+    return weekday.charAt(0).toUpperCase() + weekday.slice(1);
+  }
+
   function formatDateTime(instant: Instant): string {
     return `${formatDay(instant)}, ${formatTime(instant)}`;
   }
@@ -154,6 +165,7 @@ export function createFormatters(
     formatRelativeTime,
     formatCalendarDate: calendarDate =>
       formatUtcDate(`${calendarDate}T00:00:00Z`),
+    formatWeekday,
     formatTimeOfDay: timeOfDay => formatUtcTime(`2000-01-01T${timeOfDay}:00Z`),
     toCalendarDate,
     formatNumber,

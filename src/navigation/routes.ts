@@ -4,6 +4,7 @@ import type {AuthRoutes} from '../screens/auth/routes';
 import type {CameraRoutes} from '../screens/camera/routes';
 import type {CompanyRoutes} from '../screens/companies/routes';
 import type {CustomerRoutes} from '../screens/customers/routes';
+import type {DashboardRoutes} from '../screens/dashboard/routes';
 import type {FormBuilderRoutes} from '../screens/formBuilder/routes';
 import type {PhotoRoutes} from '../screens/photos/routes';
 import type {RunnerRoutes} from '../screens/runner/routes';
@@ -15,6 +16,7 @@ import type {SyncStatusRoutes} from '../screens/syncStatus/routes';
 
 export type TabRoutes = {
   Home: undefined;
+  Dashboard: undefined;
   Customers: undefined;
   More: undefined;
 };
@@ -23,6 +25,7 @@ export type RootRoutes = AuthRoutes &
   CameraRoutes &
   CompanyRoutes &
   CustomerRoutes &
+  DashboardRoutes &
   FormBuilderRoutes &
   PhotoRoutes &
   RunnerRoutes &

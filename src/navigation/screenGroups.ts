@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {cameraScreens} from '../screens/camera/navigator';
 import {companyScreens} from '../screens/companies/navigator';
 import {customerScreens} from '../screens/customers/navigator';
+import {dashboardScreens} from '../screens/dashboard/navigator';
 import {formBuilderScreens} from '../screens/formBuilder/navigator';
 import {photoScreens} from '../screens/photos/navigator';
 import {runnerScreens} from '../screens/runner/navigator';
@@ -16,6 +17,7 @@ export const SCREEN_GROUPS: Record<string, ReactElement> = {
   cameraScreens,
   companyScreens,
   customerScreens,
+  dashboardScreens,
   formBuilderScreens,
   photoScreens,
   runnerScreens,

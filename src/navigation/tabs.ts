@@ -1,6 +1,7 @@
 import type {ComponentType} from 'react';
 import type {IconName} from '../components/ui';
 import {CustomersScreen} from '../screens/customers/CustomersScreen';
+import {DashboardScreen} from '../screens/dashboard/DashboardScreen';
 import {HomeScreen} from '../screens/home/HomeScreen';
 import {MoreScreen} from '../screens/more/MoreScreen';
 import type {Permission} from '../types';
@@ -18,6 +19,12 @@ export interface TabDefinition {
 /** In the order shown. The app opens on the first that the member has. */
 export const TABS: TabDefinition[] = [
   {name: 'Home', icon: 'house', component: HomeScreen, permission: 'logVisits'},
+  {
+    name: 'Dashboard',
+    icon: 'chartColumn',
+    component: DashboardScreen,
+    permission: 'viewDashboard',
+  },
   {
     name: 'Customers',
     icon: 'users',

@@ -20,12 +20,21 @@ export function isSameDateRange(
   return first?.start === second?.start && first?.end === second?.end;
 }
 
+export function subtractCalendarDays(
+  calendarDate: string,
+  dayCount: number,
+): string {
+  return formatISO(subDays(parseISO(calendarDate), dayCount), {
+    representation: 'date',
+  });
+}
+
 /** Returns the common ranges, counted from the company's current day. */
 export function useDateRangePresets(): DateRangePreset[] {
   const {t} = useTranslation();
   const today = useFormatters().toCalendarDate(Date.now());
   const subtractDays = (dayCount: number): string =>
-    formatISO(subDays(parseISO(today), dayCount), {representation: 'date'});
+    subtractCalendarDays(today, dayCount);
   return [
     {label: t('common.dateRange.anyDate'), range: null},
     {label: t('common.today'), range: {start: today, end: today}},

@@ -18,6 +18,8 @@ export interface VisitFilter {
   /** Exclusive, in epoch milliseconds. */
   submittedBefore?: number;
   hasBadResult?: boolean;
+  /** Matches the visits in which this field has a bad answer. */
+  badFieldId?: string;
   includesVoid?: boolean;
   /** Each word of `text` must occur in one of `scopes`; none means all three. */
   search?: {text: string; scopes?: SearchScope[]};
@@ -82,6 +84,11 @@ export async function buildVisitClauses(
   }
   if (filter.submittedBefore !== undefined) {
     clauses.push(Q.where('submittedAt', Q.lt(filter.submittedBefore)));
+  }
+  if (filter.badFieldId !== undefined) {
+    clauses.push(
+      Q.where('badFieldIds', Q.includes(JSON.stringify(filter.badFieldId))),
+    );
   }
   const scopes = search?.scopes?.length ? search.scopes : ALL_SCOPES;
   for (const term of splitSearchTerms(search?.text ?? '')) {

@@ -1,0 +1,41 @@
+import type {ReactElement} from 'react';
+import {Chip, type Option, SelectSheet, useDisclosure} from '../ui';
+
+interface Props<Value> {
+  /** The sheet's title, and the chip's text while `value` is undefined. */
+  label: string;
+  /** The option that clears the filter. */
+  anyLabel: string;
+  options: Option<Value>[];
+  value: Value | undefined;
+  onChange: (value: Value | undefined) => void;
+}
+
+export function FilterChip<Value>({
+  label,
+  anyLabel,
+  options,
+  value,
+  onChange,
+}: Props<Value>): ReactElement {
+  const sheet = useDisclosure();
+  const selectedOption = options.find(option => option.value === value);
+  return (
+    <>
+      <Chip
+        label={selectedOption?.label ?? label}
+        hasDropdown
+        isSelected={value !== undefined}
+        onPress={sheet.open}
+      />
+      <SelectSheet<Value | undefined>
+        isVisible={sheet.isVisible}
+        onClose={sheet.close}
+        title={label}
+        options={[{value: undefined, label: anyLabel}, ...options]}
+        value={value}
+        onSelect={onChange}
+      />
+    </>
+  );
+}

@@ -1,0 +1,18 @@
+export const dashboard = {
+  visits: 'Visits',
+  badResults: 'Bad results',
+  badResultsShort: 'Bad results',
+  openFollowUps: 'Open follow-ups',
+  openShort: 'Open',
+  week: 'Visits in the last 7 days',
+  live: 'Live',
+  connecting: 'Connecting',
+  paused: 'Paused',
+  updated: 'Updated {{time}}',
+  mostFailed: 'Questions that fail most',
+  failureCount_one: 'Once',
+  failureCount_other: '{{count}} times',
+  noBadResults: 'No bad results',
+  noVisits: 'No visits yet',
+  emptyMessage: 'Each visit shows up here as soon as the crew sends it.',
+} as const;

@@ -1,0 +1,45 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {SessionExpiredBanner} from '../../components/account/SessionExpiredBanner';
+import {CompanyHeader} from '../../components/company/CompanyHeader';
+import {FirstFormCard} from '../../components/formBuilder/FirstFormCard';
+import {SearchButton} from '../../components/search/SearchButton';
+import {ChipRow, Screen} from '../../components/ui';
+import {useVisitFilters} from '../../components/visits/useVisitFilters';
+import {VisitFilterChips} from '../../components/visits/VisitFilterChips';
+import {VisitList} from '../../components/visits/VisitList';
+import {DraftsWithoutHome} from '../home/components/DraftsWithoutHome';
+import {MostFailedQuestions} from './components/MostFailedQuestions';
+import {TodayCard} from './components/TodayCard';
+
+export function DashboardScreen(): ReactElement {
+  const {t} = useTranslation();
+  const filters = useVisitFilters();
+
+  return (
+    <Screen header={<CompanyHeader action={<SearchButton />} />}>
+      <VisitList
+        filter={filters.filter}
+        isFiltered={filters.isFiltered}
+        onClearFilters={filters.clearValues}
+        emptyState={{
+          icon: 'clipboardList',
+          title: t('dashboard.noVisits'),
+          message: t('dashboard.emptyMessage'),
+        }}
+        header={
+          <>
+            <SessionExpiredBanner />
+            <FirstFormCard />
+            <DraftsWithoutHome />
+            <TodayCard />
+            <ChipRow label={t('filters.title')}>
+              <VisitFilterChips filters={filters} />
+            </ChipRow>
+            <MostFailedQuestions filters={filters} />
+          </>
+        }
+      />
+    </Screen>
+  );
+}
