@@ -16,6 +16,7 @@ import {
 import {useAccount} from '../../session/hooks';
 import {colors, sizes} from '../../theme';
 import type {MembershipSummary} from '../../types';
+import {DraftsWithoutHome} from '../home/components/DraftsWithoutHome';
 import {CompanyPicker} from './components/CompanyPicker';
 
 function getMessageKey(
@@ -57,6 +58,7 @@ export function WelcomeScreen(): ReactElement {
             </Text>
           </Column>
         </HeroCard>
+        <DraftsWithoutHome />
         <CompanyPicker />
       </ScreenScrollView>
       <SessionExpiredPrompt />

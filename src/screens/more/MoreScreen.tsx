@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {SessionExpiredBanner} from '../../components/account/SessionExpiredBanner';
 import {CompanyHeader} from '../../components/company/CompanyHeader';
 import {Screen, ScreenScrollView, Text} from '../../components/ui';
+import {DraftsWithoutHome} from '../home/components/DraftsWithoutHome';
 import {listAccountRows, listCompanyRows} from './moreRows';
 import {MoreSection} from './MoreSection';
 
@@ -15,6 +16,7 @@ export function MoreScreen(): ReactElement {
           {t('common.tabs.More')}
         </Text>
         <SessionExpiredBanner />
+        <DraftsWithoutHome />
         <MoreSection
           title={t('more.sections.company')}
           rows={listCompanyRows(t)}

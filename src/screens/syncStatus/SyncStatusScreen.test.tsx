@@ -105,6 +105,16 @@ describe('a refused visit', () => {
     expect(await screen.findByText('Sent')).toBeOnTheScreen();
   });
 
+  it('leads to the subscription when that had ended', async () => {
+    await renderRefusedVisit('subscriptionRequired');
+
+    await pressButton('Renew');
+
+    expect(
+      await screen.findByRole('heading', {name: 'Subscription'}),
+    ).toBeOnTheScreen();
+  });
+
   it('opens for correction when its content was refused', async () => {
     await renderRefusedVisit('invalidRequest');
 
@@ -130,4 +140,15 @@ it('discards a refused invitation after confirmation', async () => {
   await pressButton('Discard');
 
   expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
+});
+
+it('opens a refused customer for correction', async () => {
+  const phone = await createTestSession();
+  await createCustomer(phone.session, COMPANY_ID, {name: 'Oak Homes'});
+  await syncOnce(phone, 'invalidRequest');
+  await renderApp(phone, 'SyncStatus');
+
+  await pressButton('Correct it');
+
+  expect(await screen.findByDisplayValue('Oak Homes')).toBeOnTheScreen();
 });

@@ -1,9 +1,20 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {type Action, useErrorToast} from '../../components/ui';
+import {sitesTable} from '../../database/customers/table';
 import {startEditDraft} from '../../database/drafts/writes';
+import {getTarget} from '../../database/syncOps/operationLinks';
 import type {SyncEntry} from '../../database/syncOverview/queries';
 import {useCurrentMembership, useSession} from '../../session/hooks';
+import type {Operation} from '../../types';
+
+const CORRECTABLE_TYPES: Operation['type'][] = [
+  'visit.edit',
+  'customer.create',
+  'customer.edit',
+  'site.create',
+  'site.edit',
+];
 
 /** Returns the action that removes the cause of a refusal, or null where the user has none. */
 export function useRemedy({
@@ -18,10 +29,23 @@ export function useRemedy({
   const membership = useCurrentMembership();
   const showError = useErrorToast();
 
-  async function correctVisit(): Promise<void> {
-    navigation.navigate('Runner', {
-      draftId: await startEditDraft(session, recordId),
-    });
+  const isCorrectable =
+    isVisit || (syncOp !== null && CORRECTABLE_TYPES.includes(syncOp.type));
+
+  async function openCorrection(): Promise<void> {
+    const entity = syncOp ? getTarget(syncOp.operation).entity : 'visit';
+    if (entity === 'customer') {
+      navigation.navigate('CustomerForm', {customerId: recordId});
+    } else if (entity === 'site') {
+      const {record} = await session.database.requireRow(sitesTable, recordId);
+      navigation.navigate('SiteForm', {
+        customerId: record.customerId,
+        siteId: recordId,
+      });
+    } else {
+      const draftId = await startEditDraft(session, recordId);
+      navigation.navigate('Runner', {draftId});
+    }
   }
 
   switch (errorCode) {
@@ -49,10 +73,10 @@ export function useRemedy({
     case 'limitExceeded':
     case 'unsupportedFile':
     case 'fileTooLarge':
-      return isVisit || syncOp?.type === 'visit.edit'
+      return isCorrectable
         ? {
             label: t('syncStatus.remedies.correct'),
-            onPress: () => correctVisit().catch(showError),
+            onPress: () => openCorrection().catch(showError),
           }
         : null;
     default:
