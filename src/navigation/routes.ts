@@ -13,10 +13,12 @@ import type {SettingsRoutes} from '../screens/settings/routes';
 import type {StartVisitRoutes} from '../screens/startVisit/routes';
 import type {SubscriptionRoutes} from '../screens/subscription/routes';
 import type {SyncStatusRoutes} from '../screens/syncStatus/routes';
+import type {VisitRoutes} from '../screens/visits/routes';
 
 export type TabRoutes = {
   Home: undefined;
   Dashboard: undefined;
+  Visits: undefined;
   Customers: undefined;
   More: undefined;
 };
@@ -33,7 +35,8 @@ export type RootRoutes = AuthRoutes &
   SettingsRoutes &
   StartVisitRoutes &
   SubscriptionRoutes &
-  SyncStatusRoutes & {Tabs: NavigatorScreenParams<TabRoutes> | undefined};
+  SyncStatusRoutes &
+  VisitRoutes & {Tabs: NavigatorScreenParams<TabRoutes> | undefined};
 
 export type RootScreenProps<Name extends keyof RootRoutes> =
   NativeStackScreenProps<RootRoutes, Name>;

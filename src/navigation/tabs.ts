@@ -4,6 +4,7 @@ import {CustomersScreen} from '../screens/customers/CustomersScreen';
 import {DashboardScreen} from '../screens/dashboard/DashboardScreen';
 import {HomeScreen} from '../screens/home/HomeScreen';
 import {MoreScreen} from '../screens/more/MoreScreen';
+import {VisitsScreen} from '../screens/visits/VisitsScreen';
 import type {Permission} from '../types';
 import type {TabRoutes} from './routes';
 
@@ -25,6 +26,7 @@ export const TABS: TabDefinition[] = [
     component: DashboardScreen,
     permission: 'viewDashboard',
   },
+  {name: 'Visits', icon: 'clipboardList', component: VisitsScreen},
   {
     name: 'Customers',
     icon: 'users',

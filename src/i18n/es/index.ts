@@ -1,3 +1,4 @@
+export {attachments} from './attachments';
 export {auth} from './auth';
 export {camera} from './camera';
 export {common} from './common';
@@ -19,3 +20,4 @@ export {subscription} from './subscription';
 export {syncStatus} from './syncStatus';
 export {validation} from './validation';
 export {visitList} from './visitList';
+export {visits} from './visits';

@@ -1,0 +1,5 @@
+export type VisitTab = 'answers' | 'photos' | 'files' | 'history';
+
+export type VisitRoutes = {
+  VisitDetail: {visitId: string; tab?: VisitTab};
+};
