@@ -5,6 +5,7 @@ import type {CameraRoutes} from '../screens/camera/routes';
 import type {CompanyRoutes} from '../screens/companies/routes';
 import type {CustomerRoutes} from '../screens/customers/routes';
 import type {DashboardRoutes} from '../screens/dashboard/routes';
+import type {FollowUpRoutes} from '../screens/followUps/routes';
 import type {FormBuilderRoutes} from '../screens/formBuilder/routes';
 import type {PhotoRoutes} from '../screens/photos/routes';
 import type {RunnerRoutes} from '../screens/runner/routes';
@@ -19,6 +20,7 @@ export type TabRoutes = {
   Home: undefined;
   Dashboard: undefined;
   Visits: undefined;
+  FollowUps: undefined;
   Customers: undefined;
   More: undefined;
 };
@@ -28,6 +30,7 @@ export type RootRoutes = AuthRoutes &
   CompanyRoutes &
   CustomerRoutes &
   DashboardRoutes &
+  FollowUpRoutes &
   FormBuilderRoutes &
   PhotoRoutes &
   RunnerRoutes &

@@ -3,6 +3,7 @@ import {cameraScreens} from '../screens/camera/navigator';
 import {companyScreens} from '../screens/companies/navigator';
 import {customerScreens} from '../screens/customers/navigator';
 import {dashboardScreens} from '../screens/dashboard/navigator';
+import {followUpScreens} from '../screens/followUps/navigator';
 import {formBuilderScreens} from '../screens/formBuilder/navigator';
 import {photoScreens} from '../screens/photos/navigator';
 import {runnerScreens} from '../screens/runner/navigator';
@@ -18,6 +19,7 @@ export const SCREEN_GROUPS: Record<string, ReactElement> = {
   companyScreens,
   customerScreens,
   dashboardScreens,
+  followUpScreens,
   formBuilderScreens,
   photoScreens,
   runnerScreens,

@@ -2,6 +2,7 @@ import type {ComponentType} from 'react';
 import type {IconName} from '../components/ui';
 import {CustomersScreen} from '../screens/customers/CustomersScreen';
 import {DashboardScreen} from '../screens/dashboard/DashboardScreen';
+import {FollowUpsScreen} from '../screens/followUps/FollowUpsScreen';
 import {HomeScreen} from '../screens/home/HomeScreen';
 import {MoreScreen} from '../screens/more/MoreScreen';
 import {VisitsScreen} from '../screens/visits/VisitsScreen';
@@ -27,6 +28,12 @@ export const TABS: TabDefinition[] = [
     permission: 'viewDashboard',
   },
   {name: 'Visits', icon: 'clipboardList', component: VisitsScreen},
+  {
+    name: 'FollowUps',
+    icon: 'flag',
+    component: FollowUpsScreen,
+    permission: 'viewFollowUps',
+  },
   {
     name: 'Customers',
     icon: 'users',

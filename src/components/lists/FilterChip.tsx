@@ -2,8 +2,10 @@ import type {ReactElement} from 'react';
 import {Chip, type Option, SelectSheet, useDisclosure} from '../ui';
 
 interface Props<Value> {
-  /** The sheet's title, and the chip's text while `value` is undefined. */
+  /** The chip's text while `value` is undefined. */
   label: string;
+  /** The sheet's title. Defaults to `label`. */
+  title?: string;
   /** The option that clears the filter. */
   anyLabel: string;
   options: Option<Value>[];
@@ -13,6 +15,7 @@ interface Props<Value> {
 
 export function FilterChip<Value>({
   label,
+  title = label,
   anyLabel,
   options,
   value,
@@ -31,7 +34,7 @@ export function FilterChip<Value>({
       <SelectSheet<Value | undefined>
         isVisible={sheet.isVisible}
         onClose={sheet.close}
-        title={label}
+        title={title}
         options={[{value: undefined, label: anyLabel}, ...options]}
         value={value}
         onSelect={onChange}

@@ -63,6 +63,16 @@ function addNote(
   };
 }
 
+/** Says whether `syncOp` added the thread entry `noteId` on this phone. */
+export function isNoteOfOperation(
+  noteId: string,
+  {id, operation}: SyncOp,
+): boolean {
+  return operation.type === 'followUp.addNote'
+    ? operation.payload.noteId === noteId
+    : noteId.startsWith(`${id}:`);
+}
+
 function buildOpenedFollowUp(
   syncOp: SyncOp,
   followUpId: string,
@@ -125,8 +135,12 @@ export const followUpEntity: SyncedEntity<FollowUpRecord, FollowUpRow> = {
       rows.map(({record}) => record.visitId),
     );
     return rows.map(row => {
-      const {visitId, state, assigneeId, dueDate, createdAt} = row.record;
+      const {visitId, instanceId, state, assigneeId, dueDate, createdAt} =
+        row.record;
       const visit = visits.get(visitId);
+      const instance = instanceId
+        ? visit?.record.content.instances.find(({id}) => id === instanceId)
+        : undefined;
       return {
         ...row,
         visitId,
@@ -139,6 +153,7 @@ export const followUpEntity: SyncedEntity<FollowUpRecord, FollowUpRow> = {
         customerId: visit?.customerId ?? null,
         siteId: visit?.siteId ?? null,
         isVoid: visit?.isVoid ?? false,
+        instanceNumber: instance?.number ?? 0,
       };
     });
   },

@@ -1,5 +1,5 @@
 import {Q} from '@nozbe/watermelondb';
-import {map} from 'rxjs';
+import {map, of} from 'rxjs';
 import type {Observable} from 'rxjs';
 import type {FollowUpState} from '../../types';
 import {buildEqualityClauses} from '../clauses';
@@ -9,7 +9,7 @@ import {buildReferenceClauses} from '../visits/filter';
 import {buildVisitItems, VISIT_ITEM_TABLES} from '../visits/queries';
 import type {VisitListItem} from '../visits/queries';
 import {visitsTable} from '../visits/table';
-import {followUpsTable} from './table';
+import {followUpsTable, getFollowUpId} from './table';
 import type {FollowUpRow} from './table';
 
 /** The follow-ups of a voided visit never match. */
@@ -32,6 +32,12 @@ export interface FollowUpListItem {
   /** Null until a first pull has reached the visit. */
   source: VisitListItem | null;
 }
+
+const IN_LIST_ORDER = [
+  Q.sortBy('createdAt', Q.desc),
+  Q.sortBy('instanceNumber'),
+  Q.sortBy('id'),
+];
 
 async function buildClauses(
   database: LocalDatabase,
@@ -90,10 +96,34 @@ export function observeFollowUps(
 ): Observable<FollowUpListItem[]> {
   return observeItems(database, async () => [
     ...(await buildClauses(database, filter)),
-    Q.sortBy('createdAt', Q.desc),
-    Q.sortBy('id'),
+    ...IN_LIST_ORDER,
     Q.take(limit),
   ]);
+}
+
+/** Emits the id of every match in the list's order, or none for a null `filter`. */
+export function observeFollowUpIds(
+  database: LocalDatabase,
+  filter: FollowUpFilter | null,
+): Observable<string[]> {
+  if (!filter) {
+    return of([]);
+  }
+  return database.observeResult([followUpsTable], async () =>
+    database.fetchIds(
+      followUpsTable,
+      ...(await buildClauses(database, filter)),
+      ...IN_LIST_ORDER,
+    ),
+  );
+}
+
+export function observeAnswerFollowUp(
+  database: LocalDatabase,
+  visitId: string,
+  answerKey: string,
+): Observable<FollowUpRow | null> {
+  return database.observeRow(followUpsTable, getFollowUpId(visitId, answerKey));
 }
 
 export function observeFollowUp(

@@ -1,3 +1,4 @@
+import {v5 as createNameUuid} from 'uuid';
 import type {FollowUpRecord, FollowUpState} from '../../types';
 import {SYNCED_COLUMNS} from '../syncedRecords/syncedRow';
 import type {SyncedRow} from '../syncedRecords/syncedRow';
@@ -16,6 +17,13 @@ export interface FollowUpRow extends SyncedRow<FollowUpRecord> {
   customerId: string | null;
   siteId: string | null;
   isVoid: boolean;
+  /** The number of its repeat instance, or 0. It orders one visit's follow-ups. */
+  instanceNumber: number;
+}
+
+/** The server derives the same id, so a follow-up opened offline never doubles. */
+export function getFollowUpId(visitId: string, answerKey: string): string {
+  return createNameUuid(answerKey, visitId);
 }
 
 export const followUpsTable = defineTable<FollowUpRow>({
@@ -31,6 +39,7 @@ export const followUpsTable = defineTable<FollowUpRow>({
     customerId: 'nullableString',
     siteId: 'nullableString',
     isVoid: 'boolean',
+    instanceNumber: 'number',
     ...SYNCED_COLUMNS,
   },
   indexes: [

@@ -1,7 +1,7 @@
-import {v5 as createNameUuid} from 'uuid';
 import {evaluateVisit} from '../../forms/evaluateVisit';
 import {findRoleAnswer} from '../../forms/summary';
 import type {FormDefinition, Operation, VisitContent} from '../../types';
+import {getFollowUpId} from '../followUps/table';
 import {findDefinition} from '../forms/queries';
 import {formVersionsTable} from '../forms/table';
 import type {LocalDatabase} from '../LocalDatabase';
@@ -19,8 +19,7 @@ function listFollowUps(
   return evaluation.badAnswers.map(({key, field, instance}) => {
     const dueDate = findRoleAnswer(evaluation, 'dueDate', instance?.id)?.value;
     return {
-      // The server derives the same id, so the follow-up never doubles.
-      id: createNameUuid(key, visitId),
+      id: getFollowUpId(visitId, key),
       visitId,
       fieldId: field.id,
       instanceId: instance?.id ?? null,

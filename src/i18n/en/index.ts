@@ -7,6 +7,7 @@ export {customers} from './customers';
 export {dashboard} from './dashboard';
 export {errors} from './errors';
 export {filters} from './filters';
+export {followUps} from './followUps';
 export {formBuilder} from './formBuilder';
 export {home} from './home';
 export {lists} from './lists';

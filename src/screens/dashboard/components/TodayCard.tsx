@@ -10,7 +10,11 @@ import type {VisitFilter} from '../../../database/visits/filter';
 import {useLiveQuery} from '../../../hooks/useLiveQuery';
 import {useToday} from '../../../hooks/useToday';
 import {useFormatters} from '../../../i18n';
-import {useCurrentCompanyId, useSyncStatus} from '../../../session/hooks';
+import {
+  useCurrentCompanyId,
+  usePermission,
+  useSyncStatus,
+} from '../../../session/hooks';
 import {colors, spacing} from '../../../theme';
 import {useWeekCounts} from '../useWeekCounts';
 import {Figure} from './Figure';
@@ -25,6 +29,7 @@ export function TodayCard(): ReactElement {
     useFormatters();
   const {isLive, lastSyncedAt} = useSyncStatus();
   const companyId = useCurrentCompanyId();
+  const canViewFollowUps = usePermission('viewFollowUps');
   const today = useToday();
   const todayFilter = {
     companyId,
@@ -92,6 +97,11 @@ export function TodayCard(): ReactElement {
             label={t('dashboard.openShort')}
             accessibleLabel={t('dashboard.openFollowUps')}
             count={openCount}
+            onPress={
+              canViewFollowUps
+                ? () => navigation.navigate('FollowUpList', {})
+                : undefined
+            }
           />
         </Row>
         <WeekChart

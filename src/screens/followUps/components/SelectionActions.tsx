@@ -1,0 +1,77 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  Button,
+  showToast,
+  useActionAfterClose,
+  useDisclosure,
+  useErrorToast,
+} from '../../../components/ui';
+import {editFollowUps} from '../../../database/followUps/writes';
+import {useExclusiveAction} from '../../../hooks/useExclusiveAction';
+import {usePermission, useSession} from '../../../session/hooks';
+import type {FollowUpChanges} from '../../../types';
+import {AssigneeSheet} from './AssigneeSheet';
+
+interface Props {
+  followUpIds: string[];
+  onEdited: () => void;
+}
+
+/** The bottom bar's actions on the selected follow-ups. */
+export function SelectionActions({followUpIds, onEdited}: Props): ReactElement {
+  const {t} = useTranslation();
+  const session = useSession();
+  const showError = useErrorToast();
+  const canAssign = usePermission('manageFollowUps');
+  const assigneeSheet = useDisclosure();
+  const {closeThenRun, runPendingAction} = useActionAfterClose(
+    assigneeSheet.close,
+  );
+  const count = followUpIds.length;
+
+  const editSelected = useExclusiveAction(
+    async (changes: FollowUpChanges, message: string) => {
+      const undoEdit = await editFollowUps(session, followUpIds, changes);
+      onEdited();
+      showToast({message, onUndo: () => void undoEdit().catch(showError)});
+    },
+  );
+
+  function assignSelected(assigneeId: string | null): void {
+    const message = t(
+      assigneeId ? 'followUps.assigned' : 'followUps.unassigned',
+      {count},
+    );
+    closeThenRun(() => editSelected({assigneeId}, message));
+  }
+
+  return (
+    <>
+      {canAssign && (
+        <Button
+          variant="secondary"
+          isFlexible
+          label={t('followUps.assign')}
+          isDisabled={count === 0}
+          onPress={assigneeSheet.open}
+        />
+      )}
+      <Button
+        isFlexible
+        label={t('followUps.close')}
+        accessibleName={t('followUps.closeSelected')}
+        isDisabled={count === 0}
+        onPress={() =>
+          editSelected({state: 'closed'}, t('followUps.closed', {count}))
+        }
+      />
+      <AssigneeSheet
+        isVisible={assigneeSheet.isVisible}
+        onClose={assigneeSheet.close}
+        onClosed={runPendingAction}
+        onSelect={assignSelected}
+      />
+    </>
+  );
+}
