@@ -263,6 +263,37 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "jobs",
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column(
+            "parameters", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("state", sa.Text(), nullable=False),
+        sa.Column("progress", sa.Double(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("finished_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("file_name", sa.Text(), nullable=True),
+        sa.Column("media_type", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["company_id", "user_id"],
+            ["memberships.company_id", "memberships.user_id"],
+            name=op.f("fk_jobs_company_id_user_id"),
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_jobs_company_id")),
+        sa.PrimaryKeyConstraint("company_id", "id", name=op.f("pk_jobs")),
+    )
+    op.create_index(
+        op.f("ix_jobs_next_attempt_at"),
+        "jobs",
+        ["next_attempt_at"],
+        unique=False,
+        postgresql_where=sa.text("state = 'pending'"),
+    )
+    op.create_table(
         "sites",
         sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -437,6 +468,55 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "report_deliveries",
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("visit_id", sa.Uuid(), nullable=False),
+        sa.Column("sent_by", sa.Uuid(), nullable=False),
+        sa.Column("recipient_email", sa.Text(), nullable=False),
+        sa.Column(
+            "payload", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("state", sa.Text(), nullable=False),
+        sa.Column("refusal_reason", sa.Text(), nullable=True),
+        sa.Column("requested_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("checked_counter", sa.BigInteger(), nullable=False),
+        sa.Column("job_id", sa.Uuid(), nullable=True),
+        sa.Column("mail_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["company_id", "sent_by"],
+            ["memberships.company_id", "memberships.user_id"],
+            name=op.f("fk_report_deliveries_company_id_sent_by"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "visit_id"],
+            ["visits.company_id", "visits.id"],
+            name=op.f("fk_report_deliveries_company_id_visit_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_report_deliveries_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["mail_id"], ["outbox_mails.id"], name=op.f("fk_report_deliveries_mail_id")
+        ),
+        sa.PrimaryKeyConstraint("company_id", "id", name=op.f("pk_report_deliveries")),
+    )
+    op.create_index(
+        op.f("ix_report_deliveries_company_id_visit_id"),
+        "report_deliveries",
+        ["company_id", "visit_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_report_deliveries_state"),
+        "report_deliveries",
+        ["state"],
+        unique=False,
+        postgresql_where=sa.text("state IN ('waitingForPhotos', 'sending')"),
+    )
+    op.create_table(
         "visit_revisions",
         sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("visit_id", sa.Uuid(), nullable=False),
@@ -548,6 +628,13 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_follow_up_notes_company_id_follow_up_id"), table_name="follow_up_notes")
     op.drop_table("follow_up_notes")
     op.drop_table("visit_revisions")
+    op.drop_index(
+        op.f("ix_report_deliveries_state"),
+        table_name="report_deliveries",
+        postgresql_where=sa.text("state IN ('waitingForPhotos', 'sending')"),
+    )
+    op.drop_index(op.f("ix_report_deliveries_company_id_visit_id"), table_name="report_deliveries")
+    op.drop_table("report_deliveries")
     op.drop_index(op.f("ix_follow_ups_company_id_visit_id"), table_name="follow_ups")
     op.drop_index(op.f("ix_follow_ups_company_id_change_counter_id"), table_name="follow_ups")
     op.drop_index(op.f("ix_follow_ups_company_id_assignee_id"), table_name="follow_ups")
@@ -562,6 +649,12 @@ def downgrade() -> None:
     op.drop_table("visits")
     op.drop_index(op.f("ix_sites_company_id_change_counter_id"), table_name="sites")
     op.drop_table("sites")
+    op.drop_index(
+        op.f("ix_jobs_next_attempt_at"),
+        table_name="jobs",
+        postgresql_where=sa.text("state = 'pending'"),
+    )
+    op.drop_table("jobs")
     op.drop_index(op.f("ix_form_versions_company_id_change_counter_id"), table_name="form_versions")
     op.drop_table("form_versions")
     op.drop_index(op.f("ix_memberships_user_id"), table_name="memberships")
