@@ -13,11 +13,15 @@ from ronda.billing.router import router as billing_router
 from ronda.body_limit import BodyLimitMiddleware
 from ronda.companies.router import router as companies_router
 from ronda.error_handlers import ERROR_RESPONSES, register_error_handlers
+from ronda.exports.router import router as exports_router
 from ronda.forms.router import router as forms_router
 from ronda.health import router as health_router
+from ronda.jobs.router import router as jobs_router
+from ronda.jobs.schemas import PDF_MEDIA_TYPE, WORKBOOK_MEDIA_TYPE
 from ronda.logs import RequestLogMiddleware, configure_logging
 from ronda.media.router import router as media_router
 from ronda.members.router import router as members_router
+from ronda.reports.router import router as reports_router
 from ronda.settings import get_settings
 from ronda.sync.events import CounterPoller
 from ronda.sync.router import router as sync_router
@@ -31,14 +35,13 @@ ROUTERS = (
     health_router,
     media_router,
     sync_router,
+    reports_router,
+    exports_router,
+    jobs_router,
 )
 
 # Starlette's defaults cover event streams and images.
-GZIP_EXCLUDED_CONTENT_TYPES = (
-    *DEFAULT_EXCLUDED_CONTENT_TYPES,
-    "application/pdf",
-    "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
-)
+GZIP_EXCLUDED_CONTENT_TYPES = (*DEFAULT_EXCLUDED_CONTENT_TYPES, PDF_MEDIA_TYPE, WORKBOOK_MEDIA_TYPE)
 
 
 @asynccontextmanager

@@ -6,10 +6,12 @@ import ronda.companies.models
 import ronda.customers.models
 import ronda.follow_ups.models
 import ronda.forms.models
+import ronda.jobs.models
 import ronda.mail.models
 import ronda.media.models
 import ronda.members.models
 import ronda.rate_limits
+import ronda.reports.models
 import ronda.sync.models
 import ronda.visits.models  # noqa: F401
 from ronda.database import Base

@@ -9,7 +9,9 @@ from ronda.logs import configure_logging
 from ronda.settings import get_settings
 
 DRAIN_OUTBOX_TASK = "ronda.mail.tasks.drain_outbox"
+RUN_JOBS_TASK = "ronda.jobs.tasks.run_jobs"
 OUTBOX_DRAIN_INTERVAL_SECONDS = 15
+JOB_INTERVAL_SECONDS = 5
 THUMBNAIL_INTERVAL_SECONDS = 3
 CLEANUP_INTERVAL_SECONDS = 3600
 BROKER_TIMEOUT_SECONDS = 2
@@ -38,6 +40,20 @@ def _build_configuration() -> dict[str, Any]:
                 "schedule": THUMBNAIL_INTERVAL_SECONDS,
                 "options": {"expires": THUMBNAIL_INTERVAL_SECONDS},
             },
+            "run_jobs": {
+                "task": RUN_JOBS_TASK,
+                "schedule": JOB_INTERVAL_SECONDS,
+                "options": {"expires": JOB_INTERVAL_SECONDS},
+            },
+            "advance_deliveries": {
+                "task": "ronda.reports.tasks.advance_deliveries",
+                "schedule": JOB_INTERVAL_SECONDS,
+                "options": {"expires": JOB_INTERVAL_SECONDS},
+            },
+            "delete_expired_files": {
+                "task": "ronda.jobs.tasks.delete_expired_files",
+                "schedule": CLEANUP_INTERVAL_SECONDS,
+            },
             "delete_expired_rows": {
                 "task": "ronda.accounts.tasks.delete_expired_rows",
                 "schedule": CLEANUP_INTERVAL_SECONDS,
@@ -47,7 +63,14 @@ def _build_configuration() -> dict[str, Any]:
 
 
 celery_app = Celery(
-    "ronda", include=["ronda.accounts.tasks", "ronda.mail.tasks", "ronda.media.tasks"]
+    "ronda",
+    include=[
+        "ronda.accounts.tasks",
+        "ronda.jobs.tasks",
+        "ronda.mail.tasks",
+        "ronda.media.tasks",
+        "ronda.reports.tasks",
+    ],
 )
 # Celery calls the function on first use, so importing this module needs no settings.
 celery_app.add_defaults(_build_configuration)

@@ -10,7 +10,7 @@ from sqlalchemy.orm import Session
 
 from ronda.clock import get_current_time
 from ronda.database import open_transaction
-from ronda.mail.message import build_message
+from ronda.mail.message import MissingAttachmentError, build_message
 from ronda.mail.models import OutboxMail
 from ronda.settings import get_settings
 
@@ -51,6 +51,8 @@ def _find_refusal_reason(error: Exception) -> str | None:
             return f"{error.code} {error.message}" if is_permanent else None
         case aiosmtplib.SMTPNotSupported():
             return error.message
+        case MissingAttachmentError():
+            return str(error)
         case _:
             return None
 

@@ -25,6 +25,10 @@ _templates = Environment(
 )
 
 
+class MissingAttachmentError(Exception):
+    """The media store has no object under the attachment's key, so no retry can succeed."""
+
+
 def _format_header_text(text: str) -> str:
     """Keep `text` on one line, and keep a typed "=?" from being decoded as an RFC 2047 word."""
     return " ".join(text.split()).replace("=?", "=\N{WORD JOINER}?")
@@ -32,8 +36,12 @@ def _format_header_text(text: str) -> str:
 
 def _add_attachment(message: EmailMessage, attachment: MailAttachment) -> None:
     maintype, subtype = attachment.content_type.split("/")
+    try:
+        content = read_object(attachment.storage_key)
+    except FileNotFoundError as error:
+        raise MissingAttachmentError("The attachment is missing from the media store.") from error
     message.add_attachment(
-        read_object(attachment.storage_key),
+        content,
         maintype=maintype,
         subtype=subtype,
         filename=_format_header_text(attachment.file_name),

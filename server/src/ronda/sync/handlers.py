@@ -14,6 +14,7 @@ from ronda.customers.service import (
 from ronda.follow_ups.service import add_follow_up_note, edit_follow_up
 from ronda.forms.service import archive_form, publish_form
 from ronda.members.operations import approve_member, invite_member, remove_member, set_member_role
+from ronda.reports.deliveries import send_report
 from ronda.visits.editing import edit_visit
 from ronda.visits.submission import submit_visit
 
@@ -30,6 +31,7 @@ HANDLERS: dict[str, Callable[..., None]] = {
     "form.archive": archive_form,
     "followUp.edit": edit_follow_up,
     "followUp.addNote": add_follow_up_note,
+    "report.send": send_report,
     "company.edit": edit_company,
     "member.invite": invite_member,
     "member.approve": approve_member,

@@ -20,6 +20,8 @@ from ronda.forms.models import Form, FormVersion
 from ronda.forms.schemas import FormRecord, FormVersionRecord
 from ronda.members.models import Membership
 from ronda.members.schemas import MemberRecord, Permission
+from ronda.reports.models import ReportDelivery
+from ronda.reports.schemas import ReportDeliveryRecord
 from ronda.schemas import ApiModel
 from ronda.sync.schemas import Removal
 from ronda.visits.models import Visit, VisitRevision
@@ -87,11 +89,17 @@ _EDIT_REVISIONS = (
     .where(VisitRevision.company_id == Visit.company_id, VisitRevision.visit_id == Visit.id)
     .scalar_subquery()
 )
+_DELIVERY = _build_record(ReportDeliveryRecord, ReportDelivery)
+_DELIVERIES = (
+    select(func.json_agg(aggregate_order_by(_DELIVERY, ReportDelivery.requested_at)))
+    .where(ReportDelivery.company_id == Visit.company_id, ReportDelivery.visit_id == Visit.id)
+    .scalar_subquery()
+)
 VISIT_RECORD = _build_record(
     VisitRecord,
     Visit,
     revisions=func.array_prepend(_SUBMISSION_REVISION, _EDIT_REVISIONS),
-    report_deliveries=_EMPTY_ARRAY,
+    report_deliveries=func.coalesce(_DELIVERIES, _EMPTY_ARRAY),
 )
 
 _NOTE = _build_record(FollowUpNoteRecord, FollowUpNote)

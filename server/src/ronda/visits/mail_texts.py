@@ -1,8 +1,7 @@
 """The wording of mails about visits and follow-ups."""
 
-from ronda.schemas import Language
+from ronda.texts import TextCatalog
 
-# Each value is the English and the Spanish text.
 _TEXTS = {
     "badResults.one": ("1 bad result", "1 mal resultado"),
     "badResults.other": ("{count} bad results", "{count} malos resultados"),
@@ -50,11 +49,6 @@ _TEXTS = {
     "omitted": ("And {count} more in Ronda", "Y {count} más en Ronda"),
 }
 
-
-def translate_text(key: str, language: Language, **values: object) -> str:
-    english, spanish = _TEXTS[key]
-    return (spanish if language == "es" else english).format(**values)
-
-
-def translate_count(key: str, language: Language, count: int) -> str:
-    return translate_text(f"{key}.{'one' if count == 1 else 'other'}", language, count=count)
+VISIT_TEXTS = TextCatalog(_TEXTS)
+translate_text = VISIT_TEXTS.translate_text
+translate_count = VISIT_TEXTS.translate_count

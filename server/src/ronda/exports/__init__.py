@@ -1,0 +1,1 @@
+"""Exports of visits and follow-ups to Excel."""

@@ -1,0 +1,1 @@
+"""Files that the worker generates on request: reports and exports."""
