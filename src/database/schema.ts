@@ -1,5 +1,6 @@
 import {appSchema} from '@nozbe/watermelondb';
 import {companiesTable} from './companies/table';
+import {seenConflictsTable} from './conflicts/table';
 import {customersTable, sitesTable} from './customers/table';
 import {draftsTable} from './drafts/table';
 import {followUpsTable} from './followUps/table';
@@ -27,6 +28,7 @@ const TABLES = [
   nextStepsTable,
   pullStatesTable,
   recentSearchesTable,
+  seenConflictsTable,
   settingsTable,
   sitesTable,
   syncOpsTable,

@@ -1,6 +1,7 @@
 import {evaluateVisit} from '../../forms/evaluateVisit';
 import {findRoleAnswer} from '../../forms/summary';
 import type {FormDefinition, SemanticRole, VisitRecord} from '../../types';
+import {findLastConflictTime} from '../conflicts/conflicts';
 import {fetchDefinitions} from '../forms/queries';
 import {buildSearchText} from '../searchText';
 import type {SyncedRow} from '../syncedRecords/syncedRow';
@@ -59,6 +60,7 @@ function addVisitColumns(
     submittedAt: Date.parse(record.submittedAt),
     isVoid: record.voidReason !== null,
     hasBadResult: badResultCount > 0,
+    conflictedAt: findLastConflictTime(record),
     badFieldIds,
     asksNextStep,
     nextStep: getRoleText('nextStep'),

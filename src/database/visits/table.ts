@@ -20,6 +20,8 @@ export interface VisitRow extends SyncedRow<VisitRecord> {
   nextStepDate: string | null;
   /** Whether the visit's form asks for a next step, answered or not. */
   asksNextStep: boolean;
+  /** When the server last received an edit that met a concurrent one. */
+  conflictedAt: number | null;
   /** One field id for each bad answer. */
   badFieldIds: string[];
 }
@@ -43,6 +45,7 @@ export const visitsTable = defineTable<VisitRow>({
     nextStep: 'nullableString',
     nextStepDate: 'nullableString',
     asksNextStep: 'boolean',
+    conflictedAt: 'nullableNumber',
     badFieldIds: 'json',
     ...SYNCED_COLUMNS,
   },
@@ -53,5 +56,6 @@ export const visitsTable = defineTable<VisitRow>({
     ['customerId', 'asksNextStep', 'submittedAt'],
     ['companyId', 'siteId', 'submittedAt'],
     ['companyId', 'userId', 'submittedAt'],
+    ['conflictedAt'],
   ],
 });
