@@ -86,7 +86,6 @@ export function CaptureTile({capture, size}: Props): ReactElement {
       role="img"
       aria-label={t('photos.saving')}
       size={size}>
-      <Icon name="image" color={tones.gray.text} />
       {capture.isDurable && <CaptureImage capture={capture} />}
     </PhotoTile>
   );

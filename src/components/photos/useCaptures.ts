@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useMemo, useSyncExternalStore} from 'react';
 import {shallowEqual} from 'react-redux';
 import {getHolderId} from '../../database/media/tables';
@@ -5,6 +6,10 @@ import type {PhotoScope} from '../../database/media/tables';
 import {useSession} from '../../session/hooks';
 import type {QueuedCapture} from '../../sync/media/CaptureQueue';
 import {getScopeAnswerKey} from './photoScope';
+
+function skipSubscription(): () => void {
+  return () => {};
+}
 
 /** Returns the shots of `scope` that are not photos yet. Other scopes cause no render. */
 export function useCaptures(scope: PhotoScope): QueuedCapture[] {
@@ -28,7 +33,9 @@ export function useCaptures(scope: PhotoScope): QueuedCapture[] {
     };
   }, [answerKey, captures, holderId]);
 
-  return useSyncExternalStore(captures.subscribe, getSnapshot);
+  // The screens under the camera must not render at each press.
+  const subscribe = useIsFocused() ? captures.subscribe : skipSubscription;
+  return useSyncExternalStore(subscribe, getSnapshot);
 }
 
 export function useCaptureCount(draftId: string): number {

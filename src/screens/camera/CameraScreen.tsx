@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useRef, useState} from 'react';
+import {useMemo, useRef, useState} from 'react';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated, {
@@ -52,6 +52,10 @@ export function CameraScreen({
   const cameraTarget = useCameraTarget(route.params);
   const capture = useCapture(cameraTarget, state === 'ready');
   const {isClosing} = useDeferredClose(capture.isSaving);
+  const flashButton = useMemo(
+    () => <FlashButton mode={flashMode} onChange={setFlashMode} />,
+    [flashMode],
+  );
 
   async function takePhoto(): Promise<boolean> {
     const viewfinder = viewfinderRef.current;
@@ -83,11 +87,7 @@ export function CameraScreen({
       <DarkScreen
         title={cameraTarget.title}
         subtitle={cameraTarget.subtitle}
-        headerRight={
-          capabilities?.hasFlash && (
-            <FlashButton mode={flashMode} onChange={setFlashMode} />
-          )
-        }>
+        headerRight={capabilities?.hasFlash && flashButton}>
         <View style={styles.stage}>
           {permission === 'granted' && (
             <LiveView

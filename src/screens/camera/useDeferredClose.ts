@@ -1,4 +1,4 @@
-import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import type {NavigationAction} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 
@@ -6,10 +6,16 @@ import {useEffect, useState} from 'react';
 export function useDeferredClose(isBusy: boolean): {isClosing: boolean} {
   const navigation = useNavigation();
   const [deferredAction, setDeferredAction] = useState<NavigationAction>();
-  usePreventRemove(isBusy, ({data}) => setDeferredAction(data.action));
 
   useEffect(() => {
-    if (deferredAction && !isBusy) {
+    if (isBusy) {
+      // `usePreventRemove` would render the whole stack again at each shot.
+      return navigation.addListener('beforeRemove', event => {
+        event.preventDefault();
+        setDeferredAction(event.data.action);
+      });
+    }
+    if (deferredAction) {
       navigation.dispatch(deferredAction);
     }
   }, [deferredAction, isBusy, navigation]);

@@ -1,4 +1,4 @@
-import {memo} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {IconButton, Text} from '../../../components/ui';
@@ -18,10 +18,7 @@ interface Props {
   onChange: (mode: FlashMode) => void;
 }
 
-export const FlashButton = memo(function FlashButtonContent({
-  mode,
-  onChange,
-}: Props) {
+export function FlashButton({mode, onChange}: Props): ReactElement {
   const {t} = useTranslation();
   return (
     <Upright>
@@ -43,7 +40,7 @@ export const FlashButton = memo(function FlashButtonContent({
       )}
     </Upright>
   );
-});
+}
 
 const styles = StyleSheet.create({
   autoMark: {
