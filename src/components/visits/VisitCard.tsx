@@ -23,7 +23,7 @@ interface Props {
   onPress: (visitId: string) => void;
 }
 
-export const VisitCard = memo(function VisitCard({
+function VisitCardContent({
   item,
   authorName,
   isCustomerHidden,
@@ -98,7 +98,9 @@ export const VisitCard = memo(function VisitCard({
       )}
     </Card>
   );
-});
+}
+
+export const VisitCard = memo(VisitCardContent);
 
 const styles = StyleSheet.create({
   titleRow: {rowGap: spacing.xxs},

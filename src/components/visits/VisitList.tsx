@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, type ReactNode, useCallback, useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import Animated, {FadeInUp} from 'react-native-reanimated';
 import {observeMemberNames} from '../../database/members/queries';
 import type {VisitFilter} from '../../database/visits/filter';
@@ -9,9 +10,8 @@ import {usePageLimit} from '../../hooks/usePageLimit';
 import {durations} from '../../theme';
 import {SyncedList} from '../lists/SyncedList';
 import {useDownloadState} from '../sync/useDownloadState';
-import type {EmptyStateProps} from '../ui';
+import {type EmptyStateProps, Text} from '../ui';
 import {VisitCard} from './VisitCard';
-import {VisitCount} from './VisitCount';
 
 const ARRIVAL_ANIMATION = FadeInUp.duration(durations.medium);
 
@@ -37,6 +37,7 @@ export function VisitList({
   onOpenVisit,
   ...listProps
 }: Props): ReactElement {
+  const {t} = useTranslation();
   const navigation = useNavigation();
   const [mountedAt] = useState(Date.now);
   const {limit, loadNextPage} = usePageLimit(JSON.stringify(filter));
@@ -72,9 +73,14 @@ export function VisitList({
     );
   }
 
+  // The exact count of a longer list would cost a scan of every visit.
   const count =
     hasCount && items?.length ? (
-      <VisitCount filter={filter} loadedCount={items.length} />
+      <Text role="status" variant="caption">
+        {items.length < limit
+          ? t('visitList.count', {count: items.length})
+          : t('visitList.minCount', {minCount: items.length})}
+      </Text>
     ) : null;
   return (
     <SyncedList

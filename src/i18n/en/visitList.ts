@@ -2,5 +2,6 @@ export const visitList = {
   allPassed: 'All passed',
   count_one: '1 visit',
   count_other: '{{count}} visits',
+  minCount: '{{minCount}} or more visits',
   voided: 'Voided',
 } as const;

@@ -5,5 +5,6 @@ export const visitList: Translation<typeof english> = {
   allPassed: 'Todo cumple',
   count_one: '1 visita',
   count_other: '{{count}} visitas',
+  minCount: '{{minCount}} visitas o más',
   voided: 'Anulada',
 };
