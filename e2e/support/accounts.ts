@@ -3,7 +3,13 @@ import {randomUUID} from 'node:crypto';
 import {expect} from '@playwright/test';
 import axios from 'axios';
 import {getRonda} from '../../src/api/generated/ronda';
-import type {FormDefinition, Language, Operation, Role} from '../../src/types';
+import type {
+  FormDefinition,
+  Language,
+  Operation,
+  Role,
+  SessionResponse,
+} from '../../src/types';
 import {getStack} from './stack';
 
 export const PASSWORD = 'correct horse battery';
@@ -31,6 +37,10 @@ function createClient(token?: string) {
   );
 }
 
+function buildUser({account, token}: SessionResponse): User {
+  return {...account.user, deviceId: randomUUID(), client: createClient(token)};
+}
+
 export function createUniqueEmail(): string {
   return `user${randomUUID().slice(0, 8)}@example.com`;
 }
@@ -46,14 +56,13 @@ export async function createUser(
     displayName,
     language,
   });
-  return {
-    id: data.account.user.id,
-    email,
-    displayName,
-    language,
-    deviceId: randomUUID(),
-    client: createClient(data.token),
-  };
+  return buildUser(data);
+}
+
+/** Returns an API client for an account that was created through the screens. */
+export async function signInUser(email: string): Promise<User> {
+  const {data} = await createClient().signIn({email, password: PASSWORD});
+  return buildUser(data);
 }
 
 /** Pushes one operation as `user` and expects the server to apply it. */
