@@ -12,6 +12,7 @@ import {migrations} from './migrations';
 import {nextStepsTable} from './nextSteps/table';
 import {pullStatesTable} from './pullStates/table';
 import {recentSearchesTable} from './recentSearches/table';
+import {reportCopiesTable} from './reports/table';
 import {settingsTable} from './settings';
 import {syncOpsTable} from './syncOps/table';
 import {visitsTable} from './visits/table';
@@ -29,6 +30,7 @@ const TABLES = [
   pullStatesTable,
   recentSearchesTable,
   seenConflictsTable,
+  reportCopiesTable,
   settingsTable,
   sitesTable,
   syncOpsTable,

@@ -8,6 +8,7 @@ import type {DashboardRoutes} from '../screens/dashboard/routes';
 import type {FollowUpRoutes} from '../screens/followUps/routes';
 import type {FormBuilderRoutes} from '../screens/formBuilder/routes';
 import type {PhotoRoutes} from '../screens/photos/routes';
+import type {ReportRoutes} from '../screens/reports/routes';
 import type {RunnerRoutes} from '../screens/runner/routes';
 import type {SearchRoutes} from '../screens/search/routes';
 import type {SettingsRoutes} from '../screens/settings/routes';
@@ -33,6 +34,7 @@ export type RootRoutes = AuthRoutes &
   FollowUpRoutes &
   FormBuilderRoutes &
   PhotoRoutes &
+  ReportRoutes &
   RunnerRoutes &
   SearchRoutes &
   SettingsRoutes &

@@ -6,6 +6,7 @@ import {dashboardScreens} from '../screens/dashboard/navigator';
 import {followUpScreens} from '../screens/followUps/navigator';
 import {formBuilderScreens} from '../screens/formBuilder/navigator';
 import {photoScreens} from '../screens/photos/navigator';
+import {reportScreens} from '../screens/reports/navigator';
 import {runnerScreens} from '../screens/runner/navigator';
 import {searchScreens} from '../screens/search/navigator';
 import {settingsScreens} from '../screens/settings/navigator';
@@ -22,6 +23,7 @@ export const SCREEN_GROUPS: Record<string, ReactElement> = {
   followUpScreens,
   formBuilderScreens,
   photoScreens,
+  reportScreens,
   runnerScreens,
   searchScreens,
   settingsScreens,

@@ -13,6 +13,7 @@ export {home} from './home';
 export {lists} from './lists';
 export {more} from './more';
 export {photos} from './photos';
+export {reports} from './reports';
 export {runner} from './runner';
 export {search} from './search';
 export {settings} from './settings';

@@ -134,7 +134,7 @@ def count_visits_by_version(
         .group_by(FormVersion.company_id, FormVersion.id)
         .order_by(FormVersion.version.desc(), FormVersion.published_at)
     )
-    return {version: visit_count for version, visit_count in rows}
+    return dict(rows.all())
 
 
 def stream_visits(

@@ -1,4 +1,4 @@
-"""Moves a report for a customer through its states: waiting for photos, sending, sent or refused."""
+"""Moves a report for a customer through its states, from waiting for photos to sent."""
 
 from datetime import timedelta
 from uuid import UUID

@@ -6,7 +6,7 @@ from ronda.visits.mail_texts import VISIT_TEXTS
 REPORT_TEXTS = TextCatalog(
     {
         **VISIT_TEXTS.texts,
-        "visitReport": ("Visit report", "Informe de visita"),
+        "visitReport": ("Visit report", "Reporte de visita"),
         "revision": ("Revision", "Revisión"),
         "page": ("Page", "Página"),
         "of": ("of", "de"),
@@ -29,7 +29,7 @@ REPORT_TEXTS = TextCatalog(
         "due": ("Due", "Vence"),
         "reportAttached": (
             "The report of our visit is attached as a PDF.",
-            "Adjuntamos el informe de nuestra visita en PDF.",
+            "Adjuntamos el reporte de nuestra visita en PDF.",
         ),
         "reply": (
             "Reply to this email to reach {name}.",
