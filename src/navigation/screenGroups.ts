@@ -13,6 +13,7 @@ import {settingsScreens} from '../screens/settings/navigator';
 import {startVisitScreens} from '../screens/startVisit/navigator';
 import {subscriptionScreens} from '../screens/subscription/navigator';
 import {syncStatusScreens} from '../screens/syncStatus/navigator';
+import {visitScreens} from '../screens/visits/navigator';
 
 /** The screens that a signed-in user can open above the tabs, by module. */
 export const SCREEN_GROUPS: Record<string, ReactElement> = {
@@ -30,4 +31,5 @@ export const SCREEN_GROUPS: Record<string, ReactElement> = {
   startVisitScreens,
   subscriptionScreens,
   syncStatusScreens,
+  visitScreens,
 };

@@ -1,0 +1,97 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  IconButton,
+  type MenuItem,
+  MenuSheet,
+  useDisclosure,
+} from '../../../components/ui';
+import {getFormTitle} from '../../../forms/labels';
+import {useLanguage} from '../../../i18n';
+import {usePermission} from '../../../session/hooks';
+import type {VisitActions} from '../useVisitActions';
+import type {VisitView} from '../visitView';
+import {VoidSheet} from './VoidSheet';
+
+interface Props {
+  view: VisitView;
+  actions: VisitActions;
+  /** Runs as the file picker opens. */
+  onAttach: () => void;
+}
+
+export function VisitMenu({view, actions, onAttach}: Props): ReactElement {
+  const {t} = useTranslation();
+  const language = useLanguage();
+  const navigation = useNavigation();
+  const {visit, definition, customer} = view;
+  const canSendReports = usePermission('sendReports', visit.companyId);
+  const canViewFollowUps = usePermission('viewFollowUps', visit.companyId);
+  const menu = useDisclosure();
+  const voidSheet = useDisclosure();
+
+  const candidates: (MenuItem | false)[] = [
+    canSendReports &&
+      !visit.isVoid && {
+        icon: 'send',
+        label: t('reports.sendToCustomer'),
+        onPress: () => navigation.navigate('SendReport', {visitId: visit.id}),
+      },
+    actions.canEdit && {
+      icon: 'paperclip',
+      label: t('attachments.attach'),
+      isDisabled: actions.isAttaching,
+      onPress: () => {
+        onAttach();
+        actions.attachPdf();
+      },
+    },
+    canViewFollowUps &&
+      visit.hasBadResult &&
+      !visit.isVoid && {
+        icon: 'flag',
+        label: t('visits.actions.openFollowUps'),
+        onPress: () => navigation.navigate('FollowUpList', {visitId: visit.id}),
+      },
+    customer !== null && {
+      icon: 'users',
+      label: t('visits.actions.openCustomer'),
+      description: customer.record.name,
+      onPress: () =>
+        navigation.navigate('CustomerDetail', {customerId: customer.id}),
+    },
+    actions.canVoid &&
+      !visit.isVoid && {
+        icon: 'ban',
+        label: t('visits.void.action'),
+        description: t('visits.void.actionHint'),
+        isDestructive: true,
+        onPress: voidSheet.open,
+      },
+  ];
+  const items = candidates.filter(item => item !== false);
+
+  return (
+    <>
+      {items.length > 0 && (
+        <IconButton
+          icon="ellipsisVertical"
+          label={t('common.moreOptions')}
+          onPress={menu.open}
+        />
+      )}
+      <MenuSheet
+        title={getFormTitle(definition, language)}
+        items={items}
+        isVisible={menu.isVisible}
+        onClose={menu.close}
+      />
+      <VoidSheet
+        isVisible={voidSheet.isVisible}
+        onClose={voidSheet.close}
+        voidVisit={actions.voidVisit}
+      />
+    </>
+  );
+}
