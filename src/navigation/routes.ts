@@ -3,10 +3,12 @@ import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {AuthRoutes} from '../screens/auth/routes';
 import type {CameraRoutes} from '../screens/camera/routes';
 import type {CompanyRoutes} from '../screens/companies/routes';
+import type {CompanySettingsRoutes} from '../screens/companySettings/routes';
 import type {CustomerRoutes} from '../screens/customers/routes';
 import type {DashboardRoutes} from '../screens/dashboard/routes';
 import type {FollowUpRoutes} from '../screens/followUps/routes';
 import type {FormBuilderRoutes} from '../screens/formBuilder/routes';
+import type {MemberRoutes} from '../screens/members/routes';
 import type {PhotoRoutes} from '../screens/photos/routes';
 import type {ReportRoutes} from '../screens/reports/routes';
 import type {RunnerRoutes} from '../screens/runner/routes';
@@ -29,10 +31,12 @@ export type TabRoutes = {
 export type RootRoutes = AuthRoutes &
   CameraRoutes &
   CompanyRoutes &
+  CompanySettingsRoutes &
   CustomerRoutes &
   DashboardRoutes &
   FollowUpRoutes &
   FormBuilderRoutes &
+  MemberRoutes &
   PhotoRoutes &
   ReportRoutes &
   RunnerRoutes &

@@ -1,10 +1,12 @@
 import type {ReactElement} from 'react';
 import {cameraScreens} from '../screens/camera/navigator';
 import {companyScreens} from '../screens/companies/navigator';
+import {companySettingsScreens} from '../screens/companySettings/navigator';
 import {customerScreens} from '../screens/customers/navigator';
 import {dashboardScreens} from '../screens/dashboard/navigator';
 import {followUpScreens} from '../screens/followUps/navigator';
 import {formBuilderScreens} from '../screens/formBuilder/navigator';
+import {memberScreens} from '../screens/members/navigator';
 import {photoScreens} from '../screens/photos/navigator';
 import {reportScreens} from '../screens/reports/navigator';
 import {runnerScreens} from '../screens/runner/navigator';
@@ -19,10 +21,12 @@ import {visitScreens} from '../screens/visits/navigator';
 export const SCREEN_GROUPS: Record<string, ReactElement> = {
   cameraScreens,
   companyScreens,
+  companySettingsScreens,
   customerScreens,
   dashboardScreens,
   followUpScreens,
   formBuilderScreens,
+  memberScreens,
   photoScreens,
   reportScreens,
   runnerScreens,

@@ -1,3 +1,4 @@
+import {hasPendingAccountChanges} from '../database/syncOps/queries';
 import {listCompanyIds} from './AccountStore';
 import {pullPage, pullTemplates} from './pullChanges';
 import {pushOperations} from './pushOperations';
@@ -41,9 +42,13 @@ export async function runSyncCycle(
   const account = await context.accountStore.refreshAccount(signal);
   await requeueOnNewEpoch(context, account);
   await requeueOnAccessChange(context, account).catch(recordError);
+  const changesAccount = await hasPendingAccountChanges(context.database);
   const hasOperationsToRetry = await pushOperations(context, signal).catch(
     recordError,
   );
+  if (changesAccount) {
+    await context.accountStore.refreshAccount(signal).catch(recordError);
+  }
   await dropRemovedCompanies(context).catch(recordError);
   // Answers never wait for photos.
   void sendUploads(context);

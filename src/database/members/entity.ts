@@ -18,7 +18,7 @@ function applyOperation(
         : {
             id: payload.membershipId,
             userId: null,
-            displayName: '',
+            displayName: payload.email,
             hasFieldRole: false,
             createdAt: formatTimestamp(createdAt),
             ...member,

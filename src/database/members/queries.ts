@@ -1,6 +1,7 @@
 import {Q} from '@nozbe/watermelondb';
 import {map} from 'rxjs';
 import type {Observable} from 'rxjs';
+import type {MembershipStatus} from '../../types';
 import type {LocalDatabase} from '../LocalDatabase';
 import {membersTable} from './table';
 import type {MemberRow} from './table';
@@ -31,5 +32,18 @@ export function observeMemberNames(
           ),
         ),
     ),
+  );
+}
+
+export function observeMembersByStatus(
+  database: LocalDatabase,
+  companyId: string,
+  status: MembershipStatus,
+): Observable<MemberRow[]> {
+  return database.observeRows(
+    membersTable,
+    Q.where('companyId', companyId),
+    Q.where('status', status),
+    Q.sortBy('searchText'),
   );
 }

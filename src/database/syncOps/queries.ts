@@ -42,3 +42,15 @@ export function observeQueueCounts(
     ),
   }));
 }
+
+/** Whether the next push may change the user's own role or a company's name, which `GET /me` holds. */
+export async function hasPendingAccountChanges(
+  database: LocalDatabase,
+): Promise<boolean> {
+  const operationCount = await database.countRows(
+    syncOpsTable,
+    Q.where('status', 'pending'),
+    Q.where('type', Q.oneOf(['member.setRole', 'company.edit'])),
+  );
+  return operationCount > 0;
+}

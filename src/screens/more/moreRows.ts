@@ -1,6 +1,7 @@
 import type {TFunction} from 'i18next';
 import type {ComponentType} from 'react';
 import {InvitationCountPill} from '../../components/company/InvitationCountPill';
+import {JoinRequestCountPill} from '../../components/members/JoinRequestCountPill';
 import {SyncStatusPill} from '../../components/sync/SyncStatusPill';
 import type {IconName} from '../../components/ui';
 import type {RootRoutes} from '../../navigation/routes';
@@ -32,6 +33,23 @@ export function listCompanyRows(t: TFunction): MoreRow[] {
       title: t('formBuilder.forms.title'),
       subtitle: t('formBuilder.forms.moreSubtitle'),
       permission: 'manageForms',
+    },
+    {
+      route: 'Members',
+      icon: 'users',
+      tone: 'teal',
+      title: t('members.title'),
+      subtitle: t('members.moreSubtitle'),
+      permission: 'manageMembers',
+      Badge: JoinRequestCountPill,
+    },
+    {
+      route: 'CompanySettings',
+      icon: 'wrench',
+      tone: 'pink',
+      title: t('companySettings.title'),
+      subtitle: t('companySettings.moreSubtitle'),
+      permission: 'manageCompany',
     },
     {
       route: 'Companies',

@@ -1,0 +1,11 @@
+import {RootStack} from '../../navigation/rootStack';
+import {CompanySettingsScreen} from './CompanySettingsScreen';
+
+export const companySettingsScreens = (
+  <RootStack.Group>
+    <RootStack.Screen
+      name="CompanySettings"
+      component={CompanySettingsScreen}
+    />
+  </RootStack.Group>
+);

@@ -1,0 +1,3 @@
+export type CompanySettingsRoutes = {
+  CompanySettings: undefined;
+};

@@ -1,0 +1,5 @@
+export type MemberRoutes = {
+  Members: undefined;
+  MemberDetail: {membershipId: string};
+  InviteMember: undefined;
+};
