@@ -1,4 +1,4 @@
-import {formatISO, parseISO, subDays} from 'date-fns';
+import {addDays, formatISO, parseISO} from 'date-fns';
 import {useTranslation} from 'react-i18next';
 import {useFormatters} from '../../i18n';
 
@@ -20,11 +20,11 @@ export function isSameDateRange(
   return first?.start === second?.start && first?.end === second?.end;
 }
 
-export function subtractCalendarDays(
+export function addCalendarDays(
   calendarDate: string,
   dayCount: number,
 ): string {
-  return formatISO(subDays(parseISO(calendarDate), dayCount), {
+  return formatISO(addDays(parseISO(calendarDate), dayCount), {
     representation: 'date',
   });
 }
@@ -34,7 +34,7 @@ export function useDateRangePresets(): DateRangePreset[] {
   const {t} = useTranslation();
   const today = useFormatters().toCalendarDate(Date.now());
   const subtractDays = (dayCount: number): string =>
-    subtractCalendarDays(today, dayCount);
+    addCalendarDays(today, -dayCount);
   return [
     {label: t('common.dateRange.anyDate'), range: null},
     {label: t('common.today'), range: {start: today, end: today}},

@@ -4,11 +4,12 @@ import {SessionExpiredBanner} from '../../components/account/SessionExpiredBanne
 import {CompanyHeader} from '../../components/company/CompanyHeader';
 import {FirstFormCard} from '../../components/formBuilder/FirstFormCard';
 import {SearchButton} from '../../components/search/SearchButton';
-import {ChipRow, Screen} from '../../components/ui';
+import {Screen} from '../../components/ui';
+import {EditNotices} from '../../components/visits/EditNotices';
 import {useVisitFilters} from '../../components/visits/useVisitFilters';
-import {VisitFilterChips} from '../../components/visits/VisitFilterChips';
 import {VisitList} from '../../components/visits/VisitList';
 import {DraftsWithoutHome} from '../home/components/DraftsWithoutHome';
+import {FeedToolbar} from './components/FeedToolbar';
 import {MostFailedQuestions} from './components/MostFailedQuestions';
 import {TodayCard} from './components/TodayCard';
 
@@ -31,11 +32,10 @@ export function DashboardScreen(): ReactElement {
           <>
             <SessionExpiredBanner />
             <FirstFormCard />
+            <EditNotices />
             <DraftsWithoutHome />
             <TodayCard />
-            <ChipRow label={t('filters.title')}>
-              <VisitFilterChips filters={filters} />
-            </ChipRow>
+            <FeedToolbar filters={filters} />
             <MostFailedQuestions filters={filters} />
           </>
         }

@@ -1,6 +1,6 @@
 import {daysInWeek} from 'date-fns/constants';
 import {useMemo} from 'react';
-import {subtractCalendarDays} from '../../components/ui';
+import {addCalendarDays} from '../../components/ui';
 import {getSubmittedRange} from '../../components/visits/useSubmittedRange';
 import {observeVisitCounts} from '../../database/dashboard/queries';
 import type {VisitFilter} from '../../database/visits/filter';
@@ -24,7 +24,7 @@ export function useWeekCounts(today: string): DayCount[] | undefined {
   const days = useMemo(
     () =>
       Array.from({length: daysInWeek}, (_, index) => {
-        const date = subtractCalendarDays(today, daysInWeek - 1 - index);
+        const date = addCalendarDays(today, index + 1 - daysInWeek);
         const range = getSubmittedRange({start: date, end: date}, formatters);
         return {date, filter: {companyId, ...range}};
       }),

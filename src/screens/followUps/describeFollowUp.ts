@@ -52,7 +52,7 @@ function isDetail({field, value}: EvaluatedAnswer): boolean {
 }
 
 export function describeFollowUp(
-  {fieldId, instanceId}: FollowUpRecord,
+  {fieldId, instanceId}: Pick<FollowUpRecord, 'fieldId' | 'instanceId'>,
   source: VisitListItem,
   language: Language,
 ): FollowUpDescription {

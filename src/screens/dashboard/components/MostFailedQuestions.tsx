@@ -4,8 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {
   Accordion,
+  addCalendarDays,
   Column,
-  subtractCalendarDays,
   Text,
   useDateRangeLabel,
 } from '../../../components/ui';
@@ -38,7 +38,7 @@ export function MostFailedQuestions({filters}: Props): ReactElement | null {
   const [isExpanded, setIsExpanded] = useState(false);
   const today = useToday();
   const dateRange = filters.values.dateRange ?? {
-    start: subtractCalendarDays(today, DEFAULT_DAY_COUNT - 1),
+    start: addCalendarDays(today, 1 - DEFAULT_DAY_COUNT),
     end: today,
   };
   const dateLabel = useDateRangeLabel()(dateRange);

@@ -1,13 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {FOLLOW_UP_STATES} from '../../../components/followUps/FollowUpStatePill';
 import {
-  Card,
-  DateField,
-  LabeledValues,
-  PickerField,
-  Pill,
   Row,
   SegmentedControl,
   useDisclosure,
@@ -20,6 +14,8 @@ import {useFormatters} from '../../../i18n';
 import {usePermission, useSession} from '../../../session/hooks';
 import type {FollowUpChanges} from '../../../types';
 import {AssigneeSheet} from './AssigneeSheet';
+import {DueDateSheet} from './DueDateSheet';
+import {ValueCard} from './ValueCard';
 
 interface Props {
   followUp: FollowUpRow;
@@ -34,6 +30,7 @@ export function FollowUpControls({followUp, memberNames}: Props): ReactElement {
   const {formatCalendarDate} = useFormatters();
   const canManage = usePermission('manageFollowUps');
   const assigneeSheet = useDisclosure();
+  const dueDateSheet = useDisclosure();
   const today = useToday();
   const {assigneeId, dueDate} = followUp;
   const assigneeName = assigneeId && memberNames.get(assigneeId);
@@ -54,49 +51,27 @@ export function FollowUpControls({followUp, memberNames}: Props): ReactElement {
         value={followUp.state}
         onChange={state => editFollowUp({state})}
       />
-      <Card>
-        {canManage ? (
-          <Row align="flex-start" isWrapping>
-            <View style={styles.assignee}>
-              <PickerField
-                label={t('followUps.assignee')}
-                text={assigneeName}
-                placeholder={t('followUps.nobody')}
-                onPress={assigneeSheet.open}
-              />
-            </View>
-            <View style={styles.dueDate}>
-              <DateField
-                label={t('followUps.dueDate')}
-                placeholder={t('followUps.noDueDate')}
-                value={dueDate}
-                isClearable
-                onChange={date => editFollowUp({dueDate: date})}
-              />
-            </View>
-          </Row>
-        ) : (
-          <LabeledValues
-            items={[
-              {
-                label: t('followUps.assignee'),
-                value: assigneeName ?? t('followUps.nobody'),
-              },
-              {
-                label: t('followUps.dueDate'),
-                value: dueDate
-                  ? formatCalendarDate(dueDate)
-                  : t('followUps.noDueDate'),
-              },
-            ]}
-          />
-        )}
-        {isOverdue && (
-          <Row>
-            <Pill tone="red" icon="clock" label={t('followUps.pastDue')} />
-          </Row>
-        )}
-      </Card>
+      <Row align="stretch">
+        <ValueCard
+          label={t('followUps.assignee')}
+          value={assigneeName ?? t('followUps.nobody')}
+          onPress={canManage ? assigneeSheet.open : undefined}
+        />
+        <ValueCard
+          label={t(isOverdue ? 'followUps.pastDue' : 'followUps.dueDate')}
+          value={
+            dueDate ? formatCalendarDate(dueDate) : t('followUps.noDueDate')
+          }
+          isAlert={isOverdue}
+          onPress={canManage ? dueDateSheet.open : undefined}
+        />
+      </Row>
+      <DueDateSheet
+        isVisible={dueDateSheet.isVisible}
+        onClose={dueDateSheet.close}
+        dueDate={dueDate}
+        onChange={date => editFollowUp({dueDate: date})}
+      />
       <AssigneeSheet
         isVisible={assigneeSheet.isVisible}
         onClose={assigneeSheet.close}
@@ -106,8 +81,3 @@ export function FollowUpControls({followUp, memberNames}: Props): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  assignee: {flexGrow: 1, flexBasis: 160},
-  dueDate: {flexGrow: 1, flexBasis: 220},
-});

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {ShareFollowUpsSheet} from '../../../components/reports/ShareFollowUpsSheet';
 import {
   Button,
   showToast,
@@ -24,6 +25,7 @@ export function SelectionActions({followUpIds, onEdited}: Props): ReactElement {
   const session = useSession();
   const showError = useErrorToast();
   const canAssign = usePermission('manageFollowUps');
+  const shareSheet = useDisclosure();
   const assigneeSheet = useDisclosure();
   const {closeThenRun, runPendingAction} = useActionAfterClose(
     assigneeSheet.close,
@@ -48,6 +50,14 @@ export function SelectionActions({followUpIds, onEdited}: Props): ReactElement {
 
   return (
     <>
+      <Button
+        variant="secondary"
+        icon="share"
+        label="PDF"
+        accessibleName={t('reports.sharePdf')}
+        isDisabled={count === 0}
+        onPress={shareSheet.open}
+      />
       {canAssign && (
         <Button
           variant="secondary"
@@ -65,6 +75,11 @@ export function SelectionActions({followUpIds, onEdited}: Props): ReactElement {
         onPress={() =>
           editSelected({state: 'closed'}, t('followUps.closed', {count}))
         }
+      />
+      <ShareFollowUpsSheet
+        followUpIds={followUpIds}
+        isVisible={shareSheet.isVisible}
+        onClose={shareSheet.close}
       />
       <AssigneeSheet
         isVisible={assigneeSheet.isVisible}

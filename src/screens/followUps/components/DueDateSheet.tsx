@@ -1,0 +1,68 @@
+import {daysInWeek} from 'date-fns/constants';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  addCalendarDays,
+  BottomSheet,
+  Button,
+  Chip,
+  DateField,
+  type OverlayProps,
+  Row,
+} from '../../../components/ui';
+import {useToday} from '../../../hooks/useToday';
+
+interface Props extends OverlayProps {
+  dueDate: string | null;
+  onChange: (dueDate: string | null) => void;
+}
+
+export function DueDateSheet({
+  dueDate,
+  onChange,
+  ...overlayProps
+}: Props): ReactElement {
+  const {t} = useTranslation();
+  const today = useToday();
+  const presets = [
+    {label: t('common.today'), date: today},
+    {label: t('followUps.tomorrow'), date: addCalendarDays(today, 1)},
+    {label: t('followUps.nextWeek'), date: addCalendarDays(today, daysInWeek)},
+    {label: t('followUps.noDueDate'), date: null},
+  ];
+
+  function selectPreset(date: string | null): void {
+    onChange(date);
+    overlayProps.onClose();
+  }
+
+  return (
+    <BottomSheet
+      {...overlayProps}
+      title={t('followUps.dueDate')}
+      footer={
+        <Button
+          isFlexible
+          label={t('common.done')}
+          onPress={overlayProps.onClose}
+        />
+      }>
+      <Row role="radiogroup" aria-label={t('followUps.dueDate')} isWrapping>
+        {presets.map(({label, date}) => (
+          <Chip
+            key={label}
+            role="radio"
+            label={label}
+            isSelected={date === dueDate}
+            onPress={() => selectPreset(date)}
+          />
+        ))}
+      </Row>
+      <DateField
+        label={t('followUps.otherDate')}
+        value={dueDate}
+        onChange={onChange}
+      />
+    </BottomSheet>
+  );
+}
