@@ -110,3 +110,15 @@ def test_lists_unusable_rows_by_number():
     )
 
     assert list_skipped_lines(preview) == [(5, "extraCells"), (6, "noQuestion"), (7, "tooLong")]
+
+
+def test_passes_over_a_cover_sheet():
+    preview = read_table(build_workbook({"Cover": [["Exported on Monday"]], "Site": ROWS}))
+
+    assert preview.table.sheet_index == 1
+
+
+def test_spellings_of_one_section_make_one_step():
+    preview = read_table(CLEAN_TEXT.replace("Gear,Harness", "GEAR.,Harness"))
+
+    assert [step.label_en for step in preview.steps] == ["Gear", "Ladders"]

@@ -37,5 +37,5 @@ def normalize_text(text: str) -> str:
 
 def normalize_column_name(name: str) -> str:
     """Return lowercase words without accents: "workOrder" and "Work_Order" give "work order"."""
-    letters = (c for c in unicodedata.normalize("NFD", name) if not unicodedata.combining(c))
+    letters = (c for c in unicodedata.normalize("NFKD", name) if not unicodedata.combining(c))
     return " ".join(_WORD_BOUNDARIES.sub(" ", "".join(letters)).casefold().split())

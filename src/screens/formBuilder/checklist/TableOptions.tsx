@@ -23,7 +23,12 @@ interface Props {
 
 /** Chooses the sheet, and the column that holds each text. */
 export function TableOptions({
-  table: {sheetNames, columnNames, columns: foundColumns},
+  table: {
+    sheetNames,
+    sheetIndex: foundSheetIndex,
+    columnNames,
+    columns: foundColumns,
+  },
   options,
   onChange,
 }: Props): ReactElement {
@@ -46,7 +51,7 @@ export function TableOptions({
         <SelectField
           label={t('formBuilder.import.sheet')}
           options={sheetNames.map((label, value) => ({value, label}))}
-          value={options.sheetIndex ?? 0}
+          value={options.sheetIndex ?? foundSheetIndex}
           onChange={sheetIndex =>
             onChange({...options, sheetIndex, columns: null})
           }

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {Chip, IconButton, type Option, Pill, Row} from '../../../components/ui';
 import {LANGUAGE_OPTIONS} from '../../../i18n';
 import {
@@ -17,10 +17,15 @@ import {spacing} from '../../../theme';
 import type {Language} from '../../../types';
 import {useOutlineWording} from './hooks';
 
+/** Below this window width, in points at normal text size, a tab shows the count alone. */
+const MIN_WIDTH_FOR_WORDS = 375;
+
 function LanguageTab({value, label}: Option<Language>): ReactElement {
   const {t, language} = useOutlineWording();
   const dispatch = useAppDispatch();
   const count = useAppSelector(state => countMissingTranslations(state, value));
+  const {width, fontScale} = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_WORDS;
   return (
     <Chip
       role="tab"
@@ -30,7 +35,11 @@ function LanguageTab({value, label}: Option<Language>): ReactElement {
         count > 0 && (
           <Pill
             tone="amber"
-            label={t('formBuilder.editor.missingCount', {count})}
+            label={
+              isNarrow
+                ? String(count)
+                : t('formBuilder.editor.missingCount', {count})
+            }
           />
         )
       }
@@ -50,13 +59,15 @@ export function EditorToolbar(): ReactElement {
   );
   return (
     <Row gap="none" style={styles.toolbar}>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-        <Row role="tablist" aria-label={t('formBuilder.editor.language')}>
-          {LANGUAGE_OPTIONS.map(option => (
-            <LanguageTab key={option.value} {...option} />
-          ))}
-        </Row>
-      </ScrollView>
+      <Row
+        isWrapping
+        style={styles.tabs}
+        role="tablist"
+        aria-label={t('formBuilder.editor.language')}>
+        {LANGUAGE_OPTIONS.map(option => (
+          <LanguageTab key={option.value} {...option} />
+        ))}
+      </Row>
       <IconButton
         variant="plain"
         icon="undo2"
@@ -76,6 +87,7 @@ export function EditorToolbar(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  tabs: {flex: 1, rowGap: 0},
   toolbar: {
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,

@@ -8,7 +8,7 @@ import {sheetOpened} from '../../../redux/formEditor/slice';
 import {useAppDispatch, useAppSelector} from '../../../redux/hooks';
 import {useServices} from '../../../services';
 import {getPageStart, PageChips} from '../components/PageChips';
-import {type DragProps, SORTABLE_PROPS} from './dragContext';
+import {type DragProps, SORTABLE_PROPS} from './dragSettings';
 import {useAddField, useMoveToStep} from './fieldActions';
 import {FieldRow} from './FieldRow';
 import {useEdit} from './hooks';

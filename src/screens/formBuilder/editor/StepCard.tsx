@@ -13,8 +13,8 @@ import {stepCollapsed, stepExpanded} from '../../../redux/formEditor/slice';
 import {useAppDispatch, useAppSelector} from '../../../redux/hooks';
 import {colors, radii, shadows} from '../../../theme';
 import {getStepName, summarizeStep} from '../descriptions';
-import type {DragProps} from './dragContext';
 import {DragHandle} from './DragHandle';
+import type {DragProps} from './dragSettings';
 import {FieldList} from './FieldList';
 import {useOutlineWording} from './hooks';
 

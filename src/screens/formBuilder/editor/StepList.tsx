@@ -15,7 +15,7 @@ import {sheetOpened, stepExpanded} from '../../../redux/formEditor/slice';
 import {useAppDispatch, useAppSelector} from '../../../redux/hooks';
 import {useServices} from '../../../services';
 import {spacing} from '../../../theme';
-import {type FieldDrag, SORTABLE_PROPS} from './dragContext';
+import {type FieldDrag, SORTABLE_PROPS} from './dragSettings';
 import {useCapacityCheck, useEdit, useOutlineWording} from './hooks';
 import {PublicationBanner} from './PublicationBanner';
 import {StepCard} from './StepCard';

@@ -38,13 +38,15 @@ class ChecklistColumns(ApiModel):
 class ChecklistOptions(ApiModel):
     language: Language = "en"
     """The language of plain text, and of a question column whose name does not tell."""
-    sheet_index: int = Field(default=0, ge=0)
+    sheet_index: int | None = Field(default=None, ge=0)
+    """Null selects the first sheet that has a header, or else the first sheet."""
     columns: ChecklistColumns | None = None
     """Null selects the columns by their names."""
 
 
 class ChecklistTable(ApiModel):
     sheet_names: list[str]
+    sheet_index: int
     column_names: list[str]
     """The header's cells, or each column's first value where there is no header."""
     columns: ChecklistColumns

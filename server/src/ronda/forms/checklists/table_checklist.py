@@ -21,19 +21,15 @@ from ronda.forms.checklists.schemas import (
     ChecklistTable,
 )
 from ronda.tables.table import Sheet, TableRow
+from ronda.tables.text import normalize_column_name
 
 
 def read_table_checklist(sheets: list[Sheet], options: ChecklistOptions) -> ChecklistPreview:
     outline = ChecklistOutline()
     if not sheets:
         return outline.build_preview()
-    if options.sheet_index >= len(sheets):
-        raise ApiError(
-            HTTPStatus.UNPROCESSABLE_ENTITY,
-            "invalidRequest",
-            f"sheetIndex is {options.sheet_index}, but the file has {len(sheets)} sheet(s).",
-        )
-    rows = sheets[options.sheet_index].rows
+    sheet_index = _select_sheet_index(sheets, options.sheet_index)
+    rows = sheets[sheet_index].rows
     header, body = None, rows
     if (header_index := find_header_index(rows)) is not None:
         header, body = rows[header_index], rows[header_index + 1 :]
@@ -45,10 +41,24 @@ def read_table_checklist(sheets: list[Sheet], options: ChecklistOptions) -> Chec
     return outline.build_preview(
         ChecklistTable(
             sheet_names=[sheet.name for sheet in sheets],
+            sheet_index=sheet_index,
             column_names=_list_first_values(rows[header_index:]),
             columns=columns,
         )
     )
+
+
+def _select_sheet_index(sheets: list[Sheet], requested_index: int | None) -> int:
+    if requested_index is None:
+        has_header = [find_header_index(sheet.rows) is not None for sheet in sheets]
+        return has_header.index(True) if any(has_header) else 0
+    if requested_index >= len(sheets):
+        raise ApiError(
+            HTTPStatus.UNPROCESSABLE_ENTITY,
+            "invalidRequest",
+            f"sheetIndex is {requested_index}, but the file has {len(sheets)} sheet(s).",
+        )
+    return requested_index
 
 
 def _join_cells(row: TableRow) -> str:
@@ -107,7 +117,8 @@ def _read_question_rows(
             continue
         # An empty section cell continues the section above it, as a merged cell does.
         starts_section = any(
-            text and text.casefold() != current_text.casefold()
+            text
+            and normalize_column_name(text.lower()) != normalize_column_name(current_text.lower())
             for text, current_text in zip(section, current_section, strict=True)
         )
         if starts_section:
