@@ -68,7 +68,7 @@ test('acceptance 10: a user in two companies picks one, and only its dashboard s
   await expect(getVisitCards(chosenOffice, 'WO-1042')).toBeVisible();
   const otherOffice = await openPhone(currentCompany.admin);
   await otherOffice.openTab('Dashboard');
-  await expect(otherOffice.getRole('heading', /^No visits/)).toBeVisible();
+  await expect(otherOffice.getRole('heading', 'No visits yet')).toBeVisible();
   expect(await listServerVisits(currentCompany)).toEqual([]);
 });
 

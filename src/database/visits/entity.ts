@@ -1,4 +1,5 @@
 import {evaluateVisit} from '../../forms/evaluateVisit';
+import {formatAnswer} from '../../forms/formatAnswer';
 import {findRoleAnswer} from '../../forms/summary';
 import type {FormDefinition, SemanticRole, VisitRecord} from '../../types';
 import {findLastConflictTime} from '../conflicts/conflicts';
@@ -39,6 +40,15 @@ function addVisitColumns(
     ? badFieldIds.length
     : record.badResultCount;
 
+  const titleAnswer =
+    isNamedByTitle && evaluation && findRoleAnswer(evaluation, 'instanceTitle');
+  const titles = titleAnswer
+    ? new Set([
+        formatAnswer(titleAnswer, 'en'),
+        formatAnswer(titleAnswer, 'es'),
+      ])
+    : [];
+
   function getRoleText(role: SemanticRole): string | null {
     const value = evaluation && findRoleAnswer(evaluation, role)?.value;
     return typeof value === 'string' ? value : null;
@@ -53,10 +63,7 @@ function addVisitColumns(
     customerId: record.customerId,
     siteId: record.siteId,
     workOrder: record.workOrder,
-    searchText: buildSearchText(
-      record.workOrder ??
-        (isNamedByTitle ? getRoleText('instanceTitle') : null),
-    ),
+    searchText: buildSearchText(record.workOrder, ...titles),
     submittedAt: Date.parse(record.submittedAt),
     isVoid: record.voidReason !== null,
     hasBadResult: badResultCount > 0,

@@ -134,7 +134,11 @@ it('lists only the next steps that are due and the user’s own', async () => {
   definition.steps[0]!.fields = [
     {
       id: 'next',
-      type: 'text',
+      type: 'choice',
+      options: [
+        {id: 'quote', en: 'Send the quote', es: ''},
+        {id: 'samples', en: 'Send samples', es: ''},
+      ],
       labelEn: 'Next',
       labelEs: '',
       semanticRole: 'nextStep',
@@ -157,14 +161,14 @@ it('lists only the next steps that are due and the user’s own', async () => {
     visits: [
       buildVisit(formVersion, {
         customerId: customer.id,
-        content: buildContent({next: 'Send the quote', date: '2026-03-05'}),
+        content: buildContent({next: 'quote', date: '2026-03-05'}),
       }),
       buildVisit(formVersion, {
-        content: buildContent({next: 'Send a card', date: '2099-01-01'}),
+        content: buildContent({next: 'samples', date: '2099-01-01'}),
       }),
       buildVisit(formVersion, {
         userId: 'coworker',
-        content: buildContent({next: 'Send samples', date: '2026-03-05'}),
+        content: buildContent({next: 'samples', date: '2026-03-05'}),
       }),
     ],
   });

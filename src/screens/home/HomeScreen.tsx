@@ -6,6 +6,7 @@ import {CompanyHeader} from '../../components/company/CompanyHeader';
 import {RowSection} from '../../components/lists/RowSection';
 import {SearchButton} from '../../components/search/SearchButton';
 import {Screen, ScreenScrollView} from '../../components/ui';
+import {EditNotices} from '../../components/visits/EditNotices';
 import {useSyncRefresh} from '../../hooks/useSyncRefresh';
 import {useSubscription} from '../subscription/useSubscription';
 import {DraftCard} from './components/DraftCard';
@@ -29,6 +30,7 @@ export function HomeScreen(): ReactElement {
       <ScreenScrollView refreshControl={<RefreshControl {...refreshProps} />}>
         <Greeting />
         <SessionExpiredBanner />
+        <EditNotices />
         {latestDraft && <DraftCard key={latestDraft.id} draft={latestDraft} />}
         <UnsentWork isUnderCard={latestDraft !== undefined} />
         {subscription.needsAttention && notice}

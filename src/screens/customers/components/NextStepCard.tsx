@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {formatNextStep} from '../../../components/customers/formatNextStep';
 import {NextStepDatePill} from '../../../components/customers/NextStepDatePill';
 import {Card, Row, Text} from '../../../components/ui';
 import type {CustomerRow} from '../../../database/customers/table';
@@ -37,7 +38,7 @@ export function NextStepCard({customer}: Props): ReactElement | null {
           <NextStepDatePill dueDate={visit.nextStepDate} />
         ) : null}
       </Row>
-      <Text>{visit.nextStep}</Text>
+      <Text>{formatNextStep(item, language)}</Text>
       <Text variant="label">
         {t('customers.nextStep.closedBy', {
           title: getFormTitle(definition, language),

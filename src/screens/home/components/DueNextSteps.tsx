@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {formatNextStep} from '../../../components/customers/formatNextStep';
 import {NextStepDatePill} from '../../../components/customers/NextStepDatePill';
 import {RowSection} from '../../../components/lists/RowSection';
 import {ListRow} from '../../../components/ui';
@@ -30,7 +31,7 @@ export function DueNextSteps(): ReactElement {
           icon={definition.icon}
           tone={definition.tone}
           title={customer?.record.name ?? getFormTitle(definition, language)}
-          subtitle={visit.nextStep ?? undefined}
+          subtitle={formatNextStep({visit, definition}, language)}
           badge={
             visit.nextStepDate && (
               <NextStepDatePill dueDate={visit.nextStepDate} />
