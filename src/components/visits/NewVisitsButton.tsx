@@ -17,7 +17,7 @@ export function NewVisitsButton({count, onPress}: Props): ReactElement {
       <Button
         isCompact
         icon="arrowUp"
-        label={t('dashboard.newVisits', {count})}
+        label={t('visitList.newVisits', {count})}
         onPress={onPress}
       />
     </View>

@@ -1,16 +1,25 @@
 import {useNavigation} from '@react-navigation/native';
-import {type ReactElement, type ReactNode, useCallback, useState} from 'react';
+import type {FlashListRef} from '@shopify/flash-list';
+import {
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useRef,
+  useState,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import Animated, {FadeInUp} from 'react-native-reanimated';
 import {observeMemberNames} from '../../database/members/queries';
 import type {VisitFilter} from '../../database/visits/filter';
 import {observeVisits, type VisitListItem} from '../../database/visits/queries';
-import {useLiveQuery, useRetainedLiveQuery} from '../../hooks/useLiveQuery';
+import {useLiveQuery} from '../../hooks/useLiveQuery';
 import {usePageLimit} from '../../hooks/usePageLimit';
-import {durations} from '../../theme';
+import {durations, spacing} from '../../theme';
 import {SyncedList} from '../lists/SyncedList';
 import {useDownloadState} from '../sync/useDownloadState';
-import {type EmptyStateProps, Text} from '../ui';
+import {Column, type EmptyStateProps, Text} from '../ui';
+import {NewVisitsButton} from './NewVisitsButton';
+import {useStableFeed} from './useStableFeed';
 import {VisitCard} from './VisitCard';
 
 const ARRIVAL_ANIMATION = FadeInUp.duration(durations.medium);
@@ -40,8 +49,16 @@ export function VisitList({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const [mountedAt] = useState(Date.now);
-  const {limit, loadNextPage} = usePageLimit(JSON.stringify(filter));
-  const items = useRetainedLiveQuery(observeVisits, filter, limit);
+  const list = useRef<FlashListRef<VisitListItem>>(null);
+  const [isScrolled, setIsScrolled] = useState(false);
+  const queryKey = JSON.stringify(filter);
+  const {limit, loadNextPage} = usePageLimit(queryKey);
+  const loadedItems = useLiveQuery(observeVisits, filter, limit);
+  const {items, withheldCount} = useStableFeed(
+    queryKey,
+    loadedItems,
+    isScrolled,
+  );
   const memberNames = useLiveQuery(observeMemberNames, filter.companyId);
   const downloadState = useDownloadState(filter.companyId, 'visits');
 
@@ -52,6 +69,11 @@ export function VisitList({
     },
     [navigation, onOpenVisit],
   );
+
+  function showNewVisits(): void {
+    setIsScrolled(false);
+    list.current?.scrollToTop();
+  }
 
   function renderItem({item}: {item: VisitListItem}): ReactElement {
     const {id, userId, record} = item.visit;
@@ -83,21 +105,30 @@ export function VisitList({
       </Text>
     ) : null;
   return (
-    <SyncedList
-      {...listProps}
-      header={
-        (header || count) && (
-          <>
-            {header}
-            {count}
-          </>
-        )
-      }
-      items={items}
-      downloadState={downloadState}
-      loadNextPage={loadNextPage}
-      renderItem={renderItem}
-      keyExtractor={item => item.visit.id}
-    />
+    <Column isFlexible>
+      <SyncedList
+        {...listProps}
+        ref={list}
+        onScroll={event =>
+          setIsScrolled(event.nativeEvent.contentOffset.y > spacing.sm)
+        }
+        header={
+          (header || count) && (
+            <>
+              {header}
+              {count}
+            </>
+          )
+        }
+        items={items}
+        downloadState={downloadState}
+        loadNextPage={() => loadNextPage(loadedItems?.length)}
+        renderItem={renderItem}
+        keyExtractor={item => item.visit.id}
+      />
+      {withheldCount > 0 && (
+        <NewVisitsButton count={withheldCount} onPress={showNewVisits} />
+      )}
+    </Column>
   );
 }

@@ -14,8 +14,6 @@ export const dashboard = {
   failureCount_one: 'Once',
   failureCount_other: '{{count}} times',
   noBadResults: 'No bad results',
-  newVisits_one: '1 new visit',
-  newVisits_other: '{{count}} new visits',
   noVisits: 'No visits yet',
   emptyMessage: 'Each visit shows up here as soon as the crew sends it.',
 } as const;

@@ -17,8 +17,6 @@ export const dashboard: Translation<typeof english> = {
   failureCount_one: '1 vez',
   failureCount_other: '{{count}} veces',
   noBadResults: 'Sin malos resultados',
-  newVisits_one: '1 visita nueva',
-  newVisits_other: '{{count}} visitas nuevas',
   noVisits: 'Todavía no hay visitas',
   emptyMessage: 'Cada visita aparece aquí en cuanto la cuadrilla la envía.',
 };

@@ -6,5 +6,7 @@ export const visitList: Translation<typeof english> = {
   count_one: '1 visita',
   count_other: '{{count}} visitas',
   minCount: '{{minCount}} visitas o más',
+  newVisits_one: '1 visita nueva',
+  newVisits_other: '{{count}} visitas nuevas',
   voided: 'Anulada',
 };

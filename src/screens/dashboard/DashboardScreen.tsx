@@ -3,6 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {SessionExpiredBanner} from '../../components/account/SessionExpiredBanner';
 import {CompanyHeader} from '../../components/company/CompanyHeader';
 import {FirstFormCard} from '../../components/formBuilder/FirstFormCard';
+import {JoinRequestNotice} from '../../components/members/JoinRequestNotice';
+import {NoCrewCard} from '../../components/members/NoCrewCard';
 import {SearchButton} from '../../components/search/SearchButton';
 import {Screen} from '../../components/ui';
 import {EditNotices} from '../../components/visits/EditNotices';
@@ -32,6 +34,8 @@ export function DashboardScreen(): ReactElement {
           <>
             <SessionExpiredBanner />
             <FirstFormCard />
+            <JoinRequestNotice />
+            <NoCrewCard />
             <EditNotices />
             <DraftsWithoutHome />
             <TodayCard />
