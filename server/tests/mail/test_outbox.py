@@ -10,6 +10,8 @@ from ronda.mail.outbox import enqueue_mail
 from ronda.media.storage import write_object
 from tests.support.concurrency import run_concurrently
 from tests.support.mailbox import get_html, get_text
+from tests.support.records import publish_form, submit_bad_visit
+from tests.support.replica import pull_records
 
 RECIPIENT = "ana@example.com"
 
@@ -72,6 +74,21 @@ def test_mail_goes_out_once_after_an_smtp_outage(mailbox, settings, closed_port,
 
     assert len(mailbox.receive_messages()) == 1
     assert load_mail(mail_id).state == "sent"
+
+
+def test_visit_arrives_during_an_smtp_outage_and_its_mail_goes_out_once_afterwards(
+    admin, manager, field_user, mailbox, settings, closed_port, monkeypatch
+):
+    with monkeypatch.context() as patch:
+        patch.setattr(settings, "smtp_port", closed_port)
+        submit_bad_visit(field_user, publish_form(admin))
+        assert mailbox.receive_messages() == []
+        assert len(pull_records(manager, "visits")) == 1
+
+    skip_retry_delay()
+    deliver_due_mail()
+
+    assert [message["To"] for message in mailbox.receive_messages()] == [manager.email]
 
 
 def test_starttls_setting_never_falls_back_to_plain_text(mailbox, settings, monkeypatch):

@@ -12,6 +12,8 @@ import redis
 
 from tests.support.clients import PASSWORD
 from tests.support.concurrency import wait_until
+from tests.support.records import publish_form, submit_bad_visit
+from tests.support.replica import pull_records
 from tests.support.servers import LOOPBACK_HOST, REDIS_URL
 
 WORKER_ARGUMENTS = ("celery", "-A", "ronda.worker:celery_app", "worker", "--concurrency=1")
@@ -73,3 +75,18 @@ def test_without_redis_requests_succeed_and_the_schedule_sends_their_mail(
         wait_until(lambda: mailbox.messages)
 
     assert [message["To"] for message in mailbox.messages] == [body["email"]]
+
+
+def test_without_redis_a_visit_arrives_and_its_mail_goes_out_once_after_the_restart(
+    admin, manager, field_user, client_without_redis, mailbox
+):
+    for client in (field_user, manager):
+        client.base_url = client_without_redis.base_url
+        client.timeout = client_without_redis.timeout
+
+    submit_bad_visit(field_user, publish_form(admin))
+    assert len(pull_records(manager, "visits")) == 1
+    with run_python_module(*WORKER_ARGUMENTS, "--beat"):
+        wait_until(lambda: mailbox.messages)
+
+    assert [message["To"] for message in mailbox.receive_messages()] == [manager.email]
