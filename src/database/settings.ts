@@ -12,6 +12,7 @@ interface Settings {
   deviceId: string;
   /** The server epoch under which this phone's operations were acknowledged. */
   epoch: string;
+  isAppLockOn: boolean;
   /** When a sync last completed, by the device's clock. */
   lastSyncedAt: number;
   selectedCompanyId: string;

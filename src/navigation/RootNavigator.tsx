@@ -1,6 +1,7 @@
 import {Fragment, type ReactElement} from 'react';
 import {useReducedMotion} from 'react-native-reanimated';
 import {ScreenErrorBoundary} from '../components/ui';
+import {AppLockOverlay} from '../screens/appLock/AppLockOverlay';
 import {
   expiredSessionScreens,
   signedOutScreens,
@@ -34,28 +35,31 @@ export function RootNavigator(): ReactElement {
   const isMotionReduced = useReducedMotion();
 
   return (
-    <RootStack.Navigator
-      screenLayout={renderScreenLayout}
-      screenOptions={{
-        headerShown: false,
-        animation: isMotionReduced ? 'none' : 'default',
-      }}>
-      {session ? (
-        // A new navigationKey closes every screen of the previous company.
-        <RootStack.Group navigationKey={membership?.companyId ?? 'none'}>
-          {membership ? (
-            <RootStack.Screen name="Tabs" component={MainTabs} />
-          ) : (
-            <RootStack.Screen name="Welcome" component={WelcomeScreen} />
-          )}
-          {expiredSessionScreens}
-          {Object.entries(SCREEN_GROUPS).map(([name, group]) => (
-            <Fragment key={name}>{group}</Fragment>
-          ))}
-        </RootStack.Group>
-      ) : (
-        signedOutScreens
-      )}
-    </RootStack.Navigator>
+    <>
+      <RootStack.Navigator
+        screenLayout={renderScreenLayout}
+        screenOptions={{
+          headerShown: false,
+          animation: isMotionReduced ? 'none' : 'default',
+        }}>
+        {session ? (
+          // A new navigationKey closes every screen of the previous company.
+          <RootStack.Group navigationKey={membership?.companyId ?? 'none'}>
+            {membership ? (
+              <RootStack.Screen name="Tabs" component={MainTabs} />
+            ) : (
+              <RootStack.Screen name="Welcome" component={WelcomeScreen} />
+            )}
+            {expiredSessionScreens}
+            {Object.entries(SCREEN_GROUPS).map(([name, group]) => (
+              <Fragment key={name}>{group}</Fragment>
+            ))}
+          </RootStack.Group>
+        ) : (
+          signedOutScreens
+        )}
+      </RootStack.Navigator>
+      {session && <AppLockOverlay />}
+    </>
   );
 }

@@ -12,6 +12,7 @@ import {createMediaManager} from '../sync/media/mediaManager';
 import type {MediaManager} from '../sync/media/mediaManager';
 import {SyncEngine} from '../sync/SyncEngine';
 import type {Account, Language} from '../types';
+import {AppLock} from './AppLock';
 import {getHttpOptions} from './environment';
 import type {SessionEnvironment} from './environment';
 import type {StoredState} from './storedState';
@@ -35,6 +36,7 @@ export class Session implements WriteContext {
   readonly account: BehaviorSubject<Account>;
   readonly currentCompanyId: BehaviorSubject<string | null>;
   readonly api: Api;
+  readonly appLock: AppLock;
   readonly billing: Billing;
   readonly clock: Clock;
   readonly drafts: DraftStore;
@@ -58,6 +60,7 @@ export class Session implements WriteContext {
     this.userId = stored.account.user.id;
     this.api = api;
     this.clock = clock;
+    this.appLock = new AppLock(this, services, stored.isAppLockOn);
     this.billing = services.createBilling(api.http);
     this.drafts = new DraftStore(database);
     this.accountStore = new AccountStore(database, api, stored);
@@ -132,11 +135,13 @@ export class Session implements WriteContext {
     this.account.subscribe(() =>
       this.selectCompany(this.currentCompanyId.value),
     );
+    this.appLock.startWatching();
     this.media.start();
     this.sync.startSyncing();
   }
 
   async stopWork(): Promise<void> {
+    this.appLock.stopWatching();
     await Promise.all([this.sync.stopSyncing(), this.media.stop()]);
     this.queryClient.clear();
   }

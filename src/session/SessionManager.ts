@@ -48,7 +48,12 @@ export class SessionManager {
       const database = await this.getDatabase(credentials.userId);
       // On iOS the keychain outlives an uninstall, and the database does not.
       const account = await findSetting(database, 'account');
-      return account && this.openSession(database, credentials.token, account);
+      return (
+        account &&
+        this.startSession(
+          await this.createSession(database, credentials.token, account),
+        )
+      );
     });
 
   readonly signUp = async (request: SignUpRequest): Promise<Session> =>
@@ -104,11 +109,14 @@ export class SessionManager {
       }
       const database = await this.getDatabase(userId);
       await saveSetting(database, 'account', account);
-      return this.openSession(database, token, account);
+      const session = await this.createSession(database, token, account);
+      // The user has just given their password.
+      session.appLock.releaseLock();
+      return this.startSession(session);
     });
   }
 
-  private async openSession(
+  private async createSession(
     database: LocalDatabase,
     token: string,
     account: Account,
@@ -116,7 +124,10 @@ export class SessionManager {
     // A full disk must not keep the user from their work.
     await deleteTryOutDrafts(database).catch(console.warn);
     const storedState = await loadStoredState(database, account);
-    const session = new Session(this.environment, database, token, storedState);
+    return new Session(this.environment, database, token, storedState);
+  }
+
+  private startSession(session: Session): Session {
     session.startWork();
     this.session.next(session);
     return session;

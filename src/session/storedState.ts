@@ -7,6 +7,7 @@ import type {Account} from '../types';
 /** What a session needs from its database in order to open without a network. */
 export interface StoredState extends StoredAccount {
   deviceId: string;
+  isAppLockOn: boolean;
   lastSyncedAt: number | null;
   selectedCompanyId: string | null;
 }
@@ -28,6 +29,7 @@ export async function loadStoredState(
   return {
     account,
     deviceId: await loadDeviceId(database),
+    isAppLockOn: (await findSetting(database, 'isAppLockOn')) ?? false,
     lastSyncedAt: await findSetting(database, 'lastSyncedAt'),
     selectedCompanyId: await findSetting(database, 'selectedCompanyId'),
     unsentLanguage: await findSetting(database, 'unsentLanguage'),

@@ -1,3 +1,4 @@
+export {appLock} from './appLock';
 export {attachments} from './attachments';
 export {auth} from './auth';
 export {camera} from './camera';

@@ -20,6 +20,7 @@ import type {RootScreenProps} from '../../navigation/routes';
 import {useServices} from '../../services';
 import {useAccount, useSession} from '../../session/hooks';
 import {colors, sizes} from '../../theme';
+import {AppLockRow} from '../appLock/AppLockRow';
 import {SignOutDialog} from './components/SignOutDialog';
 
 export function SettingsScreen({
@@ -59,6 +60,7 @@ export function SettingsScreen({
 
         <SectionHeader title={t('settings.phone')} />
         <RowGroup>
+          <AppLockRow />
           <ListRow
             icon="cloudUpload"
             tone="amber"
