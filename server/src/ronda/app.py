@@ -16,6 +16,7 @@ from ronda.error_handlers import ERROR_RESPONSES, register_error_handlers
 from ronda.exports.router import router as exports_router
 from ronda.forms.router import router as forms_router
 from ronda.health import router as health_router
+from ronda.imports.router import router as imports_router
 from ronda.jobs.router import router as jobs_router
 from ronda.jobs.schemas import PDF_MEDIA_TYPE, WORKBOOK_MEDIA_TYPE
 from ronda.logs import RequestLogMiddleware, configure_logging
@@ -38,6 +39,7 @@ ROUTERS = (
     reports_router,
     exports_router,
     jobs_router,
+    imports_router,
 )
 
 # Starlette's defaults cover event streams and images.

@@ -17,6 +17,7 @@ from ronda.accounts.users import find_user
 from ronda.clock import get_current_time
 from ronda.database import open_transaction
 from ronda.errors import ApiError
+from ronda.imports.placeholders import claim_imported_visits
 from ronda.mail.outbox import enqueue_mail
 from ronda.rate_limits import RateLimit, count_action
 
@@ -92,4 +93,5 @@ def redeem_code(session: Session, *, email: str, purpose: CodePurpose, code: str
         raise InvalidCodeError
     user = session.get_one(User, user_id)
     user.email_verified_at = get_current_time()
+    claim_imported_visits(session, user=user)
     return user

@@ -1,0 +1,1 @@
+"""Imports of users, customers and past visits from .csv and .xlsx files."""
