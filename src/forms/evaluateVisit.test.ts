@@ -1,3 +1,4 @@
+import type {AnswerValue} from '../types';
 import {createEmptyContent} from './content';
 import {evaluateVisit} from './evaluateVisit';
 import {formatAnswer} from './formatAnswer';
@@ -8,32 +9,52 @@ import {
 } from './testing/buildForm';
 import ruleCases from './testing/ruleCases.json';
 
-function mapEntries(object = {}, mapValue) {
+interface RuleCase {
+  name: string;
+  /** By answer key, in which an instance is given by its number. */
+  answers: Record<string, AnswerValue>;
+  /** Instance numbers by step id. */
+  instances?: Record<string, number[]>;
+  /** The answer key of each photo. */
+  photos?: string[];
+  expected: Record<string, Record<string, unknown> | undefined>;
+}
+
+interface CaseForm {
+  name: string;
+  steps: StepOutline[];
+  cases: RuleCase[];
+}
+
+function mapEntries<Value, Result>(
+  object: Record<string, Value> = {},
+  mapValue: (value: Value, key: string) => Result,
+) {
   return Object.fromEntries(
     Object.entries(object).map(([key, value]) => [key, mapValue(value, key)]),
   );
 }
 
-function buildContent({answers, instances = {}, photos = []}) {
+function buildContent({answers, instances = {}, photos = []}: RuleCase) {
   return {
     ...createEmptyContent(),
     answers: mapEntries(answers, value => ({value})),
-    instances: Object.entries<number[]>(instances).flatMap(
-      ([stepId, numbers]) =>
-        numbers.map(number => ({id: String(number), stepId, number})),
+    instances: Object.entries(instances).flatMap(([stepId, numbers]) =>
+      numbers.map(number => ({id: String(number), stepId, number})),
     ),
     photos: photos.map(key => buildAnswerPhoto(key)),
   };
 }
 
-describe.each(ruleCases)('$name', ({steps, cases}) => {
-  it.each(cases)('$name', ({expected, ...input}) => {
-    const definition = buildForm(steps as StepOutline[]);
+describe.each(ruleCases as unknown as CaseForm[])('$name', ({steps, cases}) => {
+  it.each(cases)('$name', ruleCase => {
+    const {expected} = ruleCase;
+    const definition = buildForm(steps);
 
-    const evaluation = evaluateVisit(definition, buildContent(input));
+    const evaluation = evaluateVisit(definition, buildContent(ruleCase));
 
     const {answers} = evaluation;
-    const actual = {
+    const actual: Record<string, unknown> = {
       visibleSteps: evaluation.steps.map(({step}) => step.id),
       visible: [...answers.keys()],
       values: mapEntries(expected.values, (_, key) => answers.get(key)?.value),

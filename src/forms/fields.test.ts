@@ -1,5 +1,5 @@
 import {isDefinitionSupported} from './fields';
-import {buildForm} from './testing/buildForm';
+import {buildForm, type FieldOutline} from './testing/buildForm';
 
 it.each([
   [{type: 'passFail'}, true],
@@ -10,7 +10,7 @@ it.each([
   ],
 ])('reports support for %j as %s', (field, expected) => {
   const definition = buildForm([
-    {id: 'main', fields: [{id: 'item', ...field}]},
+    {id: 'main', fields: [{id: 'item', ...field} as FieldOutline]},
   ]);
 
   expect(isDefinitionSupported(definition)).toBe(expected);

@@ -8,7 +8,7 @@ import {
 } from './instances';
 import {buildAnswerPhoto, buildForm, ROOM_REPEAT} from './testing/buildForm';
 
-const [step] = buildForm([
+const step = buildForm([
   {
     id: 'items',
     repeat: ROOM_REPEAT,
@@ -17,7 +17,7 @@ const [step] = buildForm([
       {id: 'defect', type: 'text'},
     ],
   },
-]).steps;
+]).steps[0]!;
 
 function buildContentWithOneItem() {
   return {

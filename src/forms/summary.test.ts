@@ -51,7 +51,7 @@ it("prefers an instance's own answer for a role", () => {
 });
 
 it('titles an instance with its number, and its name once it has one', () => {
-  const titles = evaluation.steps[1].sections.map(section =>
+  const titles = evaluation.steps[1]!.sections.map(section =>
     formatInstanceTitle(section, 'es'),
   );
 

@@ -7,11 +7,7 @@ export const runner = {
   passRemaining: 'Pass the rest',
   passedRemaining_one: '1 question passed',
   passedRemaining_other: '{{count}} questions passed',
-  missingDraft: {
-    header: 'Visit',
-    title: 'This draft is no longer here',
-    message: 'It was already submitted or discarded.',
-  },
+  title: 'Visit',
   status: {
     notSaved: 'Not saved',
     notSavedMessage:
@@ -125,6 +121,7 @@ export const runner = {
     failedTitle: 'Saved, but not sent',
     failedMessage:
       'The office hasn’t been told yet. Your visit is safe on this phone.',
+    viewVisit: 'View visit',
     seeWhy: 'See why',
     urgent: 'If this can’t wait, call the office.',
     followUps: 'Added to the follow-up list.',

@@ -10,11 +10,7 @@ export const runner: Translation<typeof english> = {
   passRemaining: 'El resto cumple',
   passedRemaining_one: '1 pregunta cumple',
   passedRemaining_other: '{{count}} preguntas cumplen',
-  missingDraft: {
-    header: 'Visita',
-    title: 'Este borrador ya no está aquí',
-    message: 'Ya se envió o se descartó.',
-  },
+  title: 'Visita',
   status: {
     notSaved: 'Sin guardar',
     notSavedMessage:
@@ -132,6 +128,7 @@ export const runner: Translation<typeof english> = {
     failedTitle: 'Guardada, pero sin enviar',
     failedMessage:
       'La oficina aún no la ha recibido. Su visita está segura en este teléfono.',
+    viewVisit: 'Ver visita',
     seeWhy: 'Ver por qué',
     urgent: 'Si esto no puede esperar, llame a la oficina.',
     followUps: 'Ya está en la lista de seguimientos.',

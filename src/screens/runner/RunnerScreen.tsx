@@ -1,12 +1,6 @@
 import {type ReactElement, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  EmptyState,
-  ListSkeleton,
-  Screen,
-  ScreenHeader,
-  ScreenScrollView,
-} from '../../components/ui';
+import {MissingRecordScreen} from '../../components/lists/MissingRecordScreen';
 import {useDraft} from '../../hooks/useDraft';
 import {useRetainedValue} from '../../hooks/useRetainedValue';
 import type {RootScreenProps} from '../../navigation/routes';
@@ -36,22 +30,9 @@ export function RunnerScreen({route}: RootScreenProps<'Runner'>): ReactElement {
     );
   }
   return (
-    <Screen
-      header={
-        <ScreenHeader title={t('runner.missingDraft.header')} leading="close" />
-      }>
-      <ScreenScrollView>
-        {storedDraft === undefined ? (
-          <ListSkeleton />
-        ) : (
-          <EmptyState
-            icon="clipboardList"
-            tone="gray"
-            title={t('runner.missingDraft.title')}
-            message={t('runner.missingDraft.message')}
-          />
-        )}
-      </ScreenScrollView>
-    </Screen>
+    <MissingRecordScreen
+      title={t('runner.title')}
+      isLoading={storedDraft === undefined}
+    />
   );
 }

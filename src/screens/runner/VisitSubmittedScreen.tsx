@@ -20,6 +20,11 @@ export function VisitSubmittedScreen({
       footer={
         <DoubleTapGuard resetKey={visitId}>
           <Button
+            variant="secondary"
+            label={t('runner.submitted.viewVisit')}
+            onPress={() => navigation.replace('VisitDetail', {visitId})}
+          />
+          <Button
             isFlexible
             label={t('common.done')}
             onPress={navigation.goBack}

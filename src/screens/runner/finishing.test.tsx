@@ -1,6 +1,7 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {startEditDraft, startTryOutDraft} from '../../database/drafts/writes';
 import {buildForm} from '../../forms/testing/buildForm';
+import type {LocationResult} from '../../services';
 import {pressButton} from '../../testing/interactions';
 import {addShot, holdNextCall} from '../../testing/photos';
 import {
@@ -12,8 +13,10 @@ import {
 import {
   createTestSession,
   listQueuedOperations,
+  type TestSession,
 } from '../../testing/testSession';
 import {createSessionWithForm} from '../../testing/visits';
+import type {VisitSubmitPayload} from '../../types';
 import {
   chooseAnswer,
   getInput,
@@ -28,10 +31,13 @@ const definition = buildForm([
   {id: 'Ladders', fields: [{id: 'Footing', ...REQUIRED_CHECK}]},
   {id: 'Cleanup', fields: [{id: 'Remarks', type: 'text'}]},
 ]);
-const NO_FIX = {status: 'unavailable', fix: null};
+const NO_FIX = {status: 'unavailable', fix: null} as const;
 
 /** Opens Review on a visit whose first attempts at a location give `locationResults`. */
-async function renderReview(values, locationResults = []) {
+async function renderReview(
+  values: Record<string, string>,
+  locationResults: LocationResult[] = [],
+) {
   const phone = await createSessionWithForm({definition});
   locationResults.forEach(result =>
     phone.services.location.getFreshFix.mockResolvedValueOnce(result),
@@ -45,14 +51,14 @@ async function renderReview(values, locationResults = []) {
   return {...phone, draftId};
 }
 
-async function waitForSubmission({session}) {
+async function waitForSubmission({session}: TestSession) {
   await screen.findByText('Saved on this phone');
   const operations = await listQueuedOperations(session);
   expect(operations).toHaveLength(1);
-  return operations[0].payload;
+  return operations[0]!.payload as VisitSubmitPayload;
 }
 
-function waitForDraftDeletion({session}, draftId) {
+function waitForDraftDeletion({session}: TestSession, draftId: string) {
   return waitFor(async () =>
     expect(await session.drafts.findDraft(draftId)).toBeNull(),
   );
@@ -91,6 +97,16 @@ describe('a new visit', () => {
     await act(() => phone.services.device.setOnline(true));
 
     expect(await screen.findByText('Visit sent')).toBeVisible();
+  });
+
+  it('opens the submitted visit from the confirmation', async () => {
+    const phone = await renderReview({Footing: 'pass', Remarks: 'Swept'});
+    await pressAction('Submit');
+    await waitForSubmission(phone);
+
+    await pressAction('View visit');
+
+    expect(await screen.findByText('Swept')).toBeVisible();
   });
 
   it('queues one visit on a double tap of Submit', async () => {
@@ -197,7 +213,7 @@ describe('the location', () => {
   });
 
   it('is left empty when permission is denied', async () => {
-    const denial = {status: 'denied', fix: null};
+    const denial = {status: 'denied', fix: null} as const;
     const phone = await renderReview({Footing: 'pass'}, [
       denial,
       denial,
@@ -214,7 +230,7 @@ describe('the location', () => {
 });
 
 describe('an edit', () => {
-  async function renderEdit(values) {
+  async function renderEdit(values: Record<string, string>) {
     const phone = await createSessionWithForm({definition});
     const visit = buildVisit(phone.formVersion, {
       content: buildContent(values),
@@ -225,7 +241,7 @@ describe('an edit', () => {
     return {...phone, draftId};
   }
 
-  async function changeRemarks(text) {
+  async function changeRemarks(text: string) {
     await pressButton(/Cleanup/);
     await fireEvent.changeText(getInput('Remarks'), text);
   }

@@ -76,7 +76,9 @@ export function getInput(label: string) {
 
 export function pressSystemBack() {
   const [, handleBackPress] = addBackListener.mock.lastCall!;
-  return act(() => void handleBackPress());
+  return act(
+    () => void handleBackPress({type: 'hardwareBackPress', timeStamp: 0}),
+  );
 }
 
 /** Returns the ids of the fields that render during `action`. Each render reads its help text. */

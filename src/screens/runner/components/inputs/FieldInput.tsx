@@ -5,6 +5,7 @@ import {useLanguage} from '../../../../i18n';
 import {useQuestionError} from '../../hooks/useQuestionError';
 import type {Question} from '../../questions';
 import {QuestionPhotos} from '../questions/QuestionPhotos';
+import {AttachmentInput} from './AttachmentInput';
 import {BinaryInput} from './BinaryInput';
 import {CalculatedValue} from './CalculatedValue';
 import {ChoiceInput} from './ChoiceInput';
@@ -18,7 +19,7 @@ interface Props {
 }
 
 /** Renders the control of any field type. */
-export function FieldInput({question}: Props): ReactElement | null {
+export function FieldInput({question}: Props): ReactElement {
   const {field} = question;
   const frame = {
     label: getLabel(field, useLanguage()),
@@ -52,7 +53,7 @@ export function FieldInput({question}: Props): ReactElement | null {
           <QuestionPhotos question={question} />
         </FieldFrame>
       );
-    default:
-      return null;
+    case 'attachment':
+      return <AttachmentInput {...inputProps} />;
   }
 }

@@ -5,19 +5,15 @@ import {StyleSheet} from 'react-native';
 import {useCaptureCount} from '../../../../components/photos/useCaptures';
 import {
   Button,
-  Card,
   Heading,
-  LabeledValues,
   ListRow,
   Row,
   RowGroup,
   ScreenScrollView,
   SectionHeader,
 } from '../../../../components/ui';
+import {VisitTotals} from '../../../../components/visits/VisitTotals';
 import type {VisitDraft} from '../../../../database/drafts/table';
-import {formatAnswer} from '../../../../forms/formatAnswer';
-import {getLabel} from '../../../../forms/labels';
-import {useLanguage} from '../../../../i18n';
 import type {DraftLocation} from '../../hooks/useDraftLocation';
 import type {PageNavigation} from '../../hooks/usePageNavigation';
 import type {DraftProgress} from '../../progress';
@@ -46,20 +42,10 @@ export function ReviewPage({
   onDiscard,
 }: Props): ReactElement {
   const {t} = useTranslation();
-  const language = useLanguage();
   const navigation = useNavigation();
   const {evaluation, steps, remainingCount} = progress;
   const isNewVisit = draft.purpose === 'visit';
   const photoCount = draft.content.photos.length + useCaptureCount(draft.id);
-  const totals = Array.from(evaluation.answers.values())
-    .filter(
-      ({field, instance, value}) =>
-        field.type === 'calculated' && !instance && value !== null,
-    )
-    .map(answer => ({
-      label: getLabel(answer.field, language),
-      value: formatAnswer(answer, language),
-    }));
   const detailRows = [
     hasCustomerDetails(draft) && (
       <CustomerRow
@@ -101,14 +87,7 @@ export function ReviewPage({
         />
       </Row>
       <FlaggedAnswers steps={steps} pages={pages} />
-      {totals.length > 0 && (
-        <>
-          <SectionHeader title={t('runner.review.totals')} />
-          <Card>
-            <LabeledValues isLarge items={totals} />
-          </Card>
-        </>
-      )}
+      <VisitTotals evaluation={evaluation} />
       <ReviewSection title={t('runner.review.details')} rows={detailRows} />
       <SectionHeader title={t('runner.review.steps')} />
       <RowGroup role="group" aria-label={t('runner.review.steps')}>
