@@ -142,6 +142,17 @@ def test_attachment_is_read_from_the_media_store(mailbox):
     assert (attachment.get_filename(), attachment.get_content()) == ("Peña.pdf", b"%PDF-1.7 report")
 
 
+def test_mail_whose_attachment_is_missing_is_not_retried(mailbox):
+    attachment = MailAttachment(
+        storage_key="reports/missing", file_name="report.pdf", content_type="application/pdf"
+    )
+    mail_id = queue_mail(attachment=attachment)
+
+    mailbox.receive_messages()
+
+    assert load_mail(mail_id).state == "refused"
+
+
 def test_failing_mail_does_not_block_later_mail(mailbox):
     attachment = MailAttachment(
         storage_key="reports/missing", file_name="report.pdf", content_type="application/pdf"

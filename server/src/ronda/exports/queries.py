@@ -145,7 +145,7 @@ def stream_visits(
     statement = _SELECT_VISITS.where(condition).execution_options(yield_per=BATCH_SIZE)
     with connection.execute(statement) as result:
         for partition in result.partitions():
-            visits = [VisitRow(*row) for row in partition]
+            visits = [VisitRow._make(row) for row in partition]
             follow_ups = defaultdict(list)
             visit_ids = cast([visit.id for visit in visits], ARRAY(Uuid(as_uuid=False)))
             for visit_id, *values in connection.execute(

@@ -13,6 +13,10 @@ from ronda.schemas import Language
 MAX_COLUMN_COUNT = 6
 MAX_HEADING_LENGTH = 36
 MAX_CELL_LENGTH = 200
+# The instance's title takes the remaining width.
+COLUMNS_WIDTH_PERCENT = 80
+
+_RELATIVE_WIDTHS = {"text": 2.2, "multipleChoice": 2, "date": 1.5, "choice": 1.3, "calculated": 1.2}
 
 
 @dataclass(frozen=True, slots=True)
@@ -30,6 +34,10 @@ class RepeatTable:
     totals: dict[str, EvaluatedAnswer]
     """By the field id of a column."""
 
+    def get_width_percent(self, field: FormField) -> float:
+        widths = {column.id: _RELATIVE_WIDTHS.get(column.type, 1) for column in self.columns}
+        return COLUMNS_WIDTH_PERCENT * widths[field.id] / sum(widths.values())
+
 
 def build_repeat_table(
     step: EvaluatedStep, content: PublicContent, language: Language
@@ -46,6 +54,14 @@ def build_repeat_table(
         and (field.id in summed_ids or len(answers_by_field_id[field.id]) * 2 > len(step.sections))
     ]
     columns = _limit_columns(candidates, summed_ids)
+    checks = [
+        field
+        for field in step.step.fields
+        if field.type == "passFail" and answers_by_field_id[field.id]
+    ]
+    # A checklist is not split between columns and details.
+    if any(field not in columns for field in checks):
+        columns = [field for field in columns if field not in checks]
     return RepeatTable(
         columns=columns,
         rows=[_build_row(section, columns, content) for section in step.sections],

@@ -22,6 +22,7 @@ REPORT_TEXTS = TextCatalog(
         "followUps": ("Follow-ups", "Seguimientos"),
         "itemCount.one": ("1 item", "1 pendiente"),
         "itemCount.other": ("{count} items", "{count} pendientes"),
+        "atVisit": ("at the visit", "en la visita"),
         "open": ("Open", "Abierto"),
         "in_progress": ("In progress", "En proceso"),
         "closed": ("Closed", "Cerrado"),
