@@ -15,8 +15,8 @@ export const visits = {
   },
   summary: {
     author: 'By',
-    passed: 'Passed',
-    passCount: '{{passCount}} of {{totalCount}}',
+    date: 'Date',
+    passCount: '{{passCount}} of {{totalCount}} passed',
     started: 'Started',
     submitted: 'Submitted',
     received: 'Received',
@@ -41,7 +41,6 @@ export const visits = {
     notAnswered: 'Not answered',
     nothingAnswered: 'Nothing was entered.',
     officeOnly: 'Office only',
-    passCount: '{{passCount}} of {{totalCount}} passed',
     expandAll: 'Open all',
     collapseAll: 'Close all',
   },

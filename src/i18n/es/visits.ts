@@ -18,8 +18,8 @@ export const visits: Translation<typeof english> = {
   },
   summary: {
     author: 'Hecha por',
-    passed: 'Cumplen',
-    passCount: '{{passCount}} de {{totalCount}}',
+    date: 'Fecha',
+    passCount: 'Cumplen {{passCount}} de {{totalCount}}',
     started: 'Iniciada',
     submitted: 'Terminada',
     received: 'Recibida',
@@ -44,7 +44,6 @@ export const visits: Translation<typeof english> = {
     notAnswered: 'Sin responder',
     nothingAnswered: 'No se anotó nada.',
     officeOnly: 'Solo para la oficina',
-    passCount: 'Cumplen {{passCount}} de {{totalCount}}',
     expandAll: 'Abrir todo',
     collapseAll: 'Cerrar todo',
   },

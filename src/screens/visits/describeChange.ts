@@ -2,7 +2,7 @@ import type {TFunction} from 'i18next';
 import {parseAnswerKey} from '../../forms/answerKeys';
 import {formatAnswer} from '../../forms/formatAnswer';
 import {joinLabels} from '../../forms/labels';
-import type {Language, VisitChange} from '../../types';
+import type {Language, RevisionEntry, VisitChange} from '../../types';
 import type {QuestionTitles} from './questionTitles';
 
 const HEADER_LABELS = {
@@ -20,8 +20,7 @@ export interface ChangeContext {
   referenceNames: Record<string, string>;
 }
 
-/** Names what `change` sets. Pass the side of an entry that has a value. */
-export function describeTarget(
+function describeTarget(
   change: VisitChange,
   {t, titles}: ChangeContext,
 ): string {
@@ -42,6 +41,27 @@ export function describeTarget(
     case 'attachment':
       return t('visits.history.file');
   }
+}
+
+/** Names what `entry` changed, and says so when that was added or removed. */
+export function describeEntry(
+  {before, after, isApplied}: RevisionEntry,
+  context: ChangeContext,
+): string {
+  const {t} = context;
+  const isAdded = before.value === null;
+  const isRemoved = after.value === null;
+  const target = describeTarget(isRemoved ? before : after, context);
+  if (!isApplied || !(isAdded || isRemoved)) {
+    return target;
+  }
+  if (after.kind === 'header' && after.key === 'voidReason') {
+    return t(isAdded ? 'visits.void.voided' : 'visits.void.restored');
+  }
+  return joinLabels(
+    target,
+    t(isAdded ? 'visits.history.added' : 'visits.history.removed'),
+  );
 }
 
 /** Returns the value that `change` sets as text; an empty string when it is blank. */

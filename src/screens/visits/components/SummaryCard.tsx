@@ -18,7 +18,8 @@ interface Props {
 
 export function SummaryCard({view}: Props): ReactElement {
   const {t} = useTranslation();
-  const {formatDateTime, formatTime, toCalendarDate} = useFormatters();
+  const {formatDateTime, formatShortDate, formatTime, toCalendarDate} =
+    useFormatters();
   const {visit, evaluation, site} = view;
   const {record, syncState} = visit;
   const getMemberName = useMemberName(visit.companyId);
@@ -30,22 +31,14 @@ export function SummaryCard({view}: Props): ReactElement {
   }
 
   const passResults = countPassResults(evaluation);
+  const receivedAt = getServerRecord(visit)?.receivedAt;
   const facts = [
     {label: t('visits.summary.author'), value: getMemberName(visit.userId)},
-    {label: t('common.workOrder'), value: visit.workOrder ?? ''},
-    {
-      label: t('visits.summary.passed'),
-      value:
-        passResults.totalCount > 0
-          ? t('visits.summary.passCount', passResults)
-          : '',
-    },
-  ].filter(({value}) => value !== '');
-  const receivedAt = getServerRecord(visit)?.receivedAt;
-  const times = [
+    {label: t('visits.summary.date'), value: formatShortDate(record.startedAt)},
+    {label: t('common.workOrder'), value: visit.workOrder ?? '—'},
     {
       label: t('visits.summary.started'),
-      value: formatDateTime(record.startedAt),
+      value: formatTime(record.startedAt),
     },
     {
       label: t('visits.summary.submitted'),
@@ -72,6 +65,9 @@ export function SummaryCard({view}: Props): ReactElement {
           receivedMediaIds={record.receivedMediaIds}
         />
         <VisitResultPill visit={visit} evaluation={evaluation} />
+        {passResults.totalCount > 0 && (
+          <Pill label={t('visits.summary.passCount', passResults)} />
+        )}
         {record.revision > 1 && (
           <Pill
             label={t('visits.history.revision', {revision: record.revision})}
@@ -79,7 +75,6 @@ export function SummaryCard({view}: Props): ReactElement {
         )}
       </Row>
       <LabeledValues items={facts} />
-      <LabeledValues items={times} />
       <LocationMap visit={record} site={site?.record} />
       {record.flags.map(flag => (
         <WarningLine key={flag} message={t(`visits.flags.${flag}`)} />

@@ -1,5 +1,7 @@
-import type {ReactElement} from 'react';
+import type {FlashListRef} from '@shopify/flash-list';
+import {type ReactElement, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useReducedMotion} from 'react-native-reanimated';
 import {PhotoGrid} from '../../../components/photos/PhotoGrid';
 import {
   ChipTabs,
@@ -12,6 +14,7 @@ import {
 import {getFormTitle, joinLabels} from '../../../forms/labels';
 import {useSyncRefresh} from '../../../hooks/useSyncRefresh';
 import {useLanguage} from '../../../i18n';
+import {sizes, spacing} from '../../../theme';
 import type {VisitTab} from '../routes';
 import {useVisitActions} from '../useVisitActions';
 import type {VisitView} from '../visitView';
@@ -22,6 +25,8 @@ import {SummaryCard} from './SummaryCard';
 import {VisitFooter} from './VisitFooter';
 import {VisitMenu} from './VisitMenu';
 import {VisitNotices} from './VisitNotices';
+
+const TAB_ROW_HEIGHT = sizes.touch + spacing.md;
 
 interface Props {
   view: VisitView;
@@ -34,6 +39,8 @@ export function VisitDetail({view, tab, onSelectTab}: Props): ReactElement {
   const {visit, definition, customer, site} = view;
   const {content, receivedMediaIds} = visit.record;
   const title = getFormTitle(definition, useLanguage());
+  const listRef = useRef<FlashListRef<ReactElement>>(null);
+  const isMotionReduced = useReducedMotion();
   const refreshProps = useSyncRefresh();
   const actions = useVisitActions(visit);
   const answerBlocks = useAnswerBlocks(view);
@@ -43,19 +50,24 @@ export function VisitDetail({view, tab, onSelectTab}: Props): ReactElement {
     return {value, label: count > 0 ? `${label} ${count}` : label};
   }
 
-  const blocksByTab: Record<VisitTab, ReactElement[]> = {
-    answers: answerBlocks,
-    photos: [
+  /** On a small phone the summary alone fills the screen. */
+  function scrollToTabs(): void {
+    listRef.current?.scrollToOffset({
+      offset: listRef.current.getFirstItemOffset() - TAB_ROW_HEIGHT,
+      animated: !isMotionReduced,
+    });
+  }
+
+  const panels = {
+    photos:
       content.photos.length > 0 ? (
         <PhotoGrid
-          key="photos"
           title={title}
           photos={content.photos}
           receivedMediaIds={receivedMediaIds}
         />
       ) : (
         <EmptyState
-          key="photos"
           icon="images"
           tone="gray"
           title={t('visits.photos.emptyTitle')}
@@ -64,10 +76,17 @@ export function VisitDetail({view, tab, onSelectTab}: Props): ReactElement {
           }
         />
       ),
-    ],
-    files: [<FileList key="files" view={view} actions={actions} />],
-    history: [<VisitHistory key="history" view={view} />],
+    files: <FileList view={view} actions={actions} />,
+    history: <VisitHistory view={view} />,
   };
+  const blocks =
+    tab === 'answers'
+      ? answerBlocks
+      : [
+          <TabPanel key={tab} onFirstLayout={scrollToTabs}>
+            {panels[tab]}
+          </TabPanel>,
+        ];
 
   return (
     <Screen
@@ -87,7 +106,8 @@ export function VisitDetail({view, tab, onSelectTab}: Props): ReactElement {
       footer={<VisitFooter view={view} canEdit={actions.canEdit} />}>
       <List
         {...refreshProps}
-        items={blocksByTab[tab]}
+        ref={listRef}
+        items={blocks}
         renderItem={({item}) => item}
         keyExtractor={block => String(block.key)}
         // By default the list would scroll to keep a new notice out of view.

@@ -7,9 +7,11 @@ import {
   MenuSheet,
   useDisclosure,
 } from '../../../components/ui';
+import {observeFollowUpCount} from '../../../database/followUps/queries';
 import {getFormTitle} from '../../../forms/labels';
+import {useLiveQuery} from '../../../hooks/useLiveQuery';
 import {useLanguage} from '../../../i18n';
-import {usePermission} from '../../../session/hooks';
+import {useCurrentCompanyId, usePermission} from '../../../session/hooks';
 import type {VisitActions} from '../useVisitActions';
 import type {VisitView} from '../visitView';
 import {VoidSheet} from './VoidSheet';
@@ -27,7 +29,10 @@ export function VisitMenu({view, actions, onAttach}: Props): ReactElement {
   const navigation = useNavigation();
   const {visit, definition, customer} = view;
   const canSendReports = usePermission('sendReports', visit.companyId);
-  const canViewFollowUps = usePermission('viewFollowUps', visit.companyId);
+  const followUpCount = useLiveQuery(observeFollowUpCount, {
+    companyId: useCurrentCompanyId(),
+    visitId: visit.id,
+  });
   const menu = useDisclosure();
   const voidSheet = useDisclosure();
 
@@ -47,13 +52,11 @@ export function VisitMenu({view, actions, onAttach}: Props): ReactElement {
         actions.attachPdf();
       },
     },
-    canViewFollowUps &&
-      visit.hasBadResult &&
-      !visit.isVoid && {
-        icon: 'flag',
-        label: t('visits.actions.openFollowUps'),
-        onPress: () => navigation.navigate('FollowUpList', {visitId: visit.id}),
-      },
+    Boolean(followUpCount) && {
+      icon: 'flag',
+      label: t('visits.actions.openFollowUps'),
+      onPress: () => navigation.navigate('FollowUpList', {visitId: visit.id}),
+    },
     customer !== null && {
       icon: 'users',
       label: t('visits.actions.openCustomer'),

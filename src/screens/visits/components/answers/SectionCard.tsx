@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Accordion, Column, Divider, Text} from '../../../../components/ui';
 import type {EvaluatedSection} from '../../../../forms/evaluationTypes';
+import {formatAnswer} from '../../../../forms/formatAnswer';
 import {getLabel, joinLabels} from '../../../../forms/labels';
 import {formatInstanceTitle} from '../../../../forms/summary';
 import {useLanguage} from '../../../../i18n';
@@ -34,6 +35,9 @@ export function SectionCard({
   const photoCount = answers.flatMap(
     ({key}) => photosByKey.get(key) ?? [],
   ).length;
+  // A collapsed room still shows its area.
+  const result =
+    section.instance && answers.find(({field}) => field.type === 'calculated');
 
   return (
     <Accordion
@@ -43,6 +47,7 @@ export function SectionCard({
         getLabel(section.step, language)
       }
       subtitle={joinLabels(
+        result && formatAnswer(result, language),
         badCount > 0 && t('runner.badResults', {count: badCount}),
         photoCount > 0 && t('runner.review.photos', {count: photoCount}),
       )}>

@@ -1,11 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Column, Text} from '../../../../components/ui';
-import {joinLabels} from '../../../../forms/labels';
 import type {RevisionEntry, VisitChange} from '../../../../types';
 import {
   type ChangeContext,
-  describeTarget,
+  describeEntry,
   describeValue,
 } from '../../describeChange';
 import {WarningLine} from '../WarningLine';
@@ -27,7 +26,6 @@ export function ChangeEntry({
 }: Props): ReactElement {
   const {t} = useTranslation();
   const {before, after, isApplied} = entry;
-  const target = describeTarget(after.value === null ? before : after, context);
 
   function renderValue(change: VisitChange, status: ValueStatus): ReactElement {
     return (
@@ -40,27 +38,21 @@ export function ChangeEntry({
     );
   }
 
-  if (conflictMessage) {
-    return (
-      <Column gap="sm">
-        <Text variant="caption">{target}</Text>
-        {renderValue(isApplied ? before : after, 'lost')}
-        {renderValue(isApplied ? after : before, 'kept')}
-        <WarningLine message={conflictMessage} />
-      </Column>
-    );
-  }
   return (
     <Column gap="sm">
-      <Text variant="caption">
-        {joinLabels(
-          target,
-          before.value === null && t('visits.history.added'),
-          after.value === null && t('visits.history.removed'),
-        )}
-      </Text>
-      {before.value !== null && renderValue(before, 'old')}
-      {after.value !== null && renderValue(after, 'new')}
+      <Text variant="caption">{describeEntry(entry, context)}</Text>
+      {conflictMessage ? (
+        <>
+          {renderValue(isApplied ? before : after, 'lost')}
+          {renderValue(isApplied ? after : before, 'kept')}
+          <WarningLine message={conflictMessage} />
+        </>
+      ) : (
+        <>
+          {before.value !== null && renderValue(before, 'old')}
+          {after.value !== null && renderValue(after, 'new')}
+        </>
+      )}
     </Column>
   );
 }

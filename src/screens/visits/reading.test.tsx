@@ -1,0 +1,365 @@
+import {act, screen, waitFor} from '@testing-library/react-native';
+import {v4 as createUuid} from 'uuid';
+import {
+  buildAnswerPhoto,
+  buildForm,
+  ROOM_REPEAT,
+} from '../../forms/testing/buildForm';
+import {pressButton, pressRole} from '../../testing/interactions';
+import {
+  buildContent,
+  buildCustomer,
+  buildFollowUp,
+  buildSite,
+  buildVisit,
+  USER_ID,
+} from '../../testing/records';
+import {renderApp} from '../../testing/renderApp';
+import {createSessionWithForm} from '../../testing/visits';
+import {
+  buildEntry,
+  createSessionWithVisit,
+  findGroup,
+  MANAGER_ID,
+  renderVisit,
+} from './testing/renderVisit';
+
+const FAILED_VISIT = {
+  badResultCount: 1,
+  content: {
+    ...buildContent(),
+    answers: {guardrails: {value: 'fail', note: 'East rail is loose'}},
+  },
+};
+
+const ROOMS_FORM = buildForm([
+  {id: 'Rooms', repeat: ROOM_REPEAT, fields: [{id: 'Outlets', type: 'number'}]},
+  {
+    id: 'Summary',
+    fields: [
+      {
+        id: 'AllOutlets',
+        type: 'calculated',
+        calculation: {
+          operator: 'repeatSum',
+          operands: ['Outlets'],
+          stepId: 'Rooms',
+        },
+      },
+    ],
+  },
+]);
+
+function buildRooms(roomCount: number) {
+  const instances = Array.from({length: roomCount}, (_, index) => ({
+    id: createUuid(),
+    stepId: 'Rooms',
+    number: index + 1,
+  }));
+  const values = Object.fromEntries(
+    instances.map(({id}) => [`Outlets:${id}`, 3]),
+  );
+  return {...buildContent(values), instances};
+}
+
+describe('the Visits tab', () => {
+  it('lists a voided visit, marked as voided', async () => {
+    await renderApp(await createSessionWithVisit({voidReason: 'Logged twice'}));
+
+    await pressRole('tab', 'Visits');
+
+    expect(await screen.findByText('Voided')).toBeOnTheScreen();
+  });
+
+  it('narrows the list to visits with bad results', async () => {
+    const phone = await createSessionWithVisit({
+      ...FAILED_VISIT,
+      workOrder: 'WO-1',
+    });
+    await phone.receiveChanges({
+      visits: [buildVisit(phone.formVersion, {workOrder: 'WO-2'})],
+    });
+    await renderApp(phone);
+    await pressRole('tab', 'Visits');
+    await screen.findByText('WO-2');
+
+    await pressRole('checkbox', 'Bad results');
+
+    await waitFor(() => expect(screen.queryByText('WO-2')).toBeNull());
+    expect(screen.getByText('WO-1')).toBeOnTheScreen();
+  });
+});
+
+describe('the summary', () => {
+  it('shows the three times in the time zone of the company', async () => {
+    await renderVisit({
+      startedAt: '2026-03-02T15:31:00Z',
+      submittedAt: '2026-03-02T15:52:00Z',
+      receivedAt: '2026-03-03T16:20:00Z',
+    });
+
+    expect(screen.getByText(/^Mar 2/)).toBeOnTheScreen();
+    expect(screen.getByText(/^9:31/)).toBeOnTheScreen();
+    expect(screen.getByText(/^9:52/)).toBeOnTheScreen();
+    expect(screen.getByText(/Mar 3.*10:20/)).toBeOnTheScreen();
+  });
+
+  it('shows the accuracy of the pin and its distance from the site', async () => {
+    const site = buildSite(buildCustomer(), {lat: 30.2682, lng: -97.7431});
+
+    await renderVisit(
+      {lat: 30.2672, lng: -97.7431, gpsAccuracyM: 5, siteId: site.id},
+      {records: {sites: [site]}},
+    );
+
+    expect(screen.getByText('±16 ft')).toBeOnTheScreen();
+    expect(screen.getByText('365 ft from the site')).toBeOnTheScreen();
+  });
+
+  it('says that a visit without coordinates has no location', async () => {
+    await renderVisit({lat: null, lng: null});
+
+    expect(screen.getByText('No location')).toBeOnTheScreen();
+  });
+
+  it('explains each flag', async () => {
+    await renderVisit({flags: ['incomplete', 'archivedForm']});
+
+    expect(screen.getByText(/required answers are missing/)).toBeOnTheScreen();
+    expect(screen.getByText(/its form was archived/)).toBeOnTheScreen();
+  });
+
+  it('shows no receive time for a visit that is waiting to send', async () => {
+    const phone = await createSessionWithForm();
+
+    await renderApp(phone, 'VisitDetail', {visitId: await phone.submitVisit()});
+
+    expect(await screen.findByText('Not yet')).toBeOnTheScreen();
+    expect(screen.getByText('Waiting to send')).toBeOnTheScreen();
+  });
+
+  it('shows why the server refused the visit, with the remedy', async () => {
+    const phone = await createSessionWithForm();
+    const visitId = await phone.submitVisit();
+    phone.server.getOperationError = () => 'subscriptionRequired';
+    await phone.syncNow();
+
+    await renderApp(phone, 'VisitDetail', {visitId});
+
+    expect(
+      await screen.findByText(/Your subscription had ended/),
+    ).toBeOnTheScreen();
+    expect(screen.getByRole('button', {name: 'Renew'})).toBeOnTheScreen();
+  });
+});
+
+describe('the answers', () => {
+  it('start with the bad results and their notes', async () => {
+    await renderVisit(FAILED_VISIT);
+
+    const [firstHeading] = screen.getAllByText(/^(Bad results|All answers)$/);
+
+    expect(firstHeading).toHaveTextContent('Bad results');
+    expect(
+      (await findGroup('Guardrails')).getByText('East rail is loose'),
+    ).toBeOnTheScreen();
+  });
+
+  it('lead from a bad result to its follow-up', async () => {
+    const {visit, receiveChanges} = await renderVisit(FAILED_VISIT);
+
+    await act(() => receiveChanges({followUps: [buildFollowUp(visit)]}));
+
+    const badResult = await findGroup('Guardrails');
+    expect(
+      await badResult.findByRole('button', {name: /Follow-up/}),
+    ).toBeOnTheScreen();
+  });
+
+  it('leave out an answer whose question is hidden', async () => {
+    const definition = buildForm([
+      {
+        id: 'Site',
+        fields: [
+          {id: 'Digging', type: 'yesNo'},
+          {
+            id: 'Soil',
+            type: 'text',
+            visibleWhen: {
+              fieldId: 'Digging',
+              rule: {op: 'equals', value: 'yes'},
+            },
+          },
+        ],
+      },
+    ]);
+
+    await renderVisit(
+      {content: buildContent({Digging: 'no', Soil: 'Clay'})},
+      {definition},
+    );
+
+    expect(screen.getByText('Digging')).toBeOnTheScreen();
+    expect(screen.queryByText('Clay')).toBeNull();
+  });
+
+  it('show the total of 100 items without rendering them all', async () => {
+    await renderVisit({content: buildRooms(100)}, {definition: ROOMS_FORM});
+
+    expect(screen.getByText('300')).toBeOnTheScreen();
+    expect(await screen.findByRole('button', {name: 'Room 1'})).toBeCollapsed();
+    expect(screen.queryByText('Room 100')).toBeNull();
+  });
+});
+
+describe('the history', () => {
+  function renderEntries(...entries: ReturnType<typeof buildEntry>[]) {
+    return renderVisit({}, {tab: 'history', edits: [{entries}]});
+  }
+
+  it.each([
+    [{kind: 'value', key: 'guardrails', value: 'fail'}, 'pass', 'Fail', 'Pass'],
+    [{kind: 'note', key: 'guardrails', value: 'East'}, 'West', 'East', 'West'],
+    [{kind: 'header', key: 'workOrder', value: 'WO-1'}, 'WO-2', 'WO-1', 'WO-2'],
+  ] as const)(
+    'shows the old and new text of %j',
+    async (before, value, oldText, newText) => {
+      await renderEntries(buildEntry(before, value));
+
+      expect(screen.getByLabelText(`Before: ${oldText}`)).toBeOnTheScreen();
+      expect(screen.getByLabelText(`After: ${newText}`)).toBeOnTheScreen();
+    },
+  );
+
+  it('shows the old and new customer by name', async () => {
+    const [oak, pine] = [
+      buildCustomer({name: 'Oak'}),
+      buildCustomer({name: 'Pine'}),
+    ];
+    const entry = buildEntry(
+      {kind: 'reference', key: 'customerId', value: oak.id},
+      pine.id,
+    );
+
+    await renderVisit(
+      {},
+      {
+        tab: 'history',
+        edits: [{entries: [entry]}],
+        records: {customers: [oak, pine]},
+      },
+    );
+
+    expect(await screen.findByLabelText('Before: Oak')).toBeOnTheScreen();
+    expect(screen.getByLabelText('After: Pine')).toBeOnTheScreen();
+  });
+
+  it('shows the old and new question and caption of a photo', async () => {
+    const photo = buildAnswerPhoto('guardrails', createUuid());
+
+    await renderEntries(
+      buildEntry(
+        {kind: 'photo', key: photo.id, value: photo},
+        {...photo, fieldId: 'remarks', caption: 'Gap'},
+      ),
+    );
+
+    expect(screen.getByLabelText('Before: Guardrails')).toBeOnTheScreen();
+    expect(screen.getByLabelText('After: Remarks · Gap')).toBeOnTheScreen();
+  });
+
+  it('names the answers of a removed item', async () => {
+    const room = {id: createUuid(), stepId: 'Rooms', number: 4};
+    const entries = [
+      buildEntry({kind: 'instance', key: room.id, value: room}, null),
+      buildEntry({kind: 'value', key: `Outlets:${room.id}`, value: 0}, null),
+    ];
+
+    await renderVisit(
+      {},
+      {definition: ROOMS_FORM, tab: 'history', edits: [{entries}]},
+    );
+
+    expect(screen.getByText('Room 4 · Outlets · Removed')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Before: 0')).toBeOnTheScreen();
+  });
+
+  it('follows the language of the reader', async () => {
+    const {session} = await renderEntries(
+      buildEntry({kind: 'value', key: 'guardrails', value: 'fail'}, 'pass'),
+    );
+
+    await act(() => session.setLanguage('es'));
+
+    expect(await screen.findByText('Barandales')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Antes: No cumple')).toBeOnTheScreen();
+  });
+
+  it('flags the revision of a phone whose clock was wrong', async () => {
+    await renderVisit(
+      {},
+      {
+        tab: 'history',
+        edits: [{clockOffsetSeconds: -172_800}, {clockOffsetSeconds: 300}],
+      },
+    );
+
+    expect(
+      (await findGroup('Revision 2')).getByText(/clock was 2 days ahead/),
+    ).toBeOnTheScreen();
+    expect((await findGroup('Revision 3')).queryByText(/clock/)).toBeNull();
+  });
+});
+
+describe('a conflict', () => {
+  const NOTICE = 'One of your changes wasn’t kept';
+  const note = {kind: 'note', key: 'guardrails'} as const;
+  const refusedEdit = {
+    editedBy: USER_ID,
+    entries: [
+      buildEntry({...note, value: 'Office'}, 'Crew', {
+        isApplied: false,
+        conflictingUserId: MANAGER_ID,
+      }),
+    ],
+  };
+  const overwritingEdit = {
+    editedBy: MANAGER_ID,
+    entries: [
+      buildEntry({...note, value: 'Crew'}, 'Office', {
+        conflictingUserId: USER_ID,
+      }),
+    ],
+  };
+
+  it.each([
+    ['second', refusedEdit],
+    ['first', overwritingEdit],
+  ])(
+    'leads from Home to both values when the lost one arrived %s',
+    async (_order, edit) => {
+      await renderApp(await createSessionWithVisit({}, {edits: [edit]}));
+
+      await pressButton('See both versions');
+
+      expect(await screen.findByLabelText('Not kept: Crew')).toBeOnTheScreen();
+      expect(screen.getByLabelText('Kept: Office')).toBeOnTheScreen();
+      expect(
+        await screen.findByText(/^Your change wasn’t kept: Dana Kim/),
+      ).toBeOnTheScreen();
+    },
+  );
+
+  it('is no longer announced once it has been opened', async () => {
+    await renderApp(
+      await createSessionWithVisit({}, {role: 'admin', edits: [refusedEdit]}),
+    );
+    await pressButton('See both versions');
+    await screen.findByLabelText('Kept: Office');
+
+    await pressButton('Back');
+
+    await screen.findByRole('tab', {name: 'Dashboard'});
+    await waitFor(() => expect(screen.queryByText(NOTICE)).toBeNull());
+  });
+});
