@@ -4,6 +4,7 @@ import type {AuthRoutes} from '../screens/auth/routes';
 import type {CameraRoutes} from '../screens/camera/routes';
 import type {CompanyRoutes} from '../screens/companies/routes';
 import type {CompanySettingsRoutes} from '../screens/companySettings/routes';
+import type {CustomerImportRoutes} from '../screens/customerImport/routes';
 import type {CustomerRoutes} from '../screens/customers/routes';
 import type {DashboardRoutes} from '../screens/dashboard/routes';
 import type {FollowUpRoutes} from '../screens/followUps/routes';
@@ -32,6 +33,7 @@ export type RootRoutes = AuthRoutes &
   CameraRoutes &
   CompanyRoutes &
   CompanySettingsRoutes &
+  CustomerImportRoutes &
   CustomerRoutes &
   DashboardRoutes &
   FollowUpRoutes &

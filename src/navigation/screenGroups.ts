@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {cameraScreens} from '../screens/camera/navigator';
 import {companyScreens} from '../screens/companies/navigator';
 import {companySettingsScreens} from '../screens/companySettings/navigator';
+import {customerImportScreens} from '../screens/customerImport/navigator';
 import {customerScreens} from '../screens/customers/navigator';
 import {dashboardScreens} from '../screens/dashboard/navigator';
 import {followUpScreens} from '../screens/followUps/navigator';
@@ -22,6 +23,7 @@ export const SCREEN_GROUPS: Record<string, ReactElement> = {
   cameraScreens,
   companyScreens,
   companySettingsScreens,
+  customerImportScreens,
   customerScreens,
   dashboardScreens,
   followUpScreens,

@@ -5,6 +5,7 @@ export {camera} from './camera';
 export {common} from './common';
 export {companies} from './companies';
 export {companySettings} from './companySettings';
+export {customerImport} from './customerImport';
 export {customers} from './customers';
 export {dashboard} from './dashboard';
 export {errors} from './errors';

@@ -1,0 +1,3 @@
+export type CustomerImportRoutes = {
+  ImportCustomers: undefined;
+};
