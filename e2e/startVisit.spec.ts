@@ -103,3 +103,20 @@ test('a customer and a site added without signal reach the server with the visit
   ]);
   expect(page.sites).toMatchObject([{id: visit!.siteId, name: 'Maple Court'}]);
 });
+
+test('after the trial has expired, a purchase opens the visit', async ({
+  openPhone,
+}) => {
+  const company = await createCompany();
+  await publishTemplate(company, 'vehicleCheck');
+  const phone = await openPhone(await createFieldUser(company));
+  await phone.page.evaluate(() => window.rondaDevice.expireSubscription());
+  await phone.updateDevice({billing: 'grant'});
+  await phone.restartApp();
+  await expect(phone.getText('Your free trial has ended')).toBeVisible();
+
+  await getFormTile(phone, 'Vehicle check').click();
+  await phone.pressButton('Order monthly plan');
+
+  await expect(phone.getButton(/^Step 1 of/)).toBeVisible();
+});

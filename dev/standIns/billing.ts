@@ -2,8 +2,9 @@ import axios from 'axios';
 import type {AxiosInstance} from 'axios';
 import type {Billing} from '../../src/services';
 import {createServerBilling} from '../../src/services/serverBilling';
+import {loadCredentials} from '../../src/session/credentials';
 import type {EntitlementRecord, Plan} from '../../src/types';
-import {getDeviceState} from './deviceState';
+import {keychain} from './keychain';
 
 /**
  * Grants or refuses a plan through routes that only the development server
@@ -32,6 +33,7 @@ export function createFakeBilling(httpClient: AxiosInstance): Billing {
 }
 
 export async function expireSubscription(apiUrl: string): Promise<void> {
-  const headers = {Authorization: `Bearer ${getDeviceState().token}`};
+  const credentials = await loadCredentials(keychain);
+  const headers = {Authorization: `Bearer ${credentials?.token}`};
   await axios.post(`${apiUrl}/dev/billing/expire`, {}, {headers});
 }

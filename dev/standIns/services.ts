@@ -5,14 +5,11 @@ import {createFakeBilling} from './billing';
 import {cameraStandIn} from './camera';
 import {createLokiAdapter} from './database';
 import {DateTimePickerStandIn} from './DateTimePicker';
-import {
-  getDeviceState,
-  subscribeToDeviceValue,
-  updateDeviceState,
-} from './deviceState';
+import {getDeviceState, subscribeToDeviceValue} from './deviceState';
 import {documentPickerStandIn} from './documentPicker';
 import {filesStandIn} from './files';
 import {imagesStandIn} from './images';
+import {keychain} from './keychain';
 import {locationStandIn} from './location';
 import {PdfViewStandIn} from './PdfView';
 import {photoLibraryStandIn} from './photoLibrary';
@@ -47,11 +44,7 @@ export function createStandInServices(apiUrl: string): Services {
     files: filesStandIn,
     haptics: {play: () => undefined},
     images: imagesStandIn,
-    keychain: {
-      getToken: async () => getDeviceState().token,
-      setToken: async token => updateDeviceState({token}),
-      clearToken: async () => updateDeviceState({token: null}),
-    },
+    keychain,
     links: linksStandIn,
     locale: {
       getDecimalSeparator: () => (0.5).toLocaleString().charAt(1),
