@@ -4,6 +4,7 @@ import type {Billing} from '../../src/services';
 import {createServerBilling} from '../../src/services/serverBilling';
 import {loadCredentials} from '../../src/session/credentials';
 import type {EntitlementRecord, Plan} from '../../src/types';
+import {getDeviceState} from './deviceState';
 import {keychain} from './keychain';
 
 /**
