@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {SessionExpiredBanner} from '../../../components/account/SessionExpiredBanner';
 import {PhotoProgressPill} from '../../../components/photos/PhotoProgressPill';
 import {
   Banner,
@@ -50,6 +51,7 @@ export function SubmissionStatus({item}: Props): ReactElement {
           action={state === 'failed' ? failureAction : undefined}
         />
       </View>
+      {state === 'waiting' && <SessionExpiredBanner />}
       <Card>
         <Row gap="md">
           <IconTile icon={definition.icon} tone={definition.tone} />
