@@ -5,7 +5,8 @@ import {createServerBilling} from '../../src/services/serverBilling';
 import {loadCredentials} from '../../src/session/credentials';
 import type {EntitlementRecord, Plan} from '../../src/types';
 import {getDeviceState} from './deviceState';
-import {keychain} from './keychain';
+import {getDeviceState} from './deviceState';
+import {keychainStandIn} from './keychain';
 
 /**
  * Grants or refuses a plan through routes that only the development server
@@ -34,7 +35,7 @@ export function createFakeBilling(httpClient: AxiosInstance): Billing {
 }
 
 export async function expireSubscription(apiUrl: string): Promise<void> {
-  const credentials = await loadCredentials(keychain);
+  const credentials = await loadCredentials(keychainStandIn);
   const headers = {Authorization: `Bearer ${credentials?.token}`};
   await axios.post(`${apiUrl}/dev/billing/expire`, {}, {headers});
 }

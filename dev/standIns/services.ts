@@ -9,7 +9,7 @@ import {getDeviceState, subscribeToDeviceValue} from './deviceState';
 import {documentPickerStandIn} from './documentPicker';
 import {filesStandIn} from './files';
 import {imagesStandIn} from './images';
-import {keychain} from './keychain';
+import {keychainStandIn} from './keychain';
 import {locationStandIn} from './location';
 import {PdfViewStandIn} from './PdfView';
 import {photoLibraryStandIn} from './photoLibrary';
@@ -44,7 +44,7 @@ export function createStandInServices(apiUrl: string): Services {
     files: filesStandIn,
     haptics: {play: () => undefined},
     images: imagesStandIn,
-    keychain,
+    keychain: keychainStandIn,
     links: linksStandIn,
     locale: {
       getDecimalSeparator: () => (0.5).toLocaleString().charAt(1),
