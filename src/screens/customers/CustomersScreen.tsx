@@ -7,6 +7,7 @@ import {SyncedList} from '../../components/lists/SyncedList';
 import {useDownloadState} from '../../components/sync/useDownloadState';
 import {
   IconButton,
+  Row,
   RowGroup,
   Screen,
   SearchField,
@@ -17,6 +18,7 @@ import {useRetainedLiveQuery} from '../../hooks/useLiveQuery';
 import {usePageLimit} from '../../hooks/usePageLimit';
 import {useCurrentCompanyId} from '../../session/hooks';
 import {spacing} from '../../theme';
+import {ImportCustomersButton} from '../customerImport/ImportCustomersButton';
 
 export function CustomersScreen(): ReactElement {
   const {t} = useTranslation();
@@ -40,7 +42,12 @@ export function CustomersScreen(): ReactElement {
       header={
         <TabHeader
           title={t('common.tabs.Customers')}
-          right={<IconButton {...addAction} />}
+          right={
+            <Row>
+              <ImportCustomersButton />
+              <IconButton {...addAction} />
+            </Row>
+          }
         />
       }>
       <View style={styles.search}>
