@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import {View} from 'react-native';
+import {DownloadError} from '../../services';
 import type {
   AppStatus,
   Billing,
@@ -22,7 +23,7 @@ import {
   createTestPhotoLibrary,
 } from './testCamera';
 import {createTestDatabases} from './testDatabase';
-import {createTestFiles} from './testFiles';
+import {createTestFiles, type FetchDownload} from './testFiles';
 
 export const TEST_LOCATION_FIX = {lat: 30.2672, lng: -97.7431, accuracyM: 8};
 
@@ -46,6 +47,10 @@ function TestDateTimePicker(props: DateTimePickerProps) {
 function TestPdfView(props: PdfViewProps) {
   return <View testID="pdf-view" {...props} />;
 }
+
+const rejectDownload: FetchDownload = async ({url}) => {
+  throw new DownloadError(url, null);
+};
 
 /** The services that only hand over to the system, as Jest mocks. */
 function createSystemMocks() {
@@ -86,7 +91,8 @@ export function createTestServices({
   directory = fs.mkdtempSync(path.join(suiteDirectory, 'device-')),
   token = null,
 }: TestDeviceOptions = {}) {
-  const {files, disk} = createTestFiles(directory);
+  const fetchDownload = jest.fn(rejectDownload);
+  const {files, disk} = createTestFiles(directory, fetchDownload);
   const {createDatabaseAdapter, setDatabaseFull} =
     createTestDatabases(directory);
   const isOnline = createObservableValue(true);
@@ -130,6 +136,7 @@ export function createTestServices({
   const device = {
     ...disk,
     billing,
+    fetchDownload,
     runBackgroundFetch: backgroundTasks.runAll,
     setAppStatus: appStatus.set,
     setDatabaseFull,

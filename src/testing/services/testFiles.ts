@@ -1,17 +1,21 @@
 import {createHash} from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
-import {
-  DownloadError,
-  FileNotFoundError,
-  StorageFullError,
-} from '../../services';
+import {FileNotFoundError, StorageFullError} from '../../services';
 import type {DownloadRequest, FileRef, Files} from '../../services';
 
 const FREE_SPACE_BYTES = 8 * 1024 ** 3;
 
+/** Supplies the body of a download. */
+export type FetchDownload = (
+  request: DownloadRequest,
+) => Promise<string | Uint8Array>;
+
 /** Real files under `directory`, and the controls that a test needs over them. */
-export function createTestFiles(directory: string) {
+export function createTestFiles(
+  directory: string,
+  fetchDownload: FetchDownload,
+) {
   let isStorageFull = false;
 
   function getAbsolutePath(file: FileRef) {
@@ -51,13 +55,6 @@ export function createTestFiles(directory: string) {
       });
   }
 
-  /** Supplies the body of each download. By default the server is unreachable. */
-  const fetchDownload = jest.fn(
-    async ({url}: DownloadRequest): Promise<string | Uint8Array> => {
-      throw new DownloadError(url, null);
-    },
-  );
-
   const files: Files = {
     async move(source, destination) {
       writeFile(destination, readFile(source));
@@ -93,7 +90,6 @@ export function createTestFiles(directory: string) {
     disk: {
       directory,
       assertFreeSpace,
-      fetchDownload,
       getAbsolutePath,
       readFile,
       writeFile,
