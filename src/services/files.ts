@@ -27,6 +27,11 @@ export interface FileMetadata {
   mimeType: string;
 }
 
+/** React Native's `FormData`, which takes a file's descriptor as a value. */
+export interface MultipartBody {
+  append(name: string, value: unknown): void;
+}
+
 /** The value to append to a `FormData` in order to upload a file. */
 export interface UploadPart {
   readonly name: string;

@@ -2,6 +2,7 @@ import {Q} from '@nozbe/watermelondb';
 import {milliseconds} from 'date-fns/milliseconds';
 import type {Batch} from '../database/Batch';
 import {draftsTable} from '../database/drafts/table';
+import {deletePublishedFormDrafts} from '../database/formDrafts/writes';
 import {formVersionsTable} from '../database/forms/table';
 import type {LocalDatabase} from '../database/LocalDatabase';
 import {hasUnconfirmedUploads} from '../database/media/uploads';
@@ -93,6 +94,7 @@ async function dropCompany(
       savedOps: sentOps.map(syncOp => ({...syncOp, status: 'pulled'})),
     });
     deliveredIds.forEach(id => batch.deleteRow(syncOpsTable, id));
+    await deletePublishedFormDrafts(batch, companyId);
     await deleteUnusedFormVersions(batch, inCompany);
     batch.deleteRow(recentSearchesTable, companyId);
     batch.deleteRow(pullStatesTable, companyId);

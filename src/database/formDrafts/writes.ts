@@ -1,9 +1,10 @@
+import {Q} from '@nozbe/watermelondb';
 import {v4 as createUuid} from 'uuid';
 import type {Batch} from '../Batch';
 import {publishForm} from '../forms/writes';
 import {updateQueue} from '../syncOps/updateQueue';
 import type {WriteContext} from '../writeContext';
-import {fetchPublishOperations} from './queries';
+import {fetchPublishOperations, findWorkingCopy} from './queries';
 import {type FormDraft, formDraftsTable} from './table';
 
 export type NewFormDraft = Pick<FormDraft, 'templateKey' | 'definition'>;
@@ -79,4 +80,21 @@ export function deleteFormDraft(
     batch.deleteRow(formDraftsTable, formId);
     await deleteRefusedPublications(batch, formId);
   });
+}
+
+/** Deletes the drafts of a company that hold no unpublished work. */
+export async function deletePublishedFormDrafts(
+  batch: Batch,
+  companyId: string,
+): Promise<void> {
+  const {database} = batch;
+  for (const id of await database.fetchIds(
+    formDraftsTable,
+    Q.where('companyId', companyId),
+  )) {
+    const workingCopy = await findWorkingCopy(database, companyId, id);
+    if (workingCopy?.publication.baseVersion && workingCopy.changeCount === 0) {
+      batch.deleteRow(formDraftsTable, id);
+    }
+  }
 }

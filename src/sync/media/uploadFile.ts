@@ -1,6 +1,7 @@
 import {getErrorCode} from '../../api/errors';
 import type {MediaFile, MediaKind} from '../../database/media/tables';
 import type {UploadOutcome} from '../../database/media/uploads';
+import type {MultipartBody} from '../../services';
 import type {ErrorCode, UploadResponse} from '../../types';
 import type {MediaContext} from './mediaContext';
 import {getMediaFile, getMediaFileName} from './mediaPaths';
@@ -24,11 +25,6 @@ const MIN_BYTES_PER_MS = 4;
 
 /** `retry` concerns this file alone; `pause` means that no other would get through. */
 export type UploadResult = UploadOutcome | 'retry' | 'pause';
-
-/** React Native's `FormData`, which takes a file's descriptor as a value. */
-interface MultipartBody {
-  append(name: string, value: unknown): void;
-}
 
 function buildRefusal(errorCode: ErrorCode): UploadOutcome {
   return {uploadState: 'failed', errorCode, confirmedAt: null};

@@ -1,4 +1,4 @@
-import type {Files, PickedDocument} from '../../../services';
+import type {Files, MultipartBody, PickedDocument} from '../../../services';
 import {Session} from '../../../session/Session';
 import type {ChecklistOptions, ChecklistPreview} from '../../../types';
 
@@ -30,7 +30,7 @@ export async function requestPreview(
     ).data;
   }
   // The generated client takes a Blob, which React Native cannot upload from a file.
-  const body = new FormData();
+  const body: MultipartBody = new FormData();
   body.append('options', JSON.stringify(options));
   body.append(
     'file',
