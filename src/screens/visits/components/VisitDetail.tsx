@@ -22,6 +22,7 @@ import {useAnswerBlocks} from './answers/useAnswerBlocks';
 import {FileList} from './FileList';
 import {VisitHistory} from './history/VisitHistory';
 import {SummaryCard} from './SummaryCard';
+import {TabPanel} from './TabPanel';
 import {VisitFooter} from './VisitFooter';
 import {VisitMenu} from './VisitMenu';
 import {VisitNotices} from './VisitNotices';
