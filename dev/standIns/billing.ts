@@ -5,7 +5,6 @@ import {createServerBilling} from '../../src/services/serverBilling';
 import {loadCredentials} from '../../src/session/credentials';
 import type {EntitlementRecord, Plan} from '../../src/types';
 import {getDeviceState} from './deviceState';
-import {getDeviceState} from './deviceState';
 import {keychainStandIn} from './keychain';
 
 /**
