@@ -26,7 +26,6 @@ export function VisitDetailScreen({
   );
   return view && company !== undefined ? (
     <FormattersProvider timeZone={company?.record.timeZone}>
-      {' '}
       <VisitDetail
         view={view}
         tab={tab}
