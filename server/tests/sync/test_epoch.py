@@ -4,8 +4,11 @@ import pytest
 from typer.testing import CliRunner
 
 from ronda import cli
+from ronda.database import open_transaction
+from ronda.sync.models import Epoch
 from tests.support.records import (
     build_change,
+    build_edit_payload,
     build_follow_up_edit,
     build_publish_payload,
     edit_visit,
@@ -15,7 +18,7 @@ from tests.support.records import (
     submit_bad_visit,
     submit_visit,
 )
-from tests.support.replica import create_replica, pull_visit
+from tests.support.replica import create_replica, pull_records, pull_visit
 
 
 def start_new_epoch():
@@ -94,3 +97,40 @@ def test_resent_operation_waits_for_the_assignment_that_allowed_it(field_user, c
     )
 
     assert read_failure(result) == ("retry", "forbidden")
+
+
+def test_resent_operation_stops_waiting_for_permission_after_14_days(field_user, coworker, form):
+    visit_id = submit_bad_visit(field_user, form)
+    with open_transaction() as session:
+        session.add(Epoch(started_at=get_past_time(days=15)))
+
+    result = resend_operation(
+        coworker, "followUp.edit", build_follow_up_edit(visit_id, {"state": "closed"})
+    )
+
+    assert read_failure(result) == ("refused", "forbidden")
+
+
+def test_undone_edit_stays_undone_when_it_is_resent_last(manager, field_user, form):
+    visit_id = submit_visit(field_user, form, workOrder="WO-1")
+    start_new_epoch()
+
+    for client, work_order, age_days in [(manager, "WO-1", 1), (field_user, "WO-7", 2)]:
+        change = build_change("header", "workOrder", work_order)
+        edit_visit(client, visit_id, change, editedAt=get_past_time(days=age_days))
+
+    assert pull_visit(manager, visit_id)["workOrder"] == "WO-1"
+
+
+def test_follow_up_stays_closed_when_its_bad_result_is_resent_last(manager, field_user, form):
+    visit_id = submit_visit(field_user, form)
+    changes = [build_change("value", "rails", "fail")]
+    bad_edit = build_edit_payload(changes, visitId=visit_id, editedAt=get_past_time(days=2))
+    close = build_follow_up_edit(visit_id, {"state": "closed"}, editedAt=get_past_time(days=1))
+    start_new_epoch()
+
+    resend_operation(manager, "followUp.edit", close)
+    resend_operation(field_user, "visit.edit", bad_edit)
+
+    [follow_up] = pull_records(manager, "followUps").values()
+    assert follow_up["state"] == "closed"

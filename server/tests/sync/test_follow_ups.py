@@ -32,8 +32,8 @@ def list_thread(follow_up):
     return [(note["kind"], note["text"], note["isApplied"]) for note in follow_up["notes"]]
 
 
-def push_note(client, visit_id, text):
-    ids = {"noteId": uuid4(), "followUpId": uuid5(visit_id, "rails"), "visitId": visit_id}
+def push_note(client, visit_id, text, answer_key="rails"):
+    ids = {"noteId": uuid4(), "followUpId": uuid5(visit_id, answer_key), "visitId": visit_id}
     payload = {**ids, "text": text, "photos": [], "createdAt": get_current_time()}
     return client.push_operation("followUp.addNote", payload)
 
@@ -149,8 +149,40 @@ def test_note_waits_for_its_visit(field_user):
     )
 
 
-def test_note_on_a_follow_up_that_never_opened_is_refused(field_user, form):
-    result = push_note(field_user, submit_visit(field_user, form), "Repaired")
+def test_note_is_kept_when_the_edit_that_opened_its_follow_up_lost(field_user, manager, form):
+    visit_id = submit_visit(field_user, form)
+    edit_visit(manager, visit_id, build_change("value", "ladders", "pass"))
+    bad_change = build_change("value", "ladders", "fail")
+    edit_visit(field_user, visit_id, bad_change, editedAt=get_past_time(hours=1))
+
+    push_note(field_user, visit_id, "Cracked rung", answer_key="ladders")
+
+    assert list_thread(pull_follow_up(manager)) == [
+        ("answerTurnedGood", None, True),
+        ("note", "Cracked rung", True),
+    ]
+
+
+def test_note_is_kept_when_its_item_was_removed_before_it_turned_bad(field_user, manager, form):
+    instance = build_instance(1)
+    answer_key = f"finish:{instance['id']}"
+    visit_id = submit_visit(field_user, form, content=build_content(instances=[instance]))
+    edit_visit(manager, visit_id, build_change("instance", instance["id"], None))
+    edit_visit(field_user, visit_id, build_change("value", answer_key, "fail"))
+
+    push_note(field_user, visit_id, "Scratched", answer_key=answer_key)
+
+    assert list_thread(pull_follow_up(manager))[-1] == ("note", "Scratched", True)
+
+
+def test_note_opens_no_follow_up_on_an_answer_that_cannot_be_bad(field_user, form):
+    result = push_note(field_user, submit_visit(field_user, form), "Done", answer_key="remarks")
+
+    assert read_failure(result) == ("refused", "notFound")
+
+
+def test_note_opens_no_follow_up_on_a_visit_of_another_crew_member(field_user, coworker, form):
+    result = push_note(coworker, submit_visit(field_user, form), "Done")
 
     assert read_failure(result) == ("refused", "notFound")
 

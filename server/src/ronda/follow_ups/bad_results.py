@@ -98,7 +98,10 @@ def _reopen_follow_up(
     context: OperationContext, follow_up: FollowUp, device_time: datetime
 ) -> None:
     record_event(context, follow_up=follow_up, kind="answerTurnedBad", device_time=device_time)
-    if follow_up.state == "closed":
+    if follow_up.closed_at is not None:
+        # A restore can replay a bad result after the close that answered it.
+        if context.is_resent and follow_up.closed_at > context.correct_device_time(device_time):
+            return
         follow_up.state = "open"
         follow_up.closed_at = None
     # The stamp defeats a close that was made before this bad result, but arrives after it.

@@ -5,12 +5,13 @@ from uuid import UUID
 from sqlalchemy import select, update
 
 from ronda.errors import NotFoundError
+from ronda.follow_ups.missing import open_missing_follow_up
 from ronda.follow_ups.models import FollowUp, FollowUpNote
 from ronda.follow_ups.schemas import FollowUpEditPayload, FollowUpNotePayload
 from ronda.follow_ups.thread import merge_follow_up_values
 from ronda.media.service import declare_media
 from ronda.permissions import find_access
-from ronda.sync.context import MissingDependencyError, OperationContext
+from ronda.sync.context import OperationContext
 from ronda.sync.visibility import build_follow_up_visibility
 from ronda.visits.models import Visit
 
@@ -78,11 +79,7 @@ def _load_follow_up(
         )
     ).one_or_none()
     if row is None:
-        visit = context.session.get(Visit, (context.company_id, payload.visit_id))
-        if visit is None or context.is_resent:
-            raise MissingDependencyError("follow-up", payload.follow_up_id)
-        # The edit that opened it on the phone lost a conflict, so a retry would never succeed.
-        raise NotFoundError("follow-up", payload.follow_up_id)
+        return open_missing_follow_up(context, payload=payload), True
     follow_up, is_visible = row
     return follow_up, is_visible
 

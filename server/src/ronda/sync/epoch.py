@@ -1,6 +1,6 @@
 """The epoch, which changes when the database is restored from a backup."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
 
 import typer
@@ -11,6 +11,7 @@ from ronda.database import open_transaction
 from ronda.sync.models import Epoch
 
 INITIAL_EPOCH = UUID(int=0)
+REPLAY_PERIOD = timedelta(days=14)
 
 CURRENT_EPOCH = func.coalesce(
     select(Epoch.id).order_by(Epoch.started_at.desc()).limit(1).scalar_subquery(), INITIAL_EPOCH
@@ -26,6 +27,12 @@ def get_epoch(session: Session) -> UUID:
 def find_restore_time(session: Session) -> datetime | None:
     """Return when the current epoch started, or None if the database was never restored."""
     return session.connection().scalar(_SELECT_RESTORE_TIME)
+
+
+def is_in_replay_period(session: Session, *, received_at: datetime) -> bool:
+    """Return whether phones are still expected to resend what a restore lost."""
+    restored_at = find_restore_time(session)
+    return restored_at is not None and received_at < restored_at + REPLAY_PERIOD
 
 
 def start_new_epoch() -> None:

@@ -14,6 +14,7 @@ from ronda.sync.models import EditableRow
 
 # The base of an edit whose author never saw the record, so that only edit times decide.
 UNSEEN_BASE_REVISION = 0
+_FIRST_REVISION = 1
 
 
 class WriteStamp(BaseModel):
@@ -47,6 +48,8 @@ class RecordEdit:
         is_unchanged = new_value == current_value
         if target not in self.last_writes:
             if is_unchanged:
+                # After a restore, the edit that this one undid may still be on its way.
+                self.record_write(target, revision=_FIRST_REVISION)
                 return None
             self.record_write(target)
             return MergeOutcome(is_applied=True, conflicting_user_id=None)

@@ -17,6 +17,7 @@ from ronda.errors import ApiError, ErrorBody, NotFoundError
 from ronda.follow_ups.assignment_mail import enqueue_assignment_mails
 from ronda.permissions import CompanyAccess, find_access
 from ronda.sync.context import OperationContext
+from ronda.sync.epoch import is_in_replay_period
 from ronda.sync.handlers import ACCESS_CHANGING_TYPES, HANDLERS, LATE_DELIVERY_TYPES
 from ronda.sync.models import AppliedOperation
 from ronda.sync.operations import Operation
@@ -149,7 +150,9 @@ def _describe_failure(push: _Push, operation: Operation, error: Exception) -> Op
 
     # The role or assignment that once allowed a resent operation may be resent by another phone.
     is_awaiting_permission = (
-        error.status == HTTPStatus.FORBIDDEN and operation.id in push.request.resent_operation_ids
+        error.status == HTTPStatus.FORBIDDEN
+        and operation.id in push.request.resent_operation_ids
+        and is_in_replay_period(push.session, received_at=push.received_at)
     )
     is_retryable = is_awaiting_permission or error.body.code in ("missingDependency", "rateLimited")
     return _build_failure(operation.id, error.body, is_retryable=is_retryable)
