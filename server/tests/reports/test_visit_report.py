@@ -31,6 +31,7 @@ from tests.support.records import (
     build_attachment,
     build_change,
     build_content,
+    build_instance,
     create_customer,
     create_site,
     edit_visit,
@@ -124,6 +125,18 @@ def test_repeat_is_a_table_with_totals(admin, field_user):
 
     assert "Room 1 · Kitchen 12′ 10′ 120 sq ft" in text
     assert "Total 170 sq ft" in text
+
+
+def test_item_longer_than_a_page_loses_no_text(field_user, form):
+    items = [build_instance(1), build_instance(2)]
+    words = [f"word{index}" for index in range(150)]
+    values = {f"defect:{item['id']}": f"Defect{item['number']}" for item in items}
+    notes = {f"defect:{items[0]['id']}": "\n".join(words)}
+    visit_id = submit_visit(field_user, form, content=build_content(values, notes, instances=items))
+
+    text = read_pdf_text(download_report(field_user, visit_id))
+
+    assert {*words, "Defect1", "Defect2"} <= set(text.split())
 
 
 @pytest.mark.parametrize("key", TEMPLATE_KEYS)

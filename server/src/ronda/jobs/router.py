@@ -13,6 +13,7 @@ from ronda.jobs.models import Job
 from ronda.jobs.schemas import PDF_MEDIA_TYPE, WORKBOOK_MEDIA_TYPE, JobStatus
 from ronda.jobs.service import fail_job, require_own_job
 from ronda.media.storage import build_object_response
+from ronda.reports.access import require_visible_report
 
 router = APIRouter(prefix="/companies/{companyId}/jobs/{jobId}", tags=["jobs"])
 
@@ -45,7 +46,8 @@ def cancel_job(session: DatabaseSession, job: OwnJob) -> None:
     response_class=Response,
     responses={200: {"content": {PDF_MEDIA_TYPE: {}, WORKBOOK_MEDIA_TYPE: {}}}},
 )
-def download_job_file(job: OwnJob) -> Response:
+def download_job_file(session: DatabaseSession, job: OwnJob) -> Response:
+    require_visible_report(session, job=job)
     if job.media_type is None:
         raise NotFoundError("file of job", job.id)
     try:

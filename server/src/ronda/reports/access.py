@@ -8,7 +8,9 @@ from sqlalchemy.orm import Session
 
 from ronda.errors import NotFoundError
 from ronda.follow_ups.models import FollowUp
-from ronda.permissions import CompanyAccess
+from ronda.jobs.models import Job
+from ronda.permissions import CompanyAccess, require_access
+from ronda.reports.schemas import FollowUpReportRequest, VisitReportRequest
 from ronda.sync.visibility import build_follow_up_visibility, build_visit_visibility
 from ronda.visits.models import Visit
 
@@ -28,3 +30,14 @@ def require_visible_follow_ups(
     if missing_ids := set(follow_up_ids) - {follow_up.id for follow_up in follow_ups}:
         raise NotFoundError("follow-up", missing_ids.pop())
     return follow_ups
+
+
+def require_visible_report(session: Session, *, job: Job) -> None:
+    """Raise 404 if `job` made a report of records that its user can no longer see."""
+    access = require_access(session, user_id=job.user_id, company_id=job.company_id)
+    if job.kind == "visitReport":
+        visit_id = VisitReportRequest.model_validate(job.parameters).visit_id
+        require_visible_visit(session, access=access, visit_id=visit_id)
+    elif job.kind == "followUpReport":
+        follow_up_ids = FollowUpReportRequest.model_validate(job.parameters).follow_up_ids
+        require_visible_follow_ups(session, access=access, follow_up_ids=follow_up_ids)
