@@ -19,7 +19,8 @@ from ronda.tables.table import Sheet
 
 CUSTOMER_COLUMN_NAMES = {
     "customer": "customer, customer name, client, client name, cliente, nombre del cliente",
-    "site": "site, site name, job site, jobsite, building, property, project, obra, sitio, edificio",
+    "site": "site, site name, job site, jobsite, building, property, project, "
+    "obra, sitio, edificio",
     "address": "site address, address, street address, direccion, domicilio",
 }
 

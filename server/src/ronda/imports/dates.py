@@ -40,7 +40,7 @@ _IGNORED_WORDS = {"de", "del", "of", "st", "nd", "rd", "th"} | {
 
 @lru_cache(maxsize=4096)
 def parse_visit_time(text: str, *, time_zone: ZoneInfo, date_order: DateOrder | None) -> datetime:
-    """Return the instant that `text` names. Raise `ValueError` unless it has exactly one reading."""
+    """Return the instant that `text` names. Raise `ValueError` unless it has one reading."""
     time_match = _TIME.search(text)
     dates = _list_dates(text[: time_match.start()] if time_match else text, date_order)
     if not dates:

@@ -14,8 +14,11 @@ from ronda.permissions import require_access
 from ronda.tables.reader import read_sheets
 from ronda.tables.table import TableLimits
 
+MAX_CUSTOMER_ROW_COUNT = 10_000
 UPLOAD_LIMITS = TableLimits(
-    max_bytes=5 * 1024 * 1024, max_row_count=10_000, max_unpacked_bytes=50 * 1024 * 1024
+    max_bytes=5 * 1024 * 1024,
+    max_row_count=MAX_CUSTOMER_ROW_COUNT + 1,
+    max_unpacked_bytes=50 * 1024 * 1024,
 )
 
 router = APIRouter(tags=["imports"])

@@ -1,10 +1,8 @@
-import {TZDate} from '@date-fns/tz';
-import {format} from 'date-fns/format';
-import type {ReactElement} from 'react';
+import {type ReactElement, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SelectField} from '../../../components/ui';
 import {useCurrentTime} from '../../../hooks/useCurrentTime';
-import {useFormatters} from '../../../i18n';
+import {createFormatters, useLanguage} from '../../../i18n';
 import {useServices} from '../../../services';
 
 interface Props {
@@ -21,28 +19,29 @@ export function TimeZoneField({
 }: Props): ReactElement {
   const {t} = useTranslation();
   const {locale} = useServices();
-  const {formatTimeOfDay} = useFormatters();
+  const language = useLanguage();
   const now = useCurrentTime();
-  const labels: Record<string, string> = t('companySettings.timeZones', {
-    returnObjects: true,
-  });
-  const timeZones = new Set([
-    savedValue,
-    locale.getTimeZone(),
-    ...Object.keys(labels),
-  ]);
+  const options = useMemo(() => {
+    const labels: Record<string, string> = t('companySettings.timeZones', {
+      returnObjects: true,
+    });
+    const timeZones = new Set([
+      savedValue,
+      locale.getTimeZone(),
+      ...Object.keys(labels),
+    ]);
+    return [...timeZones].map(timeZone => ({
+      value: timeZone,
+      label: labels[timeZone] ?? timeZone.replaceAll('_', ' '),
+      description: createFormatters(language, timeZone).formatTime(now),
+    }));
+  }, [language, locale, now, savedValue, t]);
 
   return (
     <SelectField
       label={t('companySettings.timeZone')}
       hint={t('companySettings.timeZoneHint')}
-      options={[...timeZones].map(timeZone => ({
-        value: timeZone,
-        label: labels[timeZone] ?? timeZone.replaceAll('_', ' '),
-        description: formatTimeOfDay(
-          format(new TZDate(now, timeZone), 'HH:mm'),
-        ),
-      }))}
+      options={options}
       value={value}
       onChange={onChange}
     />
