@@ -1,6 +1,6 @@
 import {screen, within} from '@testing-library/react-native';
-import {renderApp} from '../../../testing/renderApp';
 import {buildMember, buildVisit} from '../../../testing/records';
+import {renderApp} from '../../../testing/renderApp';
 import {createSessionWithForm} from '../../../testing/visits';
 import type {
   RevisionEntry,
