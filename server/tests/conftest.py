@@ -1,6 +1,8 @@
 """Fixtures that run the real server on a database, task queue and SMTP server of its own."""
 
+import os
 import socket
+from functools import partial
 from uuid import uuid4
 
 import httpx
@@ -11,8 +13,9 @@ from ronda.database import get_engine
 from ronda.migration import migrate_database
 from ronda.settings import get_settings
 from tests.support import servers
-from tests.support.clients import PASSWORD, UserClient, read_json
+from tests.support.clients import build_client_options, sign_in_user, sign_up_user
 from tests.support.mailbox import Mailbox
+from tests.support.scenario import create_scenario
 
 
 @pytest.fixture(scope="session")
@@ -26,7 +29,15 @@ def smtp_server():
 
 
 @pytest.fixture(scope="session")
-def settings(smtp_server, tmp_path_factory):
+def media_store(tmp_path_factory):
+    """A temporary directory, or a new prefix under the `s3://` URL in RONDA_TEST_BUCKET."""
+    if bucket_url := os.environ.get("RONDA_TEST_BUCKET"):
+        return f"{bucket_url}/{uuid4()}"
+    return str(tmp_path_factory.mktemp("media"))
+
+
+@pytest.fixture(scope="session")
+def settings(smtp_server, media_store):
     """The server's settings, also in the environment. Change one with `monkeypatch.setattr`."""
     with (
         servers.create_temporary_database() as database_url,
@@ -37,7 +48,7 @@ def settings(smtp_server, tmp_path_factory):
             "DATABASE_URL": database_url,
             "REDIS_URL": servers.REDIS_URL,
             "RONDA_TASK_QUEUE": task_queue,
-            "RONDA_MEDIA_STORE": str(tmp_path_factory.mktemp("media")),
+            "RONDA_MEDIA_STORE": media_store,
             "RONDA_SMTP_HOST": smtp_server.hostname,
             "RONDA_SMTP_PORT": str(smtp_server.port),
             "RONDA_SMTP_SECURITY": "none",
@@ -77,7 +88,7 @@ def closed_port():
 @pytest.fixture(scope="session")
 def client_options(settings):
     with servers.run_api_server() as base_url, httpx.HTTPTransport() as transport:
-        yield {"base_url": base_url, "transport": transport, "timeout": 60, "trust_env": False}
+        yield build_client_options(base_url, transport)
 
 
 @pytest.fixture
@@ -86,35 +97,22 @@ def anonymous(database, client_options):
 
 
 @pytest.fixture
-def sign_up(anonymous, client_options):
+def sign_up(database, client_options):
     """A function that creates an account and returns its signed-in client."""
-
-    def sign_up_user(display_name="Noor Haddad", *, email=None, language="en"):
-        body = {
-            "email": email or f"user-{uuid4().hex[:8]}@example.com",
-            "password": PASSWORD,
-            "displayName": display_name,
-            "language": language,
-        }
-        session_response = read_json(anonymous.post("/auth/sign-up", json=body))
-        return UserClient(session_response=session_response, **client_options)
-
-    return sign_up_user
+    return partial(sign_up_user, client_options)
 
 
 @pytest.fixture
-def sign_in(anonymous, client_options):
+def sign_in(database, client_options):
     """A function that signs a client's user in on another device."""
 
-    def sign_in_user(client):
-        body = {"email": client.email, "password": PASSWORD}
-        session_response = read_json(anonymous.post("/auth/sign-in", json=body))
-        other_client = UserClient(session_response=session_response, **client_options)
+    def add_device(client):
+        other_client = sign_in_user(client_options, client.email)
         other_client.company_id = client.company_id
         other_client.membership_id = client.membership_id
         return other_client
 
-    return sign_in_user
+    return add_device
 
 
 @pytest.fixture
@@ -149,3 +147,16 @@ def field_user(sign_up, company_id):
 def other_admin(sign_up):
     """The admin of another company."""
     return sign_up("Omar Stone", email="other-admin@example.com").create_company("Stone Roofing")
+
+
+@pytest.fixture(scope="session")
+def stored_scenario(client_options):
+    servers.delete_all_rows()
+    return create_scenario(client_options)
+
+
+@pytest.fixture
+def scenario(stored_scenario):
+    """Two companies with every kind of record and caller. Use it instead of the fixtures above."""
+    stored_scenario.restore_rows()
+    return stored_scenario

@@ -13,6 +13,10 @@ from ronda.members.models import Membership
 PASSWORD = "correct horse battery"
 
 
+def build_client_options(base_url, transport):
+    return {"base_url": base_url, "transport": transport, "timeout": 60, "trust_env": False}
+
+
 def read_json(response):
     """Return the body of a response that must have succeeded."""
     assert response.is_success, f"{response.status_code} {response.text}"
@@ -99,3 +103,20 @@ class UserClient(httpx.Client):
     def pull_page(self, cursor=None):
         parameters = {} if cursor is None else {"cursor": cursor}
         return read_json(self.get(f"/companies/{self.company_id}/changes", params=parameters))
+
+
+def sign_up_user(client_options, display_name="Noor Haddad", *, email=None, language="en"):
+    body = {
+        "email": email or f"user-{uuid4().hex[:8]}@example.com",
+        "password": PASSWORD,
+        "displayName": display_name,
+        "language": language,
+    }
+    response = httpx.Client(**client_options).post("/auth/sign-up", json=body)
+    return UserClient(session_response=read_json(response), **client_options)
+
+
+def sign_in_user(client_options, email):
+    body = {"email": email, "password": PASSWORD}
+    response = httpx.Client(**client_options).post("/auth/sign-in", json=body)
+    return UserClient(session_response=read_json(response), **client_options)

@@ -93,9 +93,13 @@ def create_customer(client, **overrides):
     return payload["customerId"]
 
 
-def create_site(client, customer_id, **overrides):
+def build_site_payload(customer_id):
     location = {"address": None, "lat": None, "lng": None}
-    payload = {"siteId": uuid4(), "customerId": customer_id, "name": "Oak Street", **location}
+    return {"siteId": uuid4(), "customerId": customer_id, "name": "Oak Street", **location}
+
+
+def create_site(client, customer_id, **overrides):
+    payload = build_site_payload(customer_id)
     client.apply_operation("site.create", payload | overrides)
     return payload["siteId"]
 
@@ -168,8 +172,8 @@ def edit_follow_up(client, visit_id, changes, **overrides):
     client.apply_operation("followUp.edit", build_follow_up_edit(visit_id, changes, **overrides))
 
 
-def set_role(admin, member, role):
-    payload = {"membershipId": member.membership_id, "role": role, "hasFieldRole": False}
+def set_role(admin, member, role, *, has_field_role=False):
+    payload = {"membershipId": member.membership_id, "role": role, "hasFieldRole": has_field_role}
     admin.apply_operation("member.setRole", payload)
 
 

@@ -4,6 +4,7 @@ import os
 import socket
 from contextlib import contextmanager
 from threading import Thread
+from unittest.mock import patch
 from uuid import uuid4
 
 import redis
@@ -11,7 +12,7 @@ import uvicorn
 from sqlalchemy import NullPool, create_engine, inspect, make_url, text
 
 from ronda.app import create_app
-from ronda.database import open_transaction
+from ronda.database import get_engine, open_transaction
 from tests.support.concurrency import wait_until
 
 LOOPBACK_HOST = "127.0.0.1"
@@ -38,6 +39,22 @@ def create_temporary_database():
     finally:
         with engine.connect() as connection:
             connection.execute(text(f"DROP DATABASE {name} WITH (FORCE)"))
+
+
+@contextmanager
+def switch_to_empty_database():
+    """Point this process, and those that it starts, at a new database, and yield its URL."""
+    with create_temporary_database() as url, patch.dict(os.environ, DATABASE_URL=url):
+        _discard_engine()
+        try:
+            yield url
+        finally:
+            _discard_engine()
+
+
+def _discard_engine():
+    get_engine().dispose()
+    get_engine.cache_clear()
 
 
 def delete_all_rows():
