@@ -1,6 +1,8 @@
 from collections import Counter
+from itertools import cycle
 from uuid import uuid4
 
+import pytest
 from sqlalchemy import update
 
 from ronda.clock import get_current_time
@@ -8,6 +10,9 @@ from ronda.database import open_transaction
 from ronda.rate_limits import RateLimitCounter
 from tests.support.clients import PASSWORD, read_error
 from tests.support.concurrency import run_concurrently
+from tests.support.jobs import request_export, request_report
+from tests.support.payloads import build_payloads
+from tests.support.records import read_failure
 
 
 def post_sign_in(client, password=PASSWORD):
@@ -98,3 +103,44 @@ def test_invitations_to_one_address_are_limited(admin, mailbox):
 
     assert results[-1]["error"]["code"] == "rateLimited"
     assert len(mailbox.receive_messages()) == 5
+
+
+def repeat_past_limit(perform_action, limit):
+    """Return the results of the last allowed action and the next, skipping those before."""
+    perform_action()
+    with open_transaction() as session:
+        session.execute(update(RateLimitCounter).values(count=limit - 1))
+    return [perform_action(), perform_action()]
+
+
+@pytest.mark.parametrize(
+    ("action", "limit"), [("company", 20), ("order", 10), ("report", 60), ("export", 10)]
+)
+def test_requests_are_limited_per_account(scenario, action, limit):
+    admin, plans = scenario.company.admin, cycle(["monthly", "yearly"])
+    company = {"name": "Oak", "defaultLanguage": "en", "timeZone": "UTC"}
+    actions = {
+        "company": lambda: admin.post("/companies", json={"id": str(uuid4()), **company}),
+        "order": lambda: admin.post("/billing/orders", json={"plan": next(plans)}),
+        "report": lambda: request_report(admin, scenario.company.visit_id),
+        "export": lambda: request_export(admin),
+    }
+
+    responses = repeat_past_limit(actions[action], limit)
+
+    assert [response.status_code for response in responses] == [200, 429]
+
+
+@pytest.mark.parametrize(
+    ("operation_type", "address_key", "limit"),
+    [("member.invite", "email", 200), ("report.send", "recipientEmail", 60)],
+)
+def test_mail_past_its_limit_waits_on_the_phone(scenario, operation_type, address_key, limit):
+    def push_with_new_address():
+        payload = build_payloads(scenario.company)[operation_type]
+        payload[address_key] = f"{uuid4()}@example.com"
+        return read_failure(scenario.company.admin.push_operation(operation_type, payload))
+
+    results = repeat_past_limit(push_with_new_address, limit)
+
+    assert results == [("applied", None), ("retry", "rateLimited")]

@@ -39,7 +39,7 @@ class FollowUpNotePayload(ApiModel):
     follow_up_id: UUID
     visit_id: UUID
     text: LongText
-    photos: list[Photo] = Field(max_length=MAX_NOTE_PHOTO_COUNT)
+    photos: list[Photo] = Field(max_length=MAX_NOTE_PHOTO_COUNT, fail_fast=True)
     created_at: DeviceTime
 
 

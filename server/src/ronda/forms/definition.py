@@ -55,7 +55,7 @@ class OneOfRule(ApiModel):
     """Matches an answer in `values`, or a multiple choice that includes one of them."""
 
     op: Literal["oneOf"]
-    values: list[ElementId] = Field(max_length=MAX_OPTION_COUNT)
+    values: list[ElementId] = Field(max_length=MAX_OPTION_COUNT, fail_fast=True)
 
 
 class LimitRule(ApiModel):
@@ -100,7 +100,7 @@ class Calculation(ApiModel):
         "repeatSum",
         "repeatCount",
     ]
-    operands: list[ElementId | float] = Field(max_length=20)
+    operands: list[ElementId | float] = Field(max_length=20, fail_fast=True)
     step_id: ElementId | None = None
     """The repeating step that `repeatSum` and `repeatCount` aggregate."""
     where: Condition | None = None
@@ -158,7 +158,7 @@ class ChoiceField(BaseField):
     """The answer is one option id (`choice`) or a list of them (`multipleChoice`)."""
 
     type: Literal["choice", "multipleChoice"]
-    options: list[ChoiceOption] = Field(max_length=MAX_OPTION_COUNT)
+    options: list[ChoiceOption] = Field(max_length=MAX_OPTION_COUNT, fail_fast=True)
 
 
 class DateTimeField(BaseField):
@@ -218,7 +218,7 @@ class FormStep(ApiModel):
     id: ElementId
     label_en: ShortText
     label_es: ShortText
-    fields: list[FormField] = Field(max_length=MAX_FIELD_COUNT)
+    fields: list[FormField] = Field(max_length=MAX_FIELD_COUNT, fail_fast=True)
     repeat: Repeat | None = None
     visible_when: Condition | None = None
 
@@ -234,4 +234,4 @@ class FormDefinition(ApiModel):
     """What the start of a visit asks for."""
     allow_pass_remaining: bool
     """Whether the runner offers "Pass the rest"."""
-    steps: list[FormStep] = Field(max_length=MAX_STEP_COUNT)
+    steps: list[FormStep] = Field(max_length=MAX_STEP_COUNT, fail_fast=True)

@@ -23,7 +23,7 @@ class MarkupPoint(ApiModel):
 class MarkupShape(ApiModel):
     kind: Literal["arrow", "circle", "pen", "text"]
     color: Literal["red", "yellow", "blue", "white"]
-    points: list[MarkupPoint] = Field(min_length=1, max_length=500)
+    points: list[MarkupPoint] = Field(min_length=1, max_length=500, fail_fast=True)
     """Arrow: tail and head. Circle: opposite corners. Pen: the path. Text: its center."""
     text: ShortText = ""
 
@@ -40,7 +40,7 @@ class Photo(ApiModel):
     lng: Longitude | None
     source: Literal["camera", "library"]
     caption: ShortText
-    markup: list[MarkupShape] = Field(max_length=100)
+    markup: list[MarkupShape] = Field(max_length=100, fail_fast=True)
 
 
 class UploadResponse(ApiModel):

@@ -3,6 +3,7 @@
 from ronda.tables.delimited import read_delimited_rows
 from ronda.tables.table import Sheet, TableLimits, collect_sheets, require_size
 from ronda.tables.text import decode_text
+from ronda.tables.workbook_process import read_workbook_in_subprocess
 
 _ZIP_SIGNATURE = b"PK\x03\x04"
 
@@ -19,10 +20,7 @@ def read_sheets(content: bytes, limits: TableLimits) -> list[Sheet]:
     """
     require_size(len(content), max_bytes=limits.max_bytes)
     if is_workbook(content):
-        # openpyxl adds to the memory of every API process, and most never read a workbook.
-        from ronda.tables.workbook import read_workbook
-
-        return read_workbook(content, limits)
+        return read_workbook_in_subprocess(content, limits)
     return read_text_sheets(decode_text(content), limits)
 
 

@@ -26,7 +26,7 @@ from ronda.tables.text import normalize_text
 def read_workbook(content: bytes, limits: TableLimits) -> list[Sheet]:
     try:
         return [_pad_rows(sheet) for sheet in _load_sheets(content, limits)]
-    except ApiError:
+    except (ApiError, MemoryError):
         raise
     # openpyxl has no exception type of its own for a damaged part: zipfile, zlib, the XML parser
     # and its descriptors each raise theirs.

@@ -17,7 +17,7 @@ MAX_ATTACHMENT_COUNT = 10
 
 # `fieldId` outside a repeating step, and `fieldId:instanceId` inside one.
 AnswerKey = Annotated[str, StringConstraints(pattern=r"^[A-Za-z0-9_-]{1,64}(:[0-9a-f-]{36})?$")]
-OptionIds = Annotated[list[ElementId], Field(max_length=MAX_OPTION_COUNT)]
+OptionIds = Annotated[list[ElementId], Field(max_length=MAX_OPTION_COUNT, fail_fast=True)]
 AnswerValue = TypeAliasType("AnswerValue", StrictInt | StrictFloat | LongText | OptionIds | None)
 InstanceNumber = Annotated[int, Field(ge=1, le=1_000_000)]
 
@@ -53,11 +53,13 @@ class Attachment(ApiModel):
 
 
 class VisitContent(ApiModel):
-    answers: dict[Annotated[AnswerKey, _STRING_KEY], Answer] = Field(max_length=MAX_ANSWER_COUNT)
-    instances: list[RepeatInstance] = Field(max_length=MAX_INSTANCE_COUNT)
+    answers: dict[Annotated[AnswerKey, _STRING_KEY], Answer] = Field(
+        max_length=MAX_ANSWER_COUNT, fail_fast=True
+    )
+    instances: list[RepeatInstance] = Field(max_length=MAX_INSTANCE_COUNT, fail_fast=True)
     last_instance_numbers: dict[Annotated[ElementId, _STRING_KEY], InstanceNumber] = Field(
-        max_length=MAX_STEP_COUNT
+        max_length=MAX_STEP_COUNT, fail_fast=True
     )
     """The highest number ever assigned, by step id, so that a deleted one is not reused."""
-    photos: list[VisitPhoto] = Field(max_length=MAX_PHOTO_COUNT)
-    attachments: list[Attachment] = Field(max_length=MAX_ATTACHMENT_COUNT)
+    photos: list[VisitPhoto] = Field(max_length=MAX_PHOTO_COUNT, fail_fast=True)
+    attachments: list[Attachment] = Field(max_length=MAX_ATTACHMENT_COUNT, fail_fast=True)

@@ -19,6 +19,7 @@ from ronda.visits.change_descriptions import Correction
 from ronda.visits.changes import AttachmentChange, InstanceChange, PhotoChange, VisitChange
 from ronda.visits.content import VisitContent
 from ronda.visits.editable_values import EditableValues
+from ronda.visits.limits import require_question_limit
 from ronda.visits.models import Visit, VisitRevision
 from ronda.visits.schemas import RevisionEntry, VisitEditPayload
 
@@ -52,6 +53,7 @@ def edit_visit(*, context: OperationContext, payload: VisitEditPayload) -> None:
         context.session, company_id=context.company_id, form_version_id=visit["form_version_id"]
     )
     content, columns = values.build_content(), values.build_columns()
+    require_question_limit(definition, content)
     evaluation = evaluate_visit(definition, content)
     bad_result_count = len(evaluation.bad_answers)
     flag_states = dict.fromkeys(visit["flags"], True) | {"incomplete": not evaluation.is_complete}

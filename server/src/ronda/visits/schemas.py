@@ -34,7 +34,7 @@ class VisitEditPayload(ApiModel):
     visit_id: UUID
     base_revision: RevisionNumber
     edited_at: DeviceTime
-    changes: list[VisitChange] = Field(min_length=1, max_length=MAX_ANSWER_COUNT)
+    changes: list[VisitChange] = Field(min_length=1, max_length=MAX_ANSWER_COUNT, fail_fast=True)
 
 
 class RevisionEntry(ApiModel):

@@ -17,6 +17,7 @@ from ronda.media.service import declare_media
 from ronda.sync.context import MissingDependencyError, OperationContext
 from ronda.sync.field_access import require_entitlement, require_late_delivery
 from ronda.visits.bad_result_mail import enqueue_bad_result_mails
+from ronda.visits.limits import require_question_limit
 from ronda.visits.models import Visit
 from ronda.visits.schemas import VisitFlag, VisitSubmitPayload
 
@@ -65,6 +66,7 @@ def submit_visit(*, context: OperationContext, payload: VisitSubmitPayload) -> N
     definition = load_definition(
         context.session, company_id=context.company_id, form_version_id=payload.form_version_id
     )
+    require_question_limit(definition, payload.content)
     evaluation = evaluate_visit(definition, payload.content)
     bad_answers = evaluation.bad_answers
     flag_states: dict[VisitFlag, bool] = {
