@@ -3,6 +3,7 @@
 import os
 from collections.abc import Iterator
 from contextlib import suppress
+from datetime import timedelta
 from functools import cache
 from pathlib import Path
 from typing import IO
@@ -13,13 +14,23 @@ from obstore.store import LocalStore, S3Store
 from ronda.settings import get_settings
 
 STREAM_CHUNK_BYTES = 1024 * 1024
+# A download is read from the bucket only as fast as the phone receives it.
+S3_TRANSFER_TIMEOUT = timedelta(hours=1)
+# A request holds a database connection while it waits for the bucket, and phones retry anyway.
+S3_READ_TIMEOUT = timedelta(seconds=15)
+S3_RETRY_TIMEOUT = timedelta(seconds=5)
+S3_RETRY_COUNT = 2
 
 
 @cache
 def _open_store(location: str) -> LocalStore | S3Store:
     if location.startswith("s3://"):
         # The endpoint and the credentials come from the standard AWS_* variables.
-        return S3Store.from_url(location)
+        return S3Store.from_url(
+            location,
+            client_options={"timeout": S3_TRANSFER_TIMEOUT, "read_timeout": S3_READ_TIMEOUT},
+            retry_config={"max_retries": S3_RETRY_COUNT, "retry_timeout": S3_RETRY_TIMEOUT},
+        )
     return LocalStore(Path(location).resolve(), mkdir=True)
 
 
