@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {fillField, pressButton, pressRole} from '../../testing/interactions';
 import {
   buildContent,
@@ -29,6 +29,7 @@ async function openSearch() {
     ],
   });
   await renderApp(testSession, 'Search');
+  return testSession;
 }
 
 async function expectOnlyResult(workOrder: string) {
@@ -46,6 +47,15 @@ it.each([
   await fillField('Search visits', text);
 
   await expectOnlyResult(expectedWorkOrder);
+});
+
+it.each(['pena', 'PEÑA'])('finds "%s" online too', async text => {
+  const {syncNow} = await openSearch();
+  await act(syncNow);
+
+  await fillField('Search visits', text);
+
+  await expectOnlyResult('WO-7');
 });
 
 it('treats % as a literal character', async () => {
