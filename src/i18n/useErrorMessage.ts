@@ -1,6 +1,7 @@
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {type AppErrorCode, getErrorCode} from '../api/errors';
+import {LimitExceededError} from '../database/syncOps/operationLimits';
 import {DownloadError, FileTooLargeError, StorageFullError} from '../services';
 
 /** Returns the key under `errors` that describes a thrown value. */
@@ -10,6 +11,9 @@ export function getErrorKey(error: unknown): AppErrorCode | 'storageFull' {
   }
   if (error instanceof FileTooLargeError) {
     return 'fileTooLarge';
+  }
+  if (error instanceof LimitExceededError) {
+    return 'limitExceeded';
   }
   if (error instanceof DownloadError && error.statusCode === null) {
     return 'noConnection';

@@ -7,6 +7,7 @@ import {formVersionsTable} from '../forms/table';
 import type {LocalDatabase} from '../LocalDatabase';
 import {isSameJson} from '../syncedRecords/edits';
 import {getBaseRevision} from '../syncedRecords/syncedRow';
+import {requireSendableVisit} from '../syncOps/operationLimits';
 import {queueOperations} from '../syncOps/queueOperations';
 import type {OperationInput} from '../syncOps/queueOperations';
 import {diffVisits} from '../visits/changes';
@@ -156,6 +157,7 @@ async function finishDraft(
         `Draft ${draftId} has purpose ${draft.purpose}, expected ${expectedPurpose}`,
       );
     }
+    requireSendableVisit(draft.definition, draft.content);
     batch.deleteRow(draftsTable, draftId);
     return buildOperations(draft);
   });

@@ -7,6 +7,7 @@ import {queueUploads} from '../media/uploads';
 import {buildVisitEffects} from '../visits/effects';
 import type {WriteContext} from '../writeContext';
 import {combineOperations} from './combineOperations';
+import {requireSendableSize} from './operationLimits';
 import {getOrderingKey, getRootId} from './operationLinks';
 import {IN_QUEUE_ORDER, IS_UNSENT, syncOpsTable} from './table';
 import type {SyncOp} from './table';
@@ -76,6 +77,7 @@ async function addOperations(
       id: createUuid(),
       schemaVersion: 1,
     });
+    requireSendableSize(operation);
     deletedOps.push(...replacedOps);
     savedOps.push({
       id: operation.id,

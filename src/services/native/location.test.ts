@@ -11,11 +11,11 @@ const {getCurrentPosition, requestAuthorization} = jest.requireMock(
   'react-native-geolocation-service',
 );
 
-function mockPosition(ageMinutes: number) {
+function mockPosition(ageMinutes: number, accuracy = 8) {
   getCurrentPosition.mockImplementation(
     (onSuccess: (position: object) => void) =>
       onSuccess({
-        coords: {latitude: 30.2, longitude: -97.7, accuracy: 8},
+        coords: {latitude: 30.2, longitude: -97.7, accuracy},
         timestamp: Date.now() - ageMinutes * 60_000,
       }),
   );
@@ -60,6 +60,12 @@ it('discards a 40 minute old position from iOS', async () => {
     status: 'unavailable',
     fix: null,
   });
+});
+
+it('discards a position that iOS marks as invalid', async () => {
+  mockPosition(0, -1);
+
+  expect((await nativeLocation.getFreshFix()).status).toBe('unavailable');
 });
 
 it('keeps a fix on an Android phone whose clock is fast', async () => {

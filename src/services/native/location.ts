@@ -27,6 +27,10 @@ function toLocationResult({coords, timestamp}: GeoPosition): LocationResult {
   if (Platform.OS === 'ios' && Date.now() - timestamp > MAX_FIX_AGE_MS) {
     return UNAVAILABLE;
   }
+  // A negative accuracy is how iOS marks an invalid position.
+  if (coords.accuracy < 0) {
+    return UNAVAILABLE;
+  }
   return {
     status: 'found',
     fix: {
