@@ -1,5 +1,4 @@
 import {Q} from '@nozbe/watermelondb';
-import {milliseconds} from 'date-fns/milliseconds';
 import type {Batch} from '../database/Batch';
 import {draftsTable} from '../database/drafts/table';
 import {deletePublishedFormDrafts} from '../database/formDrafts/writes';
@@ -12,7 +11,7 @@ import {recentSearchesTable} from '../database/recentSearches/table';
 import {findSetting} from '../database/settings';
 import {IS_SENT, IS_UNSENT, syncOpsTable} from '../database/syncOps/table';
 import {updateQueue} from '../database/syncOps/updateQueue';
-import {RETENTION_DAYS} from './media/retention';
+import {fetchRetentionStart} from './media/retention';
 import type {SyncContext} from './syncContext';
 
 /** Finds the operations among `clause` that the server has, together with their files. */
@@ -29,19 +28,15 @@ async function fetchDeliveredOpIds(
   return deliveredIds;
 }
 
-/** Ages are measured on the server's clock, so a wrong phone clock deletes nothing early. */
-export function deleteExpiredOperations({
-  accountStore,
+export async function deleteExpiredOperations({
   database,
 }: SyncContext): Promise<void> {
-  const retentionStart =
-    Date.parse(accountStore.account.value.serverTime) -
-    milliseconds({days: RETENTION_DAYS});
+  const retentionStart = await fetchRetentionStart(database);
   const isExpired = Q.and(
     Q.where('status', 'pulled'),
     Q.where('acknowledgedAt', Q.lt(retentionStart)),
   );
-  return database.writeBatch(async batch => {
+  await database.writeBatch(async batch => {
     for (const id of await fetchDeliveredOpIds(database, isExpired)) {
       batch.deleteRow(syncOpsTable, id);
     }

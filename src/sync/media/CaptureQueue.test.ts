@@ -16,6 +16,7 @@ import {
 } from '../../testing/photos';
 import type {TestSession} from '../../testing/testSession';
 import {MAX_PHOTO_BYTES} from './limits';
+import {getMediaFile} from './mediaPaths';
 
 let phone: Awaited<ReturnType<typeof createSessionWithDraft>>;
 
@@ -153,6 +154,30 @@ it('adds a photo once when its first save fails', async () => {
   await phone.session.media.flushCaptures(phone.draftId);
 
   expect(await listLabels(await phone.restartApp())).toEqual(['shot 1']);
+});
+
+it('takes a discarded shot out of the draft whose save failed', async () => {
+  const {captureQueue} = phone.session.media;
+  const releaseResize = holdNextCall(phone.services.images.resizeImage);
+  await addShot(phone, phone.target);
+  phone.services.device.setDatabaseFull(true);
+  releaseResize();
+  await captureQueue.retryCaptures();
+  phone.services.device.setDatabaseFull(false);
+
+  await captureQueue.discardCapture(captureQueue.captures.get()[0]!.id);
+
+  expect(await listDraftPhotos(phone, phone.draftId)).toEqual([]);
+});
+
+it('removes a shot that a kill left behind after its resize', async () => {
+  const file = getMediaFile(phone.session.userId, 'captures', 'old', 'photo');
+  phone.services.device.writeFile(file, createLabeledJpeg('shot 1'));
+
+  const restarted = await phone.restartApp();
+  await restarted.session.media.flushCaptures(phone.draftId);
+
+  expect(await listUserFiles(restarted)).toEqual([]);
 });
 
 it('compresses harder until a photo fits 2 MB', async () => {

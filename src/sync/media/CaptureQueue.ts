@@ -4,11 +4,12 @@ import {Subject} from 'rxjs';
 import {v4 as createUuid} from 'uuid';
 import {capturesTable, getHolderId} from '../../database/media/tables';
 import type {Capture, PhotoTarget} from '../../database/media/tables';
+import {updateDraftPhotos} from '../../database/media/writes';
 import type {FileRef} from '../../services';
 import {UnreadableImageError} from '../../services/images';
 import {createObservableValue} from '../../services/observableValue';
 import type {MediaContext} from './mediaContext';
-import {getMediaFile} from './mediaPaths';
+import {getMediaDirectory, getMediaFile, parseMediaId} from './mediaPaths';
 import {removeOriginal} from './originals';
 import {processCapture} from './processCapture';
 
@@ -46,6 +47,7 @@ export class CaptureQueue {
         .map(row => ({...row, file: this.getFile(row.id), isDurable: true}));
       this.captures.set([...restoredCaptures, ...this.captures.get()]);
       await this.processDurableCaptures();
+      await this.removeOrphanedFiles();
     });
   }
 
@@ -101,12 +103,35 @@ export class CaptureQueue {
   /** Deletes a capture that cannot be processed, at the user's request. */
   discardCapture(id: string): Promise<void> {
     return this.runInOrder(async () => {
-      if (this.findCapture(id)) {
+      const capture = this.findCapture(id);
+      if (capture) {
         await removeOriginal(this.context, {id, kind: 'photo'});
+        await this.removeFromDraft(capture);
         await this.removeCapture(id);
       }
       await this.processDurableCaptures();
     });
+  }
+
+  /** A photo whose save failed stays in the open draft, and would never get its file. */
+  private async removeFromDraft({id, target}: Capture): Promise<void> {
+    if ('draftId' in target) {
+      // If this save fails too, the removal goes with the next one.
+      await updateDraftPhotos(this.context, target.draftId, photos =>
+        photos.filter(photo => photo.id !== id),
+      ).catch(console.warn);
+    }
+  }
+
+  /** A kill can leave the full-size file of a capture whose row is gone. */
+  private async removeOrphanedFiles(): Promise<void> {
+    const {userId, services} = this.context;
+    const directory = getMediaDirectory(userId, 'captures');
+    for (const {file, name} of await services.files.list(directory)) {
+      if (!this.findCapture(parseMediaId(name))) {
+        await services.files.remove(file);
+      }
+    }
   }
 
   private async saveCapture(

@@ -11,7 +11,9 @@ import {importLogo, importPdf} from './originals';
 import type {ImportedPdf} from './originals';
 import {
   measureStorage,
+  removeAllDownloads,
   removeCompanyCopies,
+  removeDownloads,
   removeExpiredCopies,
   removeUnusedFiles,
   requeueUploads,
@@ -36,6 +38,9 @@ export interface MediaManager
   requeueUploads(): Promise<void>;
   measureStorage(): Promise<StorageUsage>;
   freeUpSpace(): Promise<void>;
+  removeAllDownloads(): Promise<void>;
+  /** `ids` are those of files and of visits. */
+  removeDownloads(ids: string[]): Promise<void>;
   dropCompany(companyId: string): Promise<void>;
 }
 
@@ -90,6 +95,8 @@ export function createMediaManager(context: MediaContext): MediaManager {
       await removeExpiredCopies(context);
       await captureQueue.retryCaptures();
     },
+    removeAllDownloads: () => removeAllDownloads(context),
+    removeDownloads: ids => removeDownloads(context, ids),
     dropCompany: companyId => removeCompanyCopies(context, companyId),
   };
 }

@@ -32,6 +32,10 @@ export function getMediaFileName(
   return `${mediaId}.${FILE_EXTENSIONS[variant]}`;
 }
 
+export function parseMediaId(fileName: string): string {
+  return fileName.slice(0, fileName.indexOf('.'));
+}
+
 export function getMediaFile(
   userId: string,
   directory: MediaDirectory,

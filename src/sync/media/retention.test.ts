@@ -1,5 +1,5 @@
 import {waitFor} from '@testing-library/react-native';
-import {milliseconds} from 'date-fns';
+import {addDays} from 'date-fns/addDays';
 import {
   discardDraft,
   startEditDraft,
@@ -14,7 +14,7 @@ import {
   readPhotoLabels,
   takePhotos,
 } from '../../testing/photos';
-import {buildDefinition, COMPANY_ID} from '../../testing/records';
+import {buildDefinition, buildVisit, COMPANY_ID} from '../../testing/records';
 
 const FILES_PER_PHOTO = 2;
 
@@ -40,12 +40,18 @@ async function submitPhoto({isSent}: {isSent: boolean}) {
   return mediaId;
 }
 
-function advanceClock(days: number) {
-  const time = phone.session.clock.now() + milliseconds({days});
-  jest.spyOn(phone.session.clock, 'now').mockReturnValue(time);
+async function advanceServerClock(dayCount: number) {
+  const {server, services, syncNow} = phone;
+  const serverTime = addDays(server.account.serverTime, dayCount).toISOString();
+  server.account = {...server.account, serverTime};
+  await syncNow();
+  services.device.setOnline(false);
 }
 
-afterEach(() => jest.spyOn(phone.session.clock, 'now').mockRestore());
+async function downloadPhoto(mediaId: string) {
+  phone.services.device.fetchDownload.mockResolvedValue('jpeg');
+  await phone.session.media.loadFile(mediaId, 'photo');
+}
 
 async function listStoredMediaIds() {
   return new Set(
@@ -57,12 +63,11 @@ describe('Free up space', () => {
   it('removes only downloads and photos confirmed over 14 days ago', async () => {
     const {mediaId: draftPhotoId} = await addPhotoToNewDraft();
     await submitPhoto({isSent: true});
-    advanceClock(2);
+    await advanceServerClock(2);
     const recentPhotoId = await submitPhoto({isSent: true});
+    await advanceServerClock(13);
     const unsentPhotoId = await submitPhoto({isSent: false});
-    phone.services.device.fetchDownload.mockResolvedValue('jpeg');
-    await phone.session.media.loadFile('downloaded', 'photo');
-    advanceClock(13);
+    await downloadPhoto('downloaded');
 
     await phone.session.media.freeUpSpace();
 
@@ -71,10 +76,19 @@ describe('Free up space', () => {
     );
   });
 
+  it("keeps a confirmed photo when only the phone's clock jumps ahead", async () => {
+    const mediaId = await submitPhoto({isSent: true});
+    phone.session.clock.now = () => addDays(Date.now(), 100).getTime();
+
+    await phone.session.media.freeUpSpace();
+
+    expect(await listStoredMediaIds()).toEqual(new Set([mediaId]));
+  });
+
   it('frees the bytes that it announced', async () => {
     await submitPhoto({isSent: true});
+    await advanceServerClock(15);
     await submitPhoto({isSent: false});
-    advanceClock(15);
     const usage = await phone.session.media.measureStorage();
 
     await phone.session.media.freeUpSpace();
@@ -85,6 +99,28 @@ describe('Free up space', () => {
       expiredBytes: 0,
     });
   });
+});
+
+it('removes the downloads of a visit that the user may no longer see', async () => {
+  const visit = buildVisit(phone.formVersion, {receivedMediaIds: ['revoked']});
+  await phone.receiveChanges({visits: [visit]});
+  await downloadPhoto('revoked');
+  await downloadPhoto('other');
+  phone.server.addPages({removals: [{entity: 'visit', id: visit.id}]});
+
+  await phone.syncNow();
+
+  expect(await listStoredMediaIds()).toEqual(new Set(['other']));
+});
+
+it("removes the downloads, and no draft's photo, when the user's access changes", async () => {
+  const {mediaId} = await addPhotoToNewDraft();
+  await downloadPhoto('downloaded');
+  phone.server.addPages({isReset: true});
+
+  await phone.syncNow();
+
+  expect(await listStoredMediaIds()).toEqual(new Set([mediaId]));
 });
 
 it('keeps only the unsent photos of a company that removed the user', async () => {

@@ -1,6 +1,7 @@
 import {Q} from '@nozbe/watermelondb';
 import {milliseconds} from 'date-fns';
 import {draftsTable} from '../../database/drafts/table';
+import type {LocalDatabase} from '../../database/LocalDatabase';
 import {mediaFilesTable, uploadsTable} from '../../database/media/tables';
 import type {MediaFile} from '../../database/media/tables';
 import {
@@ -10,11 +11,11 @@ import {
   updateMediaFiles,
   whereFileOf,
 } from '../../database/media/uploads';
+import {findSetting} from '../../database/settings';
 import {syncOpsTable} from '../../database/syncOps/table';
-import type {Clock} from '../../database/writeContext';
 import type {FileEntry} from '../../services';
 import type {MediaContext} from './mediaContext';
-import {getMediaDirectory} from './mediaPaths';
+import {getMediaDirectory, parseMediaId} from './mediaPaths';
 import type {MediaDirectory} from './mediaPaths';
 import {removeOriginal} from './originals';
 
@@ -34,8 +35,20 @@ export interface StorageUsage {
 
 const IS_CONFIRMED = Q.where('uploadState', 'done');
 
-function getRetentionStart(clock: Clock): number {
-  return clock.now() - milliseconds({days: RETENTION_DAYS});
+/** Ages are measured on the server's clock, so a wrong phone clock deletes nothing early. */
+export async function fetchServerTime(
+  database: LocalDatabase,
+): Promise<number> {
+  const account = await findSetting(database, 'account');
+  return account ? Date.parse(account.serverTime) : 0;
+}
+
+export async function fetchRetentionStart(
+  database: LocalDatabase,
+): Promise<number> {
+  return (
+    (await fetchServerTime(database)) - milliseconds({days: RETENTION_DAYS})
+  );
 }
 
 /** The rows go last, so that an interrupted removal is repeated. */
@@ -77,12 +90,32 @@ export async function removeUnusedFiles(
   await removeOriginals(context, unusedFiles);
 }
 
+export function removeAllDownloads({
+  userId,
+  services,
+}: MediaContext): Promise<void> {
+  return services.files.remove(getMediaDirectory(userId, 'downloads'));
+}
+
+/** A download's name starts with its media id or, for a report, with its visit's id. */
+export async function removeDownloads(
+  {userId, services: {files}}: MediaContext,
+  ids: string[],
+): Promise<void> {
+  const entries = await files.list(getMediaDirectory(userId, 'downloads'));
+  for (const {file, name} of entries) {
+    if (ids.some(id => name.startsWith(id))) {
+      await files.remove(file);
+    }
+  }
+}
+
 async function removeCopies(
   context: MediaContext,
   clause: Q.Clause,
 ): Promise<void> {
-  const {userId, database, services} = context;
-  await services.files.remove(getMediaDirectory(userId, 'downloads'));
+  const {database} = context;
+  await removeAllDownloads(context);
   await removeOriginals(
     context,
     await database.fetchRows(mediaFilesTable, IS_CONFIRMED, clause),
@@ -90,10 +123,12 @@ async function removeCopies(
 }
 
 /** Removes downloads, and originals that were confirmed over `RETENTION_DAYS` ago. */
-export function removeExpiredCopies(context: MediaContext): Promise<void> {
-  return removeCopies(
+export async function removeExpiredCopies(
+  context: MediaContext,
+): Promise<void> {
+  await removeCopies(
     context,
-    Q.where('confirmedAt', Q.lt(getRetentionStart(context.clock))),
+    Q.where('confirmedAt', Q.lt(await fetchRetentionStart(context.database))),
   );
 }
 
@@ -110,10 +145,7 @@ export async function removeCompanyCopies(
 }
 
 /** After a restore, sends again the files of every operation that will be replayed. */
-export async function requeueUploads({
-  database,
-  clock,
-}: MediaContext): Promise<void> {
+export async function requeueUploads({database}: MediaContext): Promise<void> {
   const operationIds = await database.fetchIds(syncOpsTable);
   const uploads = await database.fetchRows(
     uploadsTable,
@@ -123,7 +155,7 @@ export async function requeueUploads({
     database,
     Q.or(
       whereFileOf(uploads),
-      Q.where('confirmedAt', Q.gte(getRetentionStart(clock))),
+      Q.where('confirmedAt', Q.gte(await fetchRetentionStart(database))),
     ),
     PENDING_OUTCOME,
   );
@@ -135,7 +167,6 @@ function sumSizes(entries: FileEntry[]): number {
 
 export async function measureStorage({
   userId,
-  clock,
   database,
   services,
 }: MediaContext): Promise<StorageUsage> {
@@ -150,12 +181,10 @@ export async function measureStorage({
         Q.where('confirmedAt', comparison),
       ),
     );
-    return sumSizes(
-      originals.filter(({name}) => ids.has(name.slice(0, name.indexOf('.')))),
-    );
+    return sumSizes(originals.filter(({name}) => ids.has(parseMediaId(name))));
   }
 
-  const retentionStart = getRetentionStart(clock);
+  const retentionStart = await fetchRetentionStart(database);
   const recentBytes = await sumConfirmed(Q.gte(retentionStart));
   const expiredBytes = await sumConfirmed(Q.lt(retentionStart));
   const ownBytes = sumSizes([...originals, ...(await listFiles('captures'))]);

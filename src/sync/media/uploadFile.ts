@@ -5,6 +5,7 @@ import type {MultipartBody} from '../../services';
 import type {ErrorCode, UploadResponse} from '../../types';
 import type {MediaContext} from './mediaContext';
 import {getMediaFile, getMediaFileName} from './mediaPaths';
+import {fetchServerTime} from './retention';
 
 const MIME_TYPES: Record<MediaKind, string> = {
   photo: 'image/jpeg',
@@ -31,7 +32,7 @@ function buildRefusal(errorCode: ErrorCode): UploadOutcome {
 }
 
 export async function uploadFile(
-  {userId, clock, services, api}: MediaContext,
+  {userId, database, services, api}: MediaContext,
   {id, kind, sha256, sizeBytes}: MediaFile,
   signal: AbortSignal,
 ): Promise<UploadResult> {
@@ -60,7 +61,11 @@ export async function uploadFile(
     );
     // A captive portal also answers 200.
     return data?.remoteKey
-      ? {uploadState: 'done', errorCode: null, confirmedAt: clock.now()}
+      ? {
+          uploadState: 'done',
+          errorCode: null,
+          confirmedAt: await fetchServerTime(database),
+        }
       : 'pause';
   } catch (error) {
     const code = getErrorCode(error);
