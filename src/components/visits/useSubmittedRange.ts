@@ -1,4 +1,4 @@
-import {milliseconds} from 'date-fns';
+import {milliseconds} from 'date-fns/milliseconds';
 import {useMemo} from 'react';
 import type {VisitFilter} from '../../database/visits/filter';
 import {type Formatters, useFormatters} from '../../i18n';

@@ -1,4 +1,4 @@
-import {getHours} from 'date-fns';
+import {getHours} from 'date-fns/getHours';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pill, Row, Text} from '../../../components/ui';
