@@ -103,6 +103,22 @@ def test_each_column_of_a_visit_row_gets_the_type_of_its_values(admin, run_impor
     ]
 
 
+@pytest.mark.parametrize(
+    ("label", "texts", "expected"),
+    [
+        ("room_length_ft", ["10", "12"], ("measure", 120 * INCH)),
+        ("Width (in)", ["99,125", "36,5"], ("measure", 99.125 * INCH)),
+        ("Square feet", ["1,250", "82.5"], ("number", 1250)),
+        ("Square feet", ["1,250", "82"], ("text", "1,250")),
+        ("Rails above 6 ft", ["5", "4"], ("number", 5)),
+    ],
+)
+def test_a_value_is_read_with_its_label_and_column(admin, run_import, label, texts, expected):
+    run_import("visits", f"date;{label}\n2026-03-02;{texts[0]}\n2026-03-03;{texts[1]}\n")
+
+    assert [(each.field.type, each.value) for each in list_answers(admin)] == [expected]
+
+
 def test_two_visit_rows_of_one_day_and_site_stay_apart(admin, run_import):
     run_import("visits", "date,site,score\n2026-03-02,Annex,4\n2026-03-02,Annex,5\n")
 

@@ -1,6 +1,10 @@
 import {useMutation} from '@tanstack/react-query';
 import {useEffect} from 'react';
-import {type PickedDocument, useServices} from '../../services';
+import {
+  type MultipartBody,
+  type PickedDocument,
+  useServices,
+} from '../../services';
 import {useCurrentCompanyId, useSession} from '../../session/hooks';
 import type {CustomerImportResult} from '../../types';
 
@@ -25,7 +29,7 @@ export function useCustomerImport(): CustomerImport {
     {file, fileName}: PickedDocument,
     isDryRun: boolean,
   ): Promise<CustomerImportResult> {
-    const body = new FormData();
+    const body: MultipartBody = new FormData();
     body.append(
       'file',
       await files.createUploadPart(file, {

@@ -20,7 +20,7 @@ from ronda.tables.table import Sheet
 CUSTOMER_COLUMN_NAMES = {
     "customer": "customer, customer name, client, client name, cliente, nombre del cliente",
     "site": "site, site name, job site, jobsite, building, property, project, "
-    "obra, sitio, edificio",
+    "location, obra, sitio, edificio, ubicacion",
     "address": "site address, address, street address, direccion, domicilio",
 }
 

@@ -17,7 +17,7 @@ DateOrder = Literal["mdy", "dmy"]
 # A date without a time stays on its day even if the company later changes its time zone.
 _DEFAULT_TIME = time(12)
 _TIME = re.compile(
-    r"(?:T|,? +(?:at +)?)(?P<hour>\d{1,2})(?P<rest>:\d\d(?::\d\d(?:\.\d+)?)?)\s*"
+    r"(?:T|,? +(?:at +)?)(?P<hour>\d{1,2})(?P<rest>:\d\d(?::\d\d(?:\.\d+)?)?|(?= ?[ap]))\s*"
     r"(?:(?P<period>[ap])\.? ?m\.?)? *(?P<offset>Z|UTC|[+-]\d\d(?::?\d\d)?)?$",
     re.IGNORECASE,
 )

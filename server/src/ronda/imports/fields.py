@@ -1,6 +1,7 @@
 """Infers a question's field type from all of its answers, and converts them to that type."""
 
 import re
+import unicodedata
 from collections import Counter
 from collections.abc import Callable
 from dataclasses import dataclass
@@ -10,14 +11,15 @@ from ronda.forms.definition import (
     BinaryField,
     EqualsRule,
     FormField,
+    LengthUnit,
     MeasureField,
     NumberField,
     TextField,
 )
 from ronda.imports.amounts import (
     Length,
+    find_decimal_separators,
     find_length_unit,
-    has_decimal_comma,
     parse_length,
     parse_number,
 )
@@ -27,7 +29,7 @@ from ronda.visits.content import AnswerValue
 
 MAX_SINGLE_LINE_LENGTH = 80
 
-_NOT_APPLICABLE = {"n/a", "n.a.", "na", "not applicable", "no aplica"}
+_NOT_APPLICABLE = {"n/a", "n.a", "na", "not applicable", "no aplica"}
 _NO_VALUE = _NOT_APPLICABLE | {"", "-", "--", "?", "#n/a", "null", "none", "nan", "tbd"}
 _BINARY_VALUES: dict[Literal["passFail", "yesNo"], dict[str, str]] = {
     "passFail": dict.fromkeys(["pass", "passed", "ok", "cumple"], "pass")
@@ -36,8 +38,10 @@ _BINARY_VALUES: dict[Literal["passFail", "yesNo"], dict[str, str]] = {
     | dict.fromkeys(["no", "n", "false"], "no"),
 }
 _LENGTH_LABELS = {"length", "width", "height", "depth", "largo", "ancho", "alto", "altura"}
-# `Length (ft)`, `Width [in]` and `length_ft`. After a space, "in" is a word: `Checked in`.
-_LABEL_WITH_UNIT = re.compile(r"(.+?)(?: ?[(\[](.+)[)\]]|_([a-zA-Z]+)| (?!(?i:in)$)([a-zA-Z]+))")
+_LABEL_WITH_BRACKETS = re.compile(r"(.+?) ?[(\[]([^(\[]+)[)\]]")
+_LABEL_WITH_SUFFIX = re.compile(
+    rf"((?:\w+[ _])?(?:{'|'.join(_LENGTH_LABELS)})),?[ _](\w+)", re.IGNORECASE
+)
 
 
 class _FieldNames(TypedDict):
@@ -94,16 +98,22 @@ def _infer_binary(names: _FieldNames, samples: list[SourceAnswer]) -> InferredFi
     )
 
 
+def _split_unit(label: str) -> tuple[str, LengthUnit | None]:
+    """Split `Wall (ft)` or `room_length_ft`, but neither `Square feet` nor `Checked in`."""
+    for pattern in (_LABEL_WITH_BRACKETS, _LABEL_WITH_SUFFIX):
+        match = pattern.fullmatch(unicodedata.normalize("NFKC", label))
+        if match and (unit := find_length_unit(match[2])):
+            return match[1], unit
+    return label, None
+
+
 def _infer_measure(names: _FieldNames, samples: list[SourceAnswer]) -> InferredField | None:
-    label, label_unit = names["label_en"], None
-    match = _LABEL_WITH_UNIT.fullmatch(label)
-    if match and (label_unit := find_length_unit(match[2] or match[3] or match[4])):
-        label = match[1]
+    label, label_unit = _split_unit(names["label_en"])
+    separators = find_decimal_separators(answer.text for answer in samples)
 
     def find_length(answer: SourceAnswer) -> Length | None:
-        return parse_length(
-            answer.text, find_length_unit(answer.unit) if answer.unit else label_unit
-        )
+        default_unit = find_length_unit(answer.unit) if answer.unit else label_unit
+        return parse_length(answer.text, default_unit, separators)
 
     def convert_answer(answer: SourceAnswer) -> int | None:
         length = find_length(answer)
@@ -125,10 +135,10 @@ def _infer_measure(names: _FieldNames, samples: list[SourceAnswer]) -> InferredF
 
 
 def _infer_number(names: _FieldNames, samples: list[SourceAnswer]) -> InferredField | None:
-    may_group_with_point = any(has_decimal_comma(answer.text) for answer in samples)
+    separators = find_decimal_separators(answer.text for answer in samples)
 
     def convert_answer(answer: SourceAnswer) -> float | None:
-        return parse_number(answer.text, may_group_with_point=may_group_with_point)
+        return parse_number(answer.text, separators)
 
     units = {answer.unit for answer in samples}
     if len(units) > 1 or None in map(convert_answer, samples):

@@ -1,5 +1,6 @@
 """Finds the header of each sheet, and reads the rows below it by column."""
 
+import unicodedata
 from collections.abc import Iterator, Mapping
 from dataclasses import dataclass
 from typing import Self
@@ -86,8 +87,8 @@ class SourceTable:
 
 
 def fold_name(name: str) -> str:
-    """Return the form in which names are compared: without case or repeated spaces."""
-    return " ".join(name.casefold().split())
+    """Return the form in which names are compared: no case, extra spaces or final period."""
+    return " ".join(unicodedata.normalize("NFKC", name).casefold().split()).removesuffix(".")
 
 
 def read_tables(sheets: list[Sheet], layout: Layout, report: ImportReport) -> list[SourceTable]:
