@@ -12,7 +12,7 @@ interface Props {
   filters: VisitFilters;
 }
 
-/** The crew, form and date chips, for a `ChipRow`. */
+/** The crew, form and date chips. The caller supplies their row. */
 export function VisitFilterChips({filters}: Props): ReactElement {
   const {t} = useTranslation();
   const {values, filter, changeValues} = filters;

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Column, Icon, Row, Text, Touchable} from '../../../components/ui';
-import {colors, radii, sizes, spacing} from '../../../theme';
+import {colors, radii, sizes} from '../../../theme';
 
 interface Props {
   title: string;

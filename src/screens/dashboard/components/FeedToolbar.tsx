@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {ExportSheet} from '../../../components/reports/ExportSheet';
 import {
   Chip,
@@ -14,27 +14,32 @@ import {VisitFilterChips} from '../../../components/visits/VisitFilterChips';
 import {usePermission} from '../../../session/hooks';
 import {spacing} from '../../../theme';
 
+/** Below this window width, the icon would wrap Export onto a line of its own. */
+const EXPORT_ICON_MIN_WIDTH = 384;
+
 interface Props {
   filters: VisitFilters;
 }
 
-/** The filters scroll sideways, while Export stays in view. */
+/** It wraps, so that long filter names never push Export out of view. */
 export function FeedToolbar({filters}: Props): ReactElement {
   const {t} = useTranslation();
   const canExport = usePermission('exportVisits');
+  const hasExportIcon = useWindowDimensions().width >= EXPORT_ICON_MIN_WIDTH;
   const exportSheet = useDisclosure();
 
   return (
-    <Row gap="xs">
-      <Column isFlexible style={canExport && styles.narrowedFilters}>
-        <ChipRow label={t('filters.title')}>
-          <VisitFilterChips filters={filters} />
-        </ChipRow>
-      </Column>
+    <Row
+      role="group"
+      aria-label={t('filters.title')}
+      gap="xs"
+      isWrapping
+      style={styles.row}>
+      <VisitFilterChips filters={filters} />
       {canExport && (
-        <Column style={styles.export}>
+        <View style={styles.export}>
           <Chip
-            icon="fileSpreadsheet"
+            icon={hasExportIcon ? 'fileSpreadsheet' : undefined}
             label={t('dashboard.export')}
             onPress={exportSheet.open}
           />
@@ -43,14 +48,13 @@ export function FeedToolbar({filters}: Props): ReactElement {
             isVisible={exportSheet.isVisible}
             onClose={exportSheet.close}
           />
-        </Column>
+        </View>
       )}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  // Cancels the chip row's bleed over the gutter.
-  narrowedFilters: {paddingRight: spacing.lg},
-  export: {marginVertical: -spacing.xs},
+  row: {marginVertical: -spacing.xs},
+  export: {marginLeft: 'auto'},
 });
