@@ -2,13 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {ExportSheet} from '../../../components/reports/ExportSheet';
-import {
-  Chip,
-  ChipRow,
-  Column,
-  Row,
-  useDisclosure,
-} from '../../../components/ui';
+import {Chip, Row, useDisclosure} from '../../../components/ui';
 import type {VisitFilters} from '../../../components/visits/useVisitFilters';
 import {VisitFilterChips} from '../../../components/visits/VisitFilterChips';
 import {usePermission} from '../../../session/hooks';
