@@ -11,7 +11,8 @@ async function launchApp(): Promise<void> {
   if (apiUrl === null) {
     throw new Error('The page URL lacks the apiUrl query parameter');
   }
-  window.rondaDevice = createDeviceControls(apiUrl);
+  const services = createStandInServices(apiUrl);
+  window.rondaDevice = createDeviceControls(services);
   updateDeviceState({appStatus: 'active'});
   installSignalSimulation();
   await Promise.all([
@@ -19,7 +20,7 @@ async function launchApp(): Promise<void> {
     ...Array.from(document.fonts, font => font.load()),
   ]);
   createRoot(document.getElementById('root')!).render(
-    <App services={createStandInServices(apiUrl)} />,
+    <App services={services} />,
   );
 }
 

@@ -3,6 +3,7 @@ import type {FileEntry, FileRef} from '../../src/services/files';
 import type {LocationFix} from '../../src/services/location';
 import type {BiometricResult, BiometryKind} from '../../src/services/security';
 import type {AppStatus} from '../../src/services/system';
+import type {VisitContent} from '../../src/types';
 
 type Permission = 'granted' | 'denied';
 
@@ -45,6 +46,8 @@ export interface DeviceControls {
   readFileAsBase64(file: FileRef): Promise<string>;
   /** Empties the cache directory, as a system short of space does. */
   clearCache(): Promise<void>;
+  /** Submits a visit for each of `contents` as the signed-in user, without the screens. */
+  submitVisits(formVersionId: string, contents: VisitContent[]): Promise<void>;
 }
 
 declare global {

@@ -65,26 +65,39 @@ export async function signInUser(email: string): Promise<User> {
   return buildUser(data);
 }
 
-/** Pushes one operation as `user` and expects the server to apply it. */
-export async function applyOperation<Type extends Operation['type']>(
+type Payload<Type> = Extract<Operation, {type: Type}>['payload'];
+
+/** Pushes one operation for each of `payloads` as `user`, and expects the server to apply all. */
+export async function applyOperations<Type extends Operation['type']>(
   user: User,
   company: Company,
   type: Type,
-  payload: Extract<Operation, {type: Type}>['payload'],
+  payloads: Payload<Type>[],
 ): Promise<void> {
-  const operation = {
+  const operations = payloads.map(payload => ({
     id: randomUUID(),
     companyId: company.id,
     schemaVersion: 1,
     type,
     payload,
-  } as Operation;
+  })) as Operation[];
   const {data} = await user.client.pushOperations({
     deviceId: user.deviceId,
     sentAt: new Date().toISOString(),
-    operations: [operation],
+    operations,
   });
-  expect(data.results).toMatchObject([{outcome: 'applied', error: null}]);
+  expect(data.results).toMatchObject(
+    operations.map(() => ({outcome: 'applied', error: null})),
+  );
+}
+
+export function applyOperation<Type extends Operation['type']>(
+  user: User,
+  company: Company,
+  type: Type,
+  payload: Payload<Type>,
+): Promise<void> {
+  return applyOperations(user, company, type, [payload]);
 }
 
 export async function createCompany(

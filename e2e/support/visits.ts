@@ -42,15 +42,12 @@ type VisitValues = Partial<Omit<VisitSubmitPayload, 'content'>> & {
   content?: Partial<VisitContent>;
 };
 
-/** Submits a visit as `author` and returns its id. */
-export async function submitVisit(
-  author: User,
-  company: Company,
+export function buildVisitPayload(
   form: PublishedForm,
   {content, ...header}: VisitValues = {},
-): Promise<string> {
+): VisitSubmitPayload {
   const now = new Date().toISOString();
-  const payload: VisitSubmitPayload = {
+  return {
     visitId: randomUUID(),
     formVersionId: form.formVersionId,
     customerId: null,
@@ -71,6 +68,16 @@ export async function submitVisit(
       ...content,
     },
   };
+}
+
+/** Submits a visit as `author` and returns its id. */
+export async function submitVisit(
+  author: User,
+  company: Company,
+  form: PublishedForm,
+  values?: VisitValues,
+): Promise<string> {
+  const payload = buildVisitPayload(form, values);
   await applyOperation(author, company, 'visit.submit', payload);
   return payload.visitId;
 }
