@@ -63,14 +63,18 @@ function Viewfinder({
   }, [camera, isActive, onStatusChange]);
 
   useEffect(() => {
-    const context = canvasRef.current?.getContext('2d');
-    if (context) {
-      drawJobSiteScene(context, PREVIEW_SIZE.width, {
-        shotIndex,
-        zoom,
-        isLit: isTorchOn,
-      });
-    }
+    // A phone draws its preview outside the handler of the press.
+    const frame = requestAnimationFrame(() => {
+      const context = canvasRef.current?.getContext('2d');
+      if (context) {
+        drawJobSiteScene(context, PREVIEW_SIZE.width, {
+          shotIndex,
+          zoom,
+          isLit: isTorchOn,
+        });
+      }
+    });
+    return () => cancelAnimationFrame(frame);
   }, [isRunning, isTorchOn, shotIndex, zoom]);
 
   useImperativeHandle(ref, () => ({
