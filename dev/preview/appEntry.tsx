@@ -3,6 +3,7 @@ import {App} from '../../src/App';
 import {createDeviceControls} from '../standIns/deviceControls';
 import {updateDeviceState} from '../standIns/deviceState';
 import {loadFileStore} from '../standIns/fileStore';
+import {installFontScaleSimulation} from '../standIns/fontScale';
 import {installSignalSimulation} from '../standIns/network';
 import {createStandInServices} from '../standIns/services';
 
@@ -15,6 +16,7 @@ async function launchApp(): Promise<void> {
   window.rondaDevice = createDeviceControls(services);
   updateDeviceState({appStatus: 'active'});
   installSignalSimulation();
+  installFontScaleSimulation();
   await Promise.all([
     loadFileStore(),
     ...Array.from(document.fonts, font => font.load()),

@@ -27,6 +27,8 @@ export interface DeviceState {
   biometricResult: BiometricResult;
   billing: 'grant' | 'refuse' | 'order';
   isStorageFull: boolean;
+  /** The text size setting, where 1 is the default. */
+  fontScale: number;
   /** The content of the keychain. */
   token: string | null;
   /** Oldest first. */

@@ -9,6 +9,23 @@
   }
 }
 
+/* react-native-web drops maxFontSizeMultiplier, so the app's limits are repeated here. */
+:root {
+  --max-font-scale: 2;
+}
+
+[role='tablist']:not([aria-label]) {
+  --max-font-scale: 1.1;
+}
+
+[role='toolbar'] {
+  --max-font-scale: 1.2;
+}
+
+[data-testid='avatar'] {
+  --max-font-scale: 1;
+}
+
 * {
   scrollbar-width: none;
 }

@@ -45,6 +45,7 @@ export function Avatar({
   return (
     <View
       aria-hidden
+      testID="avatar"
       style={[
         styles.circle,
         {width: size, height: size, backgroundColor: color},
