@@ -59,9 +59,12 @@ export async function createUser(
   return buildUser(data);
 }
 
-/** Returns an API client for an account that was created through the screens. */
-export async function signInUser(email: string): Promise<User> {
-  const {data} = await createClient().signIn({email, password: PASSWORD});
+/** Returns an API client for an account that was seeded or created through the screens. */
+export async function signInUser(
+  email: string,
+  password = PASSWORD,
+): Promise<User> {
+  const {data} = await createClient().signIn({email, password});
   return buildUser(data);
 }
 

@@ -19,7 +19,7 @@ function appendLogLine(line: string): void {
   appendFileSync(LOG_FILE, `${line}\n`);
 }
 
-/** Builds the preview and starts a backend, unless E2E_STACK names a running pair. */
+/** Builds the preview and starts a seeded backend, unless E2E_STACK names a running pair. */
 export default async function startStack() {
   if (process.env.E2E_STACK) {
     return undefined;
@@ -33,6 +33,8 @@ export default async function startStack() {
   const {backend, disposeBackend} = await startTemporaryBackend({
     onOutputLine: appendLogLine,
   });
+
+  backend.seedDatabase();
 
   process.env.E2E_STACK = JSON.stringify({
     previewUrl: `http://${LOOPBACK_HOST}:${port}`,
