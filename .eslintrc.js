@@ -74,6 +74,7 @@ module.exports = {
         ],
         'no-restricted-imports': [
           'error',
+          {name: 'date-fns', message: 'Import each function from date-fns/.'},
           {
             name: 'lucide-react-native',
             message: 'Import each icon from lucide-react-native/icons/.',
