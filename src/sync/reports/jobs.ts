@@ -1,4 +1,4 @@
-import {milliseconds} from 'date-fns';
+import {milliseconds} from 'date-fns/milliseconds';
 import {type Api, formatAuthorization} from '../../api/createApi';
 import type {LocalDatabase} from '../../database/LocalDatabase';
 import type {Clock} from '../../database/writeContext';
