@@ -23,6 +23,10 @@ TOKEN_RENEWAL_INTERVAL = timedelta(days=1)
 _SELECT_TOKEN_OWNER = select(SessionToken.user_id).where(
     SessionToken.token_hash == bindparam("token_hash"), SessionToken.expires_at > func.now()
 )
+_RENEW_TOKEN = update(SessionToken).where(
+    SessionToken.token_hash == bindparam("renewed_hash"),
+    SessionToken.expires_at < bindparam("stale_before"),
+)
 
 
 def hash_token(token: str) -> bytes:
@@ -39,14 +43,12 @@ def issue_token(session: Session, *, user_id: UUID) -> str:
 def renew_token(session: Session, *, token: str) -> None:
     """Restart the token's lifetime, writing at most once per `TOKEN_RENEWAL_INTERVAL`."""
     expires_at = get_current_time() + TOKEN_LIFETIME
-    session.execute(
-        update(SessionToken)
-        .where(
-            SessionToken.token_hash == hash_token(token),
-            SessionToken.expires_at < expires_at - TOKEN_RENEWAL_INTERVAL,
-        )
-        .values(expires_at=expires_at)
-    )
+    parameters = {
+        "renewed_hash": hash_token(token),
+        "stale_before": expires_at - TOKEN_RENEWAL_INTERVAL,
+        "expires_at": expires_at,
+    }
+    session.connection().execute(_RENEW_TOKEN, parameters)
 
 
 def revoke_token(session: Session, *, token: str) -> None:

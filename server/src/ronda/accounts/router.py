@@ -5,7 +5,14 @@ from http import HTTPStatus
 from fastapi import APIRouter
 
 from ronda.accounts import service
-from ronda.accounts.authentication import BearerToken, CurrentUser, renew_token, revoke_token
+from ronda.accounts.authentication import (
+    BearerToken,
+    CurrentUser,
+    authenticate_token,
+    load_current_user,
+    renew_token,
+    revoke_token,
+)
 from ronda.accounts.codes import redeem_code, send_code
 from ronda.accounts.passwords import hash_new_password
 from ronda.accounts.schemas import (
@@ -65,8 +72,10 @@ def confirm_reset(body: ResetConfirmation, session: DatabaseSession) -> SessionR
 
 
 @router.get("/me")
-def get_account(user: CurrentUser, token: BearerToken, session: DatabaseSession) -> Account:
+def get_account(token: BearerToken, session: DatabaseSession) -> Account:
     """Every sync starts here, so this call also keeps the session alive."""
+    # As dependencies, these two calls would each run in another worker thread.
+    user = load_current_user(authenticate_token(token, session), session)
     renew_token(session, token=token)
     return service.load_account(session, user=user)
 

@@ -4,7 +4,7 @@ from datetime import datetime, timedelta
 from http import HTTPStatus
 from uuid import UUID
 
-from sqlalchemy import and_, func, select, update
+from sqlalchemy import and_, bindparam, func, select, update
 from sqlalchemy.orm import Session
 
 from ronda.billing.models import Entitlement, Order
@@ -15,12 +15,16 @@ from ronda.errors import ApiError
 TRIAL_DURATION = timedelta(days=14)
 PLAN_MONTHS: dict[PaidPlan, int] = {"monthly": 1, "yearly": 12}
 
+_SELECT_ENTITLEMENT = (
+    select(Entitlement.plan, Entitlement.active_until, Order.plan)
+    .outerjoin(Order, and_(Order.user_id == Entitlement.user_id, Order.status == "pending"))
+    .where(Entitlement.user_id == bindparam("user_id"))
+)
+
 
 def load_entitlement_record(session: Session, *, user_id: UUID) -> EntitlementRecord:
     plan, active_until, pending_order_plan = session.execute(
-        select(Entitlement.plan, Entitlement.active_until, Order.plan)
-        .outerjoin(Order, and_(Order.user_id == Entitlement.user_id, Order.status == "pending"))
-        .where(Entitlement.user_id == user_id)
+        _SELECT_ENTITLEMENT, {"user_id": user_id}
     ).one()
     return EntitlementRecord(
         plan=plan,

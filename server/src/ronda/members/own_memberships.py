@@ -5,7 +5,7 @@ from datetime import timedelta
 from http import HTTPStatus
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, and_, or_, select
+from sqlalchemy import ColumnElement, and_, bindparam, or_, select
 from sqlalchemy.orm import Session
 
 from ronda.accounts.models import User
@@ -13,6 +13,7 @@ from ronda.companies.change_counter import increment_change_counter
 from ronda.companies.join_codes import normalize_join_code
 from ronda.companies.models import Company
 from ronda.errors import ApiError, NotFoundError
+from ronda.imports.placeholders import claim_company_visits
 from ronda.mail.outbox import enqueue_mail
 from ronda.members.mails import build_join_request_mail
 from ronda.members.models import Membership
@@ -31,22 +32,27 @@ from ronda.rate_limits import RateLimit, count_attempt
 JOIN_ATTEMPT_LIMIT = RateLimit("join_attempts_per_user", 10, timedelta(minutes=15))
 
 
-def _build_owner_condition(user: User) -> ColumnElement[bool]:
+def _build_owner_condition(
+    user_id: UUID | ColumnElement[UUID], email: str | ColumnElement[str]
+) -> ColumnElement[bool]:
     """Match the user's memberships, and the invitations to the user's address."""
     return or_(
-        Membership.user_id == user.id,
-        and_(Membership.invited_email == user.email, Membership.status == "invited"),
+        Membership.user_id == user_id,
+        and_(Membership.invited_email == email, Membership.status == "invited"),
     )
+
+
+_SELECT_OWN_MEMBERSHIPS = (
+    select(Membership, Company.name, Company.crew_sees_all_visits)
+    .join(Company)
+    .where(_build_owner_condition(bindparam("user_id"), bindparam("email")))
+    .order_by(Company.name, Company.id, Membership.status == "invited")
+)
 
 
 def list_membership_summaries(session: Session, *, user: User) -> list[MembershipSummary]:
     """Return one summary per company. An invitation takes the place of a request or a removal."""
-    rows = session.execute(
-        select(Membership, Company.name, Company.crew_sees_all_visits)
-        .join(Company)
-        .where(_build_owner_condition(user))
-        .order_by(Company.name, Company.id, Membership.status == "invited")
-    )
+    rows = session.execute(_SELECT_OWN_MEMBERSHIPS, {"user_id": user.id, "email": user.email})
     summaries_by_company = {
         membership.company_id: MembershipSummary(
             id=membership.id,
@@ -85,7 +91,7 @@ def _lock_memberships(
 def _lock_own_membership(
     session: Session, *, user: User, membership_id: UUID
 ) -> tuple[Membership, int]:
-    conditions = (Membership.id == membership_id, _build_owner_condition(user))
+    conditions = (Membership.id == membership_id, _build_owner_condition(user.id, user.email))
     locked_membership = next(_lock_memberships(session, *conditions), None)
     if locked_membership is None:
         raise NotFoundError("membership", membership_id)
@@ -151,6 +157,9 @@ def accept_invitation(session: Session, *, user: User, membership_id: UUID) -> N
     )
     if membership is not invitation:
         remove_membership(invitation, change_counter=change_counter)
+    claim_company_visits(
+        session, user=user, company_id=membership.company_id, change_counter=change_counter
+    )
 
 
 def end_membership(session: Session, *, user: User, membership_id: UUID) -> None:
@@ -184,7 +193,9 @@ def _close_company(session: Session, *, last_admin: Membership, change_counter: 
 
 
 def leave_all_companies(session: Session, *, user: User) -> None:
-    for membership, change_counter in _lock_memberships(session, _build_owner_condition(user)):
+    for membership, change_counter in _lock_memberships(
+        session, _build_owner_condition(user.id, user.email)
+    ):
         if is_last_admin(session, membership=membership):
             _close_company(session, last_admin=membership, change_counter=change_counter)
         remove_membership(membership, change_counter=change_counter)
