@@ -5,6 +5,7 @@ import type {FormDefinition} from '../../types';
 import type {Batch, BatchExtension} from '../Batch';
 import {formVersionsTable} from '../forms/table';
 import type {LocalDatabase} from '../LocalDatabase';
+import {capturesTable} from '../media/tables';
 import {isSameJson} from '../syncedRecords/edits';
 import {getBaseRevision} from '../syncedRecords/syncedRow';
 import {requireSendableVisit} from '../syncOps/operationLimits';
@@ -71,6 +72,16 @@ export function hasEditChanges(draft: DraftRow): boolean {
   );
 }
 
+/** A shot is not in its draft until it is resized, which a full disk can delay. */
+async function hasWaitingCaptures(
+  database: LocalDatabase,
+  draftId: string,
+): Promise<boolean> {
+  return (
+    (await database.countRows(capturesTable, Q.where('holderId', draftId))) > 0
+  );
+}
+
 /** Resumes the visit's open edit, unless that has no changes and the visit has moved on. */
 export function startEditDraft(
   {database, clock}: WriteContext,
@@ -91,7 +102,8 @@ export function startEditDraft(
     if (openDraft) {
       if (
         hasEditChanges(openDraft) ||
-        isSameJson(openDraft.editBase, editBase)
+        isSameJson(openDraft.editBase, editBase) ||
+        (await hasWaitingCaptures(database, openDraft.id))
       ) {
         return openDraft.id;
       }

@@ -8,6 +8,7 @@ import {
 } from '../../database/drafts/writes';
 import {deletePhotos} from '../../database/media/writes';
 import {
+  addShot,
   createSessionWithDraft,
   listDraftPhotos,
   listUserFiles,
@@ -155,6 +156,23 @@ it('keeps the photos of a visit when an edit of it is cancelled', async () => {
   await waitFor(async () =>
     expect(await listStoredMediaIds()).toEqual(new Set([mediaId])),
   );
+});
+
+it('keeps the waiting shot of an edit that is reopened after its visit changed', async () => {
+  const {session, services} = phone;
+  const visit = buildVisit(phone.formVersion);
+  await phone.receiveChanges({visits: [visit]});
+  const draftId = await startEditDraft(session, visit.id);
+  const saving = addShot(phone, {...phone.target, draftId});
+  services.device.setStorageFull(true);
+  await saving;
+  await phone.receiveChanges({visits: [{...visit, revision: 2}]});
+
+  const resumedId = await startEditDraft(session, visit.id);
+
+  services.device.setStorageFull(false);
+  await session.media.flushCaptures(resumedId);
+  expect(await listDraftPhotos(phone, resumedId)).toHaveLength(1);
 });
 
 it('removes the photos of a try-out at the next start', async () => {
