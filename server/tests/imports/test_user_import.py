@@ -20,6 +20,20 @@ def reset_password(anonymous, mailbox):
     return confirm_mailed_code
 
 
+def verify_mailbox(user, mailbox):
+    user.post("/me/request-verification")
+    read_json(user.post("/me/confirm-verification", json={"code": mailbox.receive_code(EMAIL)}))
+
+
+def approve_join_request(admin, user):
+    join_code = admin.pull_page(None)["company"]["joinCode"]
+    [request] = read_json(user.post("/memberships", json={"joinCode": join_code}))["memberships"]
+    admin.apply_operation(
+        "member.approve", {"membershipId": request["id"], "role": "field", "hasFieldRole": False}
+    )
+    user.company_id = admin.company_id
+
+
 def list_author_ids(client):
     return [visit["userId"] for visit in pull_records(client, "visits").values()]
 
@@ -107,11 +121,43 @@ def test_proving_the_mailbox_delivers_the_visits(admin, sign_up, run_import, mai
     run_import("visits", VISITS)
     replica = create_replica(user)
 
-    user.post("/me/request-verification")
-    user.post("/me/confirm-verification", json={"code": mailbox.receive_code(EMAIL)})
+    verify_mailbox(user, mailbox)
 
     replica.pull_all_pages()
     assert len(replica.records["visits"]) == 1
+
+
+def test_a_verified_author_who_joins_later_gets_the_visits(admin, sign_up, run_import, mailbox):
+    run_import("visits", VISITS)
+    user = sign_up(email=EMAIL)
+    verify_mailbox(user, mailbox)
+
+    approve_join_request(admin, user)
+
+    assert len(list_author_ids(user)) == 1
+
+
+def test_an_unverified_author_who_joins_later_gets_no_visits(admin, sign_up, run_import):
+    run_import("visits", VISITS)
+    user = sign_up(email=EMAIL)
+
+    approve_join_request(admin, user)
+
+    assert list_author_ids(user) == []
+
+
+def test_an_author_who_accepts_an_invitation_gets_the_visits(admin, sign_up, run_import, mailbox):
+    run_import("visits", VISITS)
+    user = sign_up(email=EMAIL)
+    verify_mailbox(user, mailbox)
+    invitation_id = uuid4()
+    admin.apply_operation(
+        "member.invite", {"membershipId": invitation_id, "email": EMAIL, "role": "field"}
+    )
+
+    read_json(user.post(f"/memberships/{invitation_id}/accept"))
+
+    assert list_author_ids(admin) == [str(user.user_id)]
 
 
 def test_an_open_invitation_becomes_the_membership(admin, run_import):

@@ -1,6 +1,8 @@
 from datetime import date
+from io import BytesIO
 
 import pytest
+from openpyxl import load_workbook
 
 from ronda.forms.definition import FormDefinition
 from ronda.forms.definition_checks import find_definition_errors
@@ -8,6 +10,7 @@ from ronda.forms.evaluation import evaluate_visit
 from ronda.forms.formatting import format_answer
 from ronda.forms.quantities import NANOMETERS_PER_UNIT
 from ronda.visits.content import VisitContent
+from tests.support.jobs import download_file, download_report, read_pdf_text, request_export
 from tests.support.replica import create_replica, pull_records
 from tests.support.workbooks import build_workbook
 
@@ -73,6 +76,24 @@ def test_room_rows_become_one_measure_with_lengths(admin, run_import):
         ("Length", "measure", 132 * INCH),
         ("Width", "measure", 108 * INCH),
     ]
+
+
+def test_an_imported_measure_is_printed(admin, run_import):
+    run_import("visits", MEASURES)
+
+    text = read_pdf_text(download_report(admin, list_visits(admin)[0]["id"]))
+
+    assert "Oak Homes" in text
+    assert "12\u2032 6\u2033" in text
+
+
+def test_an_imported_measure_is_exported(admin, run_import):
+    run_import("visits", MEASURES)
+
+    workbook = load_workbook(BytesIO(download_file(admin, request_export(admin))))
+
+    values = {value for sheet in workbook for row in sheet.values for value in row}
+    assert values >= {"Oak Homes", "00123", "Bedroom", 12.5}
 
 
 def test_answer_rows_keep_lengths_notes_and_other_columns(admin, run_import):

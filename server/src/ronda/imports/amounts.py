@@ -58,7 +58,7 @@ def find_decimal_separators(texts: Iterable[str]) -> frozenset[DecimalSeparator]
 def parse_number(text: str, separators: frozenset[DecimalSeparator] = frozenset()) -> float | None:
     """Return None for text, for a code such as `00123`, and for an ambiguous number.
 
-    `separators`, from the question's other answers, settles `1,250`. Without it, a point is decimal.
+    `separators`, from the other answers, settles `1,250`. Without it, a point is decimal.
     """
     readings = _list_readings(text)
     values = set(readings.values())

@@ -53,11 +53,12 @@ def resolve_placeholder(context: ImportContext, *, identity: str, display_name: 
     return placeholder
 
 
-def claim_company_visits(session: Session, *, user: User, company_id: UUID) -> None:
-    """Move the visits held for the address of `user`, who must satisfy `can_own_records`."""
+def claim_company_visits(
+    session: Session, *, user: User, company_id: UUID, change_counter: int
+) -> None:
+    """Move the visits held for the address of the member `user`, if they can own records."""
     placeholder = find_user(session, email=_build_placeholder_email(company_id, user.email))
-    if placeholder is not None:
-        change_counter = increment_change_counter(session, company_id=company_id)
+    if placeholder is not None and can_own_records(user):
         session.execute(
             update(Visit)
             .filter_by(company_id=company_id, user_id=placeholder.id)
@@ -69,4 +70,8 @@ def claim_imported_visits(session: Session, *, user: User) -> None:
     """Give a user who has just proved their mailbox their visits in each of their companies."""
     statement = select(Membership.company_id).filter_by(user_id=user.id)
     for company_id in session.scalars(statement.order_by(Membership.company_id)).all():
-        claim_company_visits(session, user=user, company_id=company_id)
+        if find_user(session, email=_build_placeholder_email(company_id, user.email)):
+            change_counter = increment_change_counter(session, company_id=company_id)
+            claim_company_visits(
+                session, user=user, company_id=company_id, change_counter=change_counter
+            )

@@ -85,8 +85,9 @@ def _add_membership(context: ImportContext, user: User, role: Role) -> Membershi
         change_counter=context.change_counter,
     )
     session.add(membership)
-    if can_own_records(user):
-        claim_company_visits(session, user=user, company_id=company_id)
+    claim_company_visits(
+        session, user=user, company_id=company_id, change_counter=context.change_counter
+    )
     return membership
 
 

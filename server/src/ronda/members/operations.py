@@ -8,6 +8,7 @@ from ronda.accounts.models import User
 from ronda.accounts.users import find_user
 from ronda.companies.models import Company
 from ronda.errors import ApiError, NotFoundError
+from ronda.imports.placeholders import claim_company_visits
 from ronda.mail.outbox import enqueue_mail
 from ronda.members.mails import build_approval_mail, build_denial_mail, build_invitation_mail
 from ronda.members.models import Membership
@@ -113,6 +114,9 @@ def approve_member(*, context: OperationContext, payload: MemberRolePayload) -> 
     invitation = find_invitation(session, company_id=context.company_id, email=user.email)
     if invitation is not None:
         remove_membership(invitation, change_counter=context.change_counter)
+    claim_company_visits(
+        session, user=user, company_id=context.company_id, change_counter=context.change_counter
+    )
 
     company = session.get_one(Company, context.company_id)
     content = build_approval_mail(
