@@ -26,6 +26,7 @@ export const members = {
   fieldRoleHint: 'Needs a subscription, with a free trial.',
   lastAdmin:
     'You’re the only admin. To change your role or leave, make someone else an admin first.',
+  selfDemotion: 'You’ll stop being an admin. Only another admin can undo that.',
   requestHint:
     'Anyone with your company code can ask, under any name. Approve only someone you expect.',
   approve: 'Approve',

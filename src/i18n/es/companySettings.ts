@@ -37,7 +37,7 @@ export const companySettings: Translation<typeof english> = {
     'America/Regina': 'Saskatchewan',
     'America/Mexico_City': 'Ciudad de México',
   },
-  followUpEmails: 'Avisar de malos resultados también a',
+  followUpEmails: 'Avisar de fallas también a',
   followUpEmailsHint: 'Un correo por línea. Los gerentes siempre los reciben.',
   tooManyEmails: 'Escriba hasta 50 correos.',
   crewSeesAllVisits: 'La cuadrilla ve todas las visitas',

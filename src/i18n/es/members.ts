@@ -29,6 +29,8 @@ export const members: Translation<typeof english> = {
   fieldRoleHint: 'Necesita suscripción, con prueba gratis.',
   lastAdmin:
     'Usted es el único administrador. Para cambiar de rol o salir, primero nombre a otro.',
+  selfDemotion:
+    'Dejará de ser administrador. Solo otro administrador puede deshacerlo.',
   requestHint:
     'Cualquiera con el código de su empresa puede pedir unirse, con cualquier nombre. Apruebe solo a quien espera.',
   approve: 'Aprobar',

@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {MissingRecordScreen} from '../../components/lists/MissingRecordScreen';
+import {EmptyState, Screen, ScreenHeader} from '../../components/ui';
 import {observeMembers} from '../../database/members/queries';
 import {useLiveQuery} from '../../hooks/useLiveQuery';
 import type {RootScreenProps} from '../../navigation/routes';
 import {useCurrentCompanyId} from '../../session/hooks';
-import {EmptyState, Screen, ScreenHeader} from '../../components/ui';
 import {MemberForm} from './components/MemberForm';
 
 export function MemberDetailScreen({

@@ -57,12 +57,12 @@ export function MemberForm({member, status, isLastAdmin}: Props): ReactElement {
   const {field: role} = useController({control, name: 'role'});
   const {field: fieldRole} = useController({control, name: 'hasFieldRole'});
 
-  const actions =
-    ownMembership?.id === member.id ? (
-      <LeaveCompanyButton membership={ownMembership} />
-    ) : (
-      <MemberActions member={member} status={status} />
-    );
+  const isOwnMembership = ownMembership?.id === member.id;
+  const actions = isOwnMembership ? (
+    <LeaveCompanyButton membership={ownMembership} />
+  ) : (
+    <MemberActions member={member} status={status} />
+  );
   return (
     <FormScreen
       title={t(`members.titles.${status}`)}
@@ -77,6 +77,9 @@ export function MemberForm({member, status, isLastAdmin}: Props): ReactElement {
         <Banner tone="blue" message={t('members.lastAdmin')} />
       ) : (
         <RolePicker value={role.value} onChange={role.onChange} />
+      )}
+      {isOwnMembership && role.value !== 'admin' && (
+        <Banner tone="amber" message={t('members.selfDemotion')} />
       )}
       {canHaveFieldRole(role.value) && (
         <RowGroup>
