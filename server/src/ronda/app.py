@@ -27,15 +27,16 @@ from ronda.settings import get_settings
 from ronda.sync.events import CounterPoller
 from ronda.sync.router import router as sync_router
 
+# A request is matched against each router in turn, so the busiest come first.
 ROUTERS = (
+    sync_router,
+    media_router,
     accounts_router,
     companies_router,
     members_router,
     billing_router,
     forms_router,
     health_router,
-    media_router,
-    sync_router,
     reports_router,
     exports_router,
     jobs_router,

@@ -3,9 +3,10 @@
 from dataclasses import dataclass
 from datetime import datetime
 from http import HTTPStatus
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import Row, bindparam, select
 from sqlalchemy.orm import Session
 
 from ronda.billing.models import Entitlement
@@ -69,7 +70,7 @@ class CompanyAccess:
     entitlement_active_until: datetime | None
 
 
-_SELECT_ACCESS = (
+SELECT_ACCESS = (
     select(
         Membership.role,
         Membership.has_field_role,
@@ -90,9 +91,12 @@ _SELECT_ACCESS = (
 def find_access(session: Session, *, user_id: UUID, company_id: UUID) -> CompanyAccess | None:
     """Return the user's access whatever the membership's status, or None without a membership."""
     parameters = {"user_id": user_id, "company_id": company_id}
-    row = session.connection().execute(_SELECT_ACCESS, parameters).one_or_none()
-    if row is None:
-        return None
+    row = session.connection().execute(SELECT_ACCESS, parameters).one_or_none()
+    return None if row is None else build_access(row, user_id=user_id, company_id=company_id)
+
+
+def build_access(row: Row[*tuple[Any, ...]], *, user_id: UUID, company_id: UUID) -> CompanyAccess:
+    """Convert a `row` that has the columns of `SELECT_ACCESS`."""
     return CompanyAccess(
         user_id=user_id,
         company_id=company_id,

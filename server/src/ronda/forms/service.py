@@ -25,7 +25,9 @@ MAX_CACHED_DEFINITION_BYTES = 4 * 1024 * 1024
 )
 def load_definition(session: Session, *, company_id: UUID, form_version_id: UUID) -> FormDefinition:
     """Return a published definition. Requests share it, so callers must not modify it."""
-    form_version = session.get_one(FormVersion, (company_id, form_version_id))
+    form_version = session.get(FormVersion, (company_id, form_version_id))
+    if form_version is None:
+        raise MissingDependencyError("form version", form_version_id)
     return FormDefinition.model_validate(form_version.definition)
 
 

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Form, Path, Response, UploadFile
 
-from ronda.accounts.authentication import CurrentUserId
+from ronda.accounts.authentication import BearerToken, CurrentUserId, authenticate_token
 from ronda.database import DatabaseSession
 from ronda.errors import NotFoundError
 from ronda.media.access import require_visible_file
@@ -28,17 +28,20 @@ def _describe_file_response(*media_types: str) -> dict[int | str, dict[str, Any]
     return {200: {"content": {media_type: {} for media_type in media_types}}}
 
 
-@router.post("")
+@router.post("", response_model=UploadResponse)
 def upload_media(
+    token: BearerToken,
     session: DatabaseSession,
-    user_id: CurrentUserId,
     media_id: Annotated[UUID, Form(alias="mediaId")],
     sha256: Annotated[Sha256, Form()],
     file: UploadFile,
-) -> UploadResponse:
+) -> Response:
     """Store the content of a file that one of the caller's operations has named. Idempotent."""
+    # FastAPI would hand authentication, the commit and serialization each to another worker thread.
+    user_id = authenticate_token(token, session)
     key = receive_upload(session, user_id=user_id, media_id=media_id, sha256=sha256, file=file.file)
-    return UploadResponse(remote_key=key)
+    session.commit()
+    return Response(UploadResponse(remote_key=key).model_dump_json(), media_type="application/json")
 
 
 @router.get(

@@ -12,10 +12,11 @@ from sqlalchemy import Uuid, bindparam, func, select
 from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlalchemy.orm import Session
 
-from ronda.companies.change_counter import increment_change_counter
+from ronda.companies.change_counter import INCREMENT_COUNTER
+from ronda.companies.models import Company
 from ronda.errors import ApiError, ErrorBody, NotFoundError
 from ronda.follow_ups.assignment_mail import enqueue_assignment_mails
-from ronda.permissions import CompanyAccess, find_access
+from ronda.permissions import SELECT_ACCESS, CompanyAccess, build_access, find_access
 from ronda.sync.context import OperationContext
 from ronda.sync.epoch import is_in_replay_period
 from ronda.sync.handlers import ACCESS_CHANGING_TYPES, HANDLERS, LATE_DELIVERY_TYPES
@@ -23,7 +24,9 @@ from ronda.sync.models import AppliedOperation
 from ronda.sync.operations import Operation
 from ronda.sync.schemas import MalformedOperation, OperationResult, PushRequest
 
-_CLAIM_OPERATIONS = (
+_LOCKED_COMPANY = INCREMENT_COUNTER.cte("locked_company")
+# Selecting from the locked row puts the replay check after the lock. A rollback undoes the claim.
+_CLAIMED_OPERATIONS = (
     insert(AppliedOperation)
     .from_select(
         ["user_id", "company_id", "operation_id"],
@@ -31,10 +34,17 @@ _CLAIM_OPERATIONS = (
             bindparam("user_id", type_=Uuid),
             bindparam("company_id", type_=Uuid),
             func.unnest(bindparam("operation_ids", type_=ARRAY(Uuid))),
-        ),
+        ).select_from(_LOCKED_COMPANY),
     )
     .on_conflict_do_nothing()
     .returning(AppliedOperation.operation_id)
+    .cte("claimed_operations")
+)
+# One statement, because round trips are most of the cost of a push with one operation.
+_BEGIN_BATCH = SELECT_ACCESS.add_columns(
+    Company.change_counter.label("snapshot_counter"),
+    select(_LOCKED_COMPANY.c.change_counter).label("change_counter"),
+    select(func.array_agg(_CLAIMED_OPERATIONS.c.operation_id)).label("new_operation_ids"),
 )
 
 _logger = structlog.get_logger()
@@ -91,17 +101,7 @@ def _commit_batch(push: _Push, operations: Sequence[Operation]) -> list[Operatio
 
 
 def _apply_batch(push: _Push, operations: Sequence[Operation]) -> int:
-    company_id = operations[0].company_id
-    change_counter = increment_change_counter(push.session, company_id=company_id)
-    new_operation_ids = _claim_operations(push, operations)
-    context = OperationContext(
-        session=push.session,
-        access=_load_access(push, company_id),
-        change_counter=change_counter,
-        device_id=push.request.device_id,
-        received_at=push.received_at,
-        clock_offset=push.received_at - push.request.sent_at,
-    )
+    context, new_operation_ids = _begin_batch(push, operations)
     for operation in operations:
         if operation.id not in new_operation_ids:
             continue
@@ -109,21 +109,40 @@ def _apply_batch(push: _Push, operations: Sequence[Operation]) -> int:
         context.is_resent = operation.id in push.request.resent_operation_ids
         _apply_operation(context, operation)
         if operation.type in ACCESS_CHANGING_TYPES:
-            context.access = _load_access(push, company_id)
+            context.access = _load_access(push, context.company_id)
 
     if context.assigned_follow_up_ids:
         enqueue_assignment_mails(context, batch_id=operations[-1].id)
-    return change_counter
+    return context.change_counter
 
 
-def _claim_operations(push: _Push, operations: Sequence[Operation]) -> set[UUID]:
-    """Mark `operations` as applied and return the ids that are no replay. A rollback undoes it."""
+def _begin_batch(
+    push: _Push, operations: Sequence[Operation]
+) -> tuple[OperationContext, set[UUID]]:
+    """Lock the company and mark `operations` as applied. Also return the ids that are no replay."""
+    company_id = operations[0].company_id
     parameters = {
         "user_id": push.user_id,
-        "company_id": operations[0].company_id,
+        "company_id": company_id,
         "operation_ids": [operation.id for operation in operations],
     }
-    return set(push.session.connection().scalars(_CLAIM_OPERATIONS, parameters))
+    row = push.session.connection().execute(_BEGIN_BATCH, parameters).one_or_none()
+    if row is None:
+        raise NotFoundError("company", company_id)
+    if row.change_counter == row.snapshot_counter + 1:
+        access = build_access(row, user_id=push.user_id, company_id=company_id)
+    else:
+        # Another write committed between the snapshot and the lock, so `row` may be stale.
+        access = _load_access(push, company_id)
+    context = OperationContext(
+        session=push.session,
+        access=access,
+        change_counter=row.change_counter,
+        device_id=push.request.device_id,
+        received_at=push.received_at,
+        clock_offset=push.received_at - push.request.sent_at,
+    )
+    return context, set(row.new_operation_ids or ())
 
 
 def _load_access(push: _Push, company_id: UUID) -> CompanyAccess:

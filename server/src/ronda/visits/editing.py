@@ -1,9 +1,10 @@
 """Merges an edit into a submitted visit, and records it as a revision."""
 
 from http import HTTPStatus
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import RowMapping, and_, bindparam, insert, select, update
+from sqlalchemy import CursorResult, Executable, RowMapping, and_, bindparam, insert, select, update
 
 from ronda.customers.models import Customer, Site
 from ronda.customers.service import load_surviving_row
@@ -27,9 +28,24 @@ from ronda.visits.schemas import RevisionEntry, VisitEditPayload
 _IS_EDITED_VISIT = and_(
     Visit.company_id == bindparam("visit_company_id"), Visit.id == bindparam("visit_id")
 )
-_SELECT_VISIT = select(Visit).where(_IS_EDITED_VISIT)
+_SELECT_VISIT = select(
+    Visit.user_id,
+    Visit.form_version_id,
+    Visit.revision,
+    Visit.last_writes,
+    Visit.bad_result_count,
+    Visit.flags,
+    Visit.customer_id,
+    Visit.site_id,
+    Visit.work_order,
+    Visit.void_reason,
+    Visit.content,
+).where(_IS_EDITED_VISIT)
 _UPDATE_VISIT = update(Visit).where(_IS_EDITED_VISIT)
-_INSERT_REVISION = insert(VisitRevision)
+_INSERT_REVISION = insert(VisitRevision).values(
+    {column: bindparam(f"new_{column.name}") for column in VisitRevision.__table__.columns}
+)
+_REVISE_VISIT = _UPDATE_VISIT.add_cte(_INSERT_REVISION.cte("new_revision"))
 
 
 def edit_visit(*, context: OperationContext, payload: VisitEditPayload) -> None:
@@ -46,7 +62,7 @@ def edit_visit(*, context: OperationContext, payload: VisitEditPayload) -> None:
     values = EditableValues(visit, previous_content)
     entries = values.merge_changes(edit, changes)
     if not entries:
-        _update_visit(context, payload.visit_id, last_writes=edit.last_writes)
+        _execute_for_visit(context, _UPDATE_VISIT, payload.visit_id, last_writes=edit.last_writes)
         return
 
     definition = load_definition(
@@ -58,8 +74,9 @@ def edit_visit(*, context: OperationContext, payload: VisitEditPayload) -> None:
     bad_result_count = len(evaluation.bad_answers)
     flag_states = dict.fromkeys(visit["flags"], True) | {"incomplete": not evaluation.is_complete}
     flag_states.setdefault("clockSkew", context.has_clock_skew)
-    _update_visit(
+    _execute_for_visit(
         context,
+        _REVISE_VISIT,
         payload.visit_id,
         change_counter=context.change_counter,
         revision=edit.stamp.revision,
@@ -68,8 +85,9 @@ def edit_visit(*, context: OperationContext, payload: VisitEditPayload) -> None:
         flags=[flag for flag, is_set in flag_states.items() if is_set],
         content=content,
         **columns,
+        **_build_revision_parameters(context, payload.visit_id, edit, entries),
     )
-    _record_revision(context, payload.visit_id, edit, entries)
+    _declare_changed_files(context, payload.visit_id, entries)
 
     has_bad_results = bad_result_count > 0 or visit["bad_result_count"] > 0
     if has_bad_results and any(entry.is_applied for entry in entries):
@@ -89,8 +107,7 @@ def edit_visit(*, context: OperationContext, payload: VisitEditPayload) -> None:
 def _load_editable_visit(context: OperationContext, payload: VisitEditPayload) -> RowMapping:
     if "editAnyVisit" not in context.permissions:
         context.require_permission("logVisits")
-    parameters = {"visit_company_id": context.company_id, "visit_id": payload.visit_id}
-    visit = context.session.connection().execute(_SELECT_VISIT, parameters).mappings().first()
+    visit = _execute_for_visit(context, _SELECT_VISIT, payload.visit_id).mappings().first()
     if visit is None:
         raise MissingDependencyError("visit", payload.visit_id)
     if visit["user_id"] != context.user_id:
@@ -126,14 +143,16 @@ def _check_change(context: OperationContext, change: VisitChange) -> VisitChange
     return change
 
 
-def _update_visit(context: OperationContext, visit_id: UUID, **values: object) -> None:
+def _execute_for_visit(
+    context: OperationContext, statement: Executable, visit_id: UUID, **values: object
+) -> CursorResult[Any]:
     parameters = {"visit_company_id": context.company_id, "visit_id": visit_id, **values}
-    context.session.connection().execute(_UPDATE_VISIT, parameters)
+    return context.session.connection().execute(statement, parameters)
 
 
-def _record_revision(
+def _build_revision_parameters(
     context: OperationContext, visit_id: UUID, edit: RecordEdit, entries: list[RevisionEntry]
-) -> None:
+) -> dict[str, object]:
     values = {
         "company_id": context.company_id,
         "visit_id": visit_id,
@@ -144,8 +163,13 @@ def _record_revision(
         "clock_offset_seconds": context.clock_offset_seconds,
         "entries": entries,
     }
-    context.session.connection().execute(_INSERT_REVISION, values)
-    # History also shows the files of changes that lost, so those are uploaded too.
+    return {f"new_{name}": value for name, value in values.items()}
+
+
+def _declare_changed_files(
+    context: OperationContext, visit_id: UUID, entries: list[RevisionEntry]
+) -> None:
+    """History also shows the files of changes that lost, so those are uploaded too."""
     declare_media(
         context.session,
         company_id=context.company_id,

@@ -1,10 +1,19 @@
-"""Stores a finished visit. This is the hot path of a push: two Core statements for a good visit."""
+"""Stores a finished visit. This is the hot path of a push: one Core statement for a good visit."""
 
+from functools import cache
 from http import HTTPStatus
-from typing import NamedTuple
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ScalarSelect, and_, bindparam, func, select
+from sqlalchemy import (
+    Executable,
+    ScalarSelect,
+    SQLColumnExpression,
+    bindparam,
+    case,
+    func,
+    select,
+)
 from sqlalchemy.dialects.postgresql import insert
 
 from ronda.customers.models import Customer, Site
@@ -22,13 +31,6 @@ from ronda.visits.models import Visit
 from ronda.visits.schemas import VisitFlag, VisitSubmitPayload
 
 
-class _References(NamedTuple):
-    form_id: UUID
-    is_form_archived: bool
-    customer_id: UUID | None
-    site_id: UUID | None
-
-
 def _select_surviving_id(model: type[Customer | Site], parameter: str) -> ScalarSelect[UUID]:
     return (
         select(func.coalesce(model.merged_into_id, model.id))
@@ -37,22 +39,31 @@ def _select_surviving_id(model: type[Customer | Site], parameter: str) -> Scalar
     )
 
 
-_SELECT_REFERENCES = (
-    select(
-        Form.id,
-        Form.is_archived,
-        _select_surviving_id(Customer, "customer_id"),
-        _select_surviving_id(Site, "site_id"),
+@cache
+def _build_insert(parameter_names: tuple[str, ...]) -> Executable:
+    """Return an INSERT of the columns in `parameter_names` that also resolves the references."""
+    values: dict[str, SQLColumnExpression[Any]] = {
+        name: bindparam(name, type_=Visit.__table__.c[name].type) for name in parameter_names
+    }
+    archived_flags = func.array_prepend("archivedForm", values["flags"])
+    values |= {
+        "form_id": Form.id,
+        "customer_id": _select_surviving_id(Customer, "customer_id"),
+        "site_id": _select_surviving_id(Site, "site_id"),
+        "flags": case((Form.is_archived, archived_flags), else_=values["flags"]),
+    }
+    row = select(*values.values()).where(
+        FormVersion.company_id == values["company_id"],
+        FormVersion.id == values["form_version_id"],
+        Form.company_id == FormVersion.company_id,
+        Form.id == FormVersion.form_id,
     )
-    .join(
-        FormVersion, and_(FormVersion.company_id == Form.company_id, FormVersion.form_id == Form.id)
+    return (
+        insert(Visit)
+        .from_select(list(values), row)
+        .on_conflict_do_nothing()
+        .returning(Visit.customer_id, Visit.site_id)
     )
-    .where(
-        FormVersion.company_id == bindparam("company_id"),
-        FormVersion.id == bindparam("form_version_id"),
-    )
-)
-_INSERT_VISIT = insert(Visit).on_conflict_do_nothing().returning(Visit.revision)
 
 
 def submit_visit(*, context: OperationContext, payload: VisitSubmitPayload) -> None:
@@ -62,7 +73,6 @@ def submit_visit(*, context: OperationContext, payload: VisitSubmitPayload) -> N
         require_late_delivery(context, started_at=started_at)
     require_entitlement(context, started_at=started_at)
 
-    references = _load_references(context, payload)
     definition = load_definition(
         context.session, company_id=context.company_id, form_version_id=payload.form_version_id
     )
@@ -70,14 +80,13 @@ def submit_visit(*, context: OperationContext, payload: VisitSubmitPayload) -> N
     evaluation = evaluate_visit(definition, payload.content)
     bad_answers = evaluation.bad_answers
     flag_states: dict[VisitFlag, bool] = {
-        "archivedForm": references.is_form_archived,
         "incomplete": not evaluation.is_complete,
         "accessEnded": not has_field_access,
         "clockSkew": context.has_clock_skew,
     }
     flags = [flag for flag, is_set in flag_states.items() if is_set]
-    if not _insert_visit(context, payload, references, flags, len(bad_answers)):
-        _require_same_author(context, payload.visit_id)
+    if not _insert_visit(context, payload, flags, len(bad_answers)):
+        _require_duplicate(context, payload)
         return
 
     declare_media(
@@ -98,41 +107,21 @@ def submit_visit(*, context: OperationContext, payload: VisitSubmitPayload) -> N
         enqueue_bad_result_mails(context, visit_id=payload.visit_id)
 
 
-def _load_references(context: OperationContext, payload: VisitSubmitPayload) -> _References:
-    parameters = {
-        "company_id": context.company_id,
-        "form_version_id": payload.form_version_id,
-        "customer_id": payload.customer_id,
-        "site_id": payload.site_id,
-    }
-    row = context.session.connection().execute(_SELECT_REFERENCES, parameters).one_or_none()
-    if row is None:
-        raise MissingDependencyError("form version", payload.form_version_id)
-    references = _References(*row)
-    if payload.customer_id and references.customer_id is None:
-        raise MissingDependencyError("customer", payload.customer_id)
-    if payload.site_id and references.site_id is None:
-        raise MissingDependencyError("site", payload.site_id)
-    return references
-
-
 def _insert_visit(
     context: OperationContext,
     payload: VisitSubmitPayload,
-    references: _References,
     flags: list[VisitFlag],
     bad_result_count: int,
 ) -> bool:
-    """Return False if the company already has a visit with this id."""
+    """Return False if the company already has a visit with this id, or lacks the form version."""
     values = {
         "company_id": context.company_id,
         "id": payload.visit_id,
         "change_counter": context.change_counter,
-        "form_id": references.form_id,
         "form_version_id": payload.form_version_id,
         "user_id": context.user_id,
-        "customer_id": references.customer_id,
-        "site_id": references.site_id,
+        "customer_id": payload.customer_id,
+        "site_id": payload.site_id,
         "work_order": payload.work_order,
         "started_at": payload.started_at,
         "submitted_at": payload.submitted_at,
@@ -145,12 +134,23 @@ def _insert_visit(
         "flags": flags,
         "content": payload.content,
     }
-    return context.session.connection().scalar(_INSERT_VISIT, values) is not None
+    row = context.session.connection().execute(_build_insert(tuple(values)), values).one_or_none()
+    if row is None:
+        return False
+    if payload.customer_id and row.customer_id is None:
+        raise MissingDependencyError("customer", payload.customer_id)
+    if payload.site_id and row.site_id is None:
+        raise MissingDependencyError("site", payload.site_id)
+    return True
 
 
-def _require_same_author(context: OperationContext, visit_id: UUID) -> None:
+def _require_duplicate(context: OperationContext, payload: VisitSubmitPayload) -> None:
     """A second operation for one draft is a duplicate, but another user's would be lost."""
-    if context.session.get_one(Visit, (context.company_id, visit_id)).user_id != context.user_id:
+    visit = context.session.get(Visit, (context.company_id, payload.visit_id))
+    if visit is None:
+        # A cached definition outlives a rollback of its publication.
+        raise MissingDependencyError("form version", payload.form_version_id)
+    if visit.user_id != context.user_id:
         raise ApiError(
-            HTTPStatus.CONFLICT, "invalidRequest", f"Visit {visit_id} belongs to another user."
+            HTTPStatus.CONFLICT, "invalidRequest", f"Visit {visit.id} belongs to another user."
         )
