@@ -12,7 +12,13 @@ EXAMPLE_COUNT = int(os.environ.get("RONDA_TEST_EXAMPLE_COUNT", "10"))
 
 schema = schemathesis.openapi.from_path(
     Path(__file__).parents[1] / "openapi.json",
-    config=schemathesis.Config.from_dict({"seed": 1, "phases": {"coverage": {"enabled": False}}}),
+    config=schemathesis.Config.from_dict(
+        {
+            "seed": 1,
+            "generation": {"with-security-parameters": False},
+            "phases": {"coverage": {"enabled": False}},
+        }
+    ),
 )
 
 

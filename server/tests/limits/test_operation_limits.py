@@ -121,6 +121,14 @@ def test_limit_is_accepted_and_one_more_is_refused(
     assert list(map(read_failure, results)) == [LIMIT_EXCEEDED, ("applied", None)]
 
 
+def test_visit_of_8_mb_of_markup_is_accepted(scenario, client):
+    shape = {"kind": "pen", "color": "red", "points": [{"x": 0.123, "y": 0.456}] * 500}
+    photos = [describe_photo(PHOTO, markup=[shape] * 10) for _ in range(75)]
+    payload = build_visit_payload(scenario.company.form, **build_visit_values(photos=photos))
+
+    assert read_failure(client.push_operation("visit.submit", payload)) == ("applied", None)
+
+
 @pytest.fixture
 def largest_form(client):
     step = build_step("items", *build_text_fields(1000), is_repeating=True)

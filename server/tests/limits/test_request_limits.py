@@ -142,6 +142,6 @@ def test_workbook_with_millions_of_empty_elements_is_refused(client, part_name, 
             padding = element * 4_000_000 if name == part_name else b""
             archive.writestr(name, source.read(name).replace(end_tag, padding + end_tag))
 
-    response = post_table(client, CUSTOMER_PATH, workbook.getvalue())
+    response = post_table(client, CHECKLIST_PATH, workbook.getvalue())
 
     assert read_error(response) == (422, "limitExceeded")

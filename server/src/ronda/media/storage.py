@@ -28,7 +28,12 @@ def _open_store(location: str) -> LocalStore | S3Store:
         # The endpoint and the credentials come from the standard AWS_* variables.
         return S3Store.from_url(
             location,
-            client_options={"timeout": S3_TRANSFER_TIMEOUT, "read_timeout": S3_READ_TIMEOUT},
+            client_options={
+                # The scheme of AWS_ENDPOINT decides whether the connection uses TLS.
+                "allow_http": True,
+                "timeout": S3_TRANSFER_TIMEOUT,
+                "read_timeout": S3_READ_TIMEOUT,
+            },
             retry_config={"max_retries": S3_RETRY_COUNT, "retry_timeout": S3_RETRY_TIMEOUT},
         )
     return LocalStore(Path(location).resolve(), mkdir=True)

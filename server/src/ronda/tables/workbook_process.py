@@ -11,14 +11,17 @@ import sys
 from contextlib import suppress
 from http import HTTPStatus
 
-from ronda.errors import ApiError
+from ronda.errors import ApiError, ErrorCode
 from ronda.tables.table import Sheet, TableLimits
 
 _MEBIBYTE = 1024 * 1024
 _BASE_MEMORY_BYTES = 160 * _MEBIBYTE
 _MEMORY_PER_UNPACKED_BYTE = 2
 _BASE_CPU_SECONDS = 10
-_UNPACKED_BYTES_PER_CPU_SECOND = 2 * _MEBIBYTE
+_UNPACKED_BYTES_PER_CPU_SECOND = _MEBIBYTE // 2
+
+# The sheets, or the arguments of an `ApiError`.
+_Result = list[Sheet] | tuple[HTTPStatus, ErrorCode, str]
 
 
 def read_workbook_in_subprocess(content: bytes, limits: TableLimits) -> list[Sheet]:
@@ -34,11 +37,10 @@ def read_workbook_in_subprocess(content: bytes, limits: TableLimits) -> list[She
             "limitExceeded",
             "The workbook takes too much memory or time to read. Save it as CSV UTF-8.",
         )
-    sheets: list[Sheet]
-    sheets, error_arguments = pickle.loads(process.stdout)
-    if error_arguments:
-        raise ApiError(*error_arguments)
-    return sheets
+    result: _Result = pickle.loads(process.stdout)
+    if isinstance(result, tuple):
+        raise ApiError(*result)
+    return result
 
 
 def _limit_resources(limits: TableLimits) -> None:
@@ -55,12 +57,14 @@ def _run_child() -> None:
 
     content, limits = pickle.load(sys.stdin.buffer)
     _limit_resources(limits)
+    result: _Result
     try:
-        pickle.dump((read_workbook(content, limits), None), sys.stdout.buffer)
+        result = read_workbook(content, limits)
     except ApiError as error:
-        pickle.dump(([], (error.status, error.body.code, error.body.message)), sys.stdout.buffer)
+        result = (error.status, error.body.code, error.body.message)
     except MemoryError:
         sys.exit(1)
+    pickle.dump(result, sys.stdout.buffer)
 
 
 if __name__ == "__main__":
