@@ -18,6 +18,8 @@ import {
   MAX_CHANGE_COUNT,
 } from './operationLimits';
 
+const SCHEMAS: Record<string, any> = openApi.components.schemas;
+
 function buildAnswers(count: number, value: string) {
   const entries = Array.from({length: count}, (_, index) => [
     `field${index}`,
@@ -47,7 +49,7 @@ it.each([
   ['Repeat', 'minCount', formLimits.MAX_REQUIRED_INSTANCE_COUNT],
 ])('limits %s.%s as the server does', (schemaName, key, limit) => {
   const {maxLength, maxItems, maxProperties, maximum} =
-    openApi.components.schemas[schemaName].properties[key];
+    SCHEMAS[schemaName].properties[key];
 
   expect(maxLength ?? maxItems ?? maxProperties ?? maximum).toBe(limit);
 });

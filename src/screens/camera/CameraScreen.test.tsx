@@ -1,5 +1,6 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {v4 as createUuid} from 'uuid';
+import {updateDraft} from '../../database/drafts/writes';
 import {fetchNotePhotos} from '../../database/media/queries';
 import {pressButton, pressRole} from '../../testing/interactions';
 import {createLabeledJpeg} from '../../testing/jpegFiles';
@@ -11,8 +12,9 @@ import {
   takePhotos,
   writePickedFile,
 } from '../../testing/photos';
-import {buildDefinition} from '../../testing/records';
+import {buildContent, buildDefinition} from '../../testing/records';
 import {renderApp} from '../../testing/renderApp';
+import {pressSystemBack} from '../runner/testing/renderRunner';
 
 const PUNCH_LIST = buildDefinition({
   steps: [
@@ -91,6 +93,18 @@ it('stays open until a shot in progress is saved', async () => {
   expect(screen.queryByTestId('viewfinder')).toBeNull();
 });
 
+it('keeps five photos in order when the camera is left with Back', async () => {
+  await openCamera();
+
+  await pressShutter(5);
+  await pressSystemBack();
+
+  await waitFor(() => expect(screen.queryByLabelText('Take photo')).toBeNull());
+  expect(await listSavedLabels()).toEqual(
+    [1, 2, 3, 4, 5].map(number => `shot ${number}`),
+  );
+});
+
 it('keeps shooting while the shutter is held', async () => {
   await openCamera();
   const shutter = await screen.findByRole('button', {name: 'Take photo'});
@@ -156,6 +170,8 @@ it('gives a late GPS fix to the shots that did not wait for it', async () => {
 });
 
 it('says that storage is full at the sixth photo, and keeps five', async () => {
+  const content = buildContent({guardrails: 'fail'});
+  await updateDraft(phone.session, phone.draftId, () => ({content}));
   await takePhotos(phone, phone.target, 5);
   await openCamera();
   phone.services.device.setStorageFull(true);
@@ -165,6 +181,10 @@ it('says that storage is full at the sixth photo, and keeps five', async () => {
   expect(await screen.findByRole('alert')).toHaveTextContent(/storage is full/);
   expect(screen.getByText('Done · 5')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Saving photo')).toBeNull();
+  expect(await listSavedLabels()).toHaveLength(5);
+  expect(await phone.session.drafts.findDraft(phone.draftId)).toMatchObject({
+    content: {answers: content.answers},
+  });
 });
 
 it('offers the settings after a refusal, and starts once access is given there', async () => {

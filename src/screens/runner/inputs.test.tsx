@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {buildForm, type FieldOutline} from '../../forms/testing/buildForm';
 import {NANOMETERS_PER_UNIT} from '../../forms/units';
 import {pressButton, pressRole} from '../../testing/interactions';
@@ -55,6 +55,17 @@ describe('a number', () => {
     expect(await readValue('Moisture')).toBe(expected);
     expect(screen.queryByText('Goes to the follow-up list')).toBeNull();
     expect(screen.getByRole('button', {name: 'Review'})).toBeVisible();
+  });
+
+  it.each(['4,5', '4.5'])('stores %s as 4.5 in Spanish too', async text => {
+    const {session, readValue} = await renderFields(moisture);
+    await act(() => session.setLanguage('es'));
+
+    await typeText('Moisture', text);
+
+    expect(await readValue('Moisture')).toBe(4.5);
+    expect(screen.queryByText('Pasa a la lista de seguimientos')).toBeNull();
+    expect(screen.getByRole('button', {name: 'Revisar'})).toBeVisible();
   });
 
   it('names the limit that it breaks', async () => {

@@ -97,6 +97,16 @@ describe('a refused visit', () => {
     expect(screen.queryByRole('button', {name: /Discard/})).toBeNull();
   });
 
+  it('gives its reason in the user’s language', async () => {
+    const phone = await createPhoneWithVisit();
+    await phone.session.setLanguage('es');
+    await syncOnce(phone, 'forbidden');
+
+    await renderApp(phone, 'SyncStatus');
+
+    expect(await screen.findByText(/Su rol no permite/)).toBeOnTheScreen();
+  });
+
   it('is sent by "Try again"', async () => {
     await renderRefusedVisit('forbidden');
 
