@@ -21,6 +21,8 @@ type ColumnType = keyof typeof COLUMN_SCHEMAS;
 
 export type Columns<Row> = Record<Exclude<keyof Row, 'id'>, ColumnType>;
 
+type IndexColumn<Name extends string> = Name | `${Name} desc`;
+
 export interface Table<Row extends BaseRow> {
   schema: TableSchema;
   encodeRow(row: Row): RawRecord;
@@ -44,9 +46,11 @@ function defineLazyProperty(row: object, key: string, json: string): void {
 }
 
 /** WatermelonDB filters every query on `_status`, so a covering index needs it. */
-function buildIndexSql(tableName: string, columnNames: string[]): string {
-  const indexName = [tableName, ...columnNames].join('_');
-  const columnList = [...columnNames, '_status'].map(name => `"${name}"`);
+function buildIndexSql(tableName: string, indexColumns: string[]): string {
+  const indexName = [tableName, ...indexColumns].join('_').replace(/ /g, '_');
+  const columnList = [...indexColumns, '_status'].map(column =>
+    column.replace(/^\w+/, name => `"${name}"`),
+  );
   return `create index "${indexName}" on "${tableName}" (${columnList.join(', ')});`;
 }
 
@@ -54,7 +58,7 @@ function buildIndexSql(tableName: string, columnNames: string[]): string {
 export function defineTable<Row extends BaseRow>(options: {
   name: string;
   columns: Columns<Row>;
-  indexes?: (keyof Row & string)[][];
+  indexes?: IndexColumn<keyof Row & string>[][];
 }): Table<Row> {
   const {name, indexes = []} = options;
   const columns = Object.entries<ColumnType>(options.columns);

@@ -26,8 +26,8 @@ export interface VisitRow extends SyncedRow<VisitRecord> {
   badFieldIds: string[];
 }
 
-/** With these in an index, a filtered count reads no row. */
-const FILTER_COLUMNS = ['submittedAt', 'isVoid', 'userId', 'formId'] as const;
+/** A first pull inserts in this order. An ascending index would stay half empty, and scan at half the speed. */
+const NEWEST_FIRST = 'submittedAt desc';
 
 export const visitsTable = defineTable<VisitRow>({
   name: 'visits',
@@ -50,12 +50,15 @@ export const visitsTable = defineTable<VisitRow>({
     ...SYNCED_COLUMNS,
   },
   indexes: [
-    ['companyId', ...FILTER_COLUMNS, 'searchText', 'customerId', 'siteId'],
-    ['companyId', 'hasBadResult', ...FILTER_COLUMNS],
-    ['companyId', 'customerId', 'submittedAt'],
-    ['customerId', 'asksNextStep', 'submittedAt'],
-    ['companyId', 'siteId', 'submittedAt'],
-    ['companyId', 'userId', 'submittedAt'],
+    // A search may scan all of this one, so each further column slows it.
+    ['companyId', NEWEST_FIRST, 'isVoid', 'searchText', 'customerId', 'siteId'],
+    // Whichever of these three SQLite picks, the feed's other filters read no row.
+    ['companyId', 'hasBadResult', NEWEST_FIRST, 'isVoid', 'userId', 'formId'],
+    ['companyId', 'formId', NEWEST_FIRST, 'isVoid', 'userId', 'hasBadResult'],
+    ['companyId', 'userId', NEWEST_FIRST, 'isVoid', 'formId', 'hasBadResult'],
+    ['companyId', 'customerId', NEWEST_FIRST],
+    ['companyId', 'siteId', NEWEST_FIRST],
+    ['customerId', 'asksNextStep', NEWEST_FIRST],
     ['conflictedAt'],
   ],
 });
