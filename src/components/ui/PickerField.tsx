@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {Keyboard, StyleSheet} from 'react-native';
 import {colors, spacing} from '../../theme';
 import {FieldFrame, type FieldFrameProps} from './FieldFrame';
 import {Icon, type IconName} from './Icon';
@@ -30,12 +30,19 @@ export function PickerField({
 }: Props): ReactElement {
   const {t} = useTranslation();
   const {label, error} = frameProps;
+
+  function openPicker(): void {
+    // An input that keeps its focus reopens the keyboard when the picker closes.
+    Keyboard.dismiss();
+    onPress();
+  }
+
   return (
     <FieldFrame {...frameProps}>
       <Row gap="none">
         <Touchable
           aria-label={text ? `${label}: ${text}` : label}
-          onPress={() => onPress()}
+          onPress={openPicker}
           style={[
             surfaces.input,
             styles.button,

@@ -1,5 +1,6 @@
 import {type ReactElement, type ReactNode, useEffect, useRef} from 'react';
-import {Keyboard, ScrollView, StyleSheet, TextInput, View} from 'react-native';
+import {ScrollView, StyleSheet, TextInput, View} from 'react-native';
+import {KeyboardEvents} from 'react-native-keyboard-controller';
 import {spacing} from '../../theme';
 
 interface Props {
@@ -13,7 +14,8 @@ export function SheetScrollView({children}: Props): ReactElement {
   const viewportHeight = useRef(0);
 
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+    // On Android, React Native's own `Keyboard` observes the activity's window, not a modal's.
+    const subscription = KeyboardEvents.addListener('keyboardDidShow', () => {
       if (contentRef.current) {
         TextInput.State.currentlyFocusedInput()?.measureLayout(
           contentRef.current,

@@ -64,6 +64,10 @@ export function TextField({
           aria-label={label}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.accent}
+          // The default label of the button above an iOS number pad is always English.
+          inputAccessoryViewButtonLabel={t(
+            inputProps.enterKeyHint === 'next' ? 'common.next' : 'common.done',
+          )}
           {...inputProps}
           secureTextEntry={secureTextEntry && !isRevealed}
           onFocus={event => {

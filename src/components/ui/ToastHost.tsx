@@ -1,6 +1,7 @@
 import {type ReactElement, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {useKeyboardState} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfig} from 'react-native-toast-message';
 import {colors, radii, shadows, sizes, spacing} from '../../theme';
@@ -57,13 +58,18 @@ const TOAST_CONFIG: ToastConfig = {
 /** Shows toasts. The app has one, and so has each modal, which would cover the app's. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
+  // The library's `avoidKeyboard` works only on iOS, and ignores the bottom bar.
+  const keyboardHeight = useKeyboardState(({isVisible, height}) =>
+    isVisible ? height : 0,
+  );
   useEffect(() => transferVisibleToast, []);
   return (
     <Toast
       config={TOAST_CONFIG}
       type="message"
       position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      avoidKeyboard={false}
+      bottomOffset={Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET}
       swipeable={false}
     />
   );

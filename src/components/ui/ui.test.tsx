@@ -1,6 +1,7 @@
 import {fireEvent, render, screen} from '@testing-library/react-native';
 import {AxiosError} from 'axios';
 import type {ComponentProps, ReactElement} from 'react';
+import {Keyboard} from 'react-native';
 import {ServicesContext} from '../../services';
 import {fillField, pressButton, pressRole} from '../../testing/interactions';
 import {createTestServices} from '../../testing/services';
@@ -173,6 +174,17 @@ describe('sheets', () => {
 });
 
 describe('dates', () => {
+  it('dismisses the keyboard as the picker opens', async () => {
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+    await renderPart(
+      <DateField label="Due" value={null} onChange={jest.fn()} />,
+    );
+
+    await pressButton('Due');
+
+    expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+  });
+
   it('reports the local day of a date picked late at night', async () => {
     const onChange = jest.fn();
     await renderPart(
