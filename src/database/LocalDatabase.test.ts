@@ -34,6 +34,8 @@ async function createDatabase() {
   return database;
 }
 
+afterEach(() => jest.useRealTimers());
+
 it('reads back each type of column', async () => {
   const database = await createDatabase();
 
@@ -79,6 +81,23 @@ it('keeps the identity of an observed row while another one changes', async () =
 
   const rowsAfter = await waitUntil(rows, ([, second]) => second.isDone);
   expect(rowsAfter[0]).toBe(rowsBefore[0]);
+});
+
+it('fetches once per minimum interval during a run of writes, and emits the last', async () => {
+  const database = await createDatabase();
+  jest.useFakeTimers();
+  const countRows = jest.fn(() => database.countRows(table));
+  const counts = database.observeResult([table], countRows, 500);
+  const lastCount = waitUntil(counts, count => count === 7);
+
+  for (const id of ['c', 'd', 'e', 'f', 'g']) {
+    await database.writeBatch(batch => batch.putRow(table, {...FIRST_ROW, id}));
+  }
+  expect(countRows).toHaveBeenCalledTimes(2);
+  jest.advanceTimersByTime(500);
+
+  expect(await lastCount).toBe(7);
+  expect(countRows).toHaveBeenCalledTimes(3);
 });
 
 it('tells results apart by the JSON inside their rows', async () => {

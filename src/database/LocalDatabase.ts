@@ -1,7 +1,16 @@
 import {Database, Model, Q} from '@nozbe/watermelondb';
 import type {DatabaseAdapter, Query} from '@nozbe/watermelondb';
 import pLimit from 'p-limit';
-import {distinctUntilChanged, filter, map, scan, Subject} from 'rxjs';
+import {
+  asyncScheduler,
+  distinctUntilChanged,
+  filter,
+  identity,
+  map,
+  scan,
+  Subject,
+  throttleTime,
+} from 'rxjs';
 import type {Observable} from 'rxjs';
 import {Batch} from './Batch';
 import {isSameResult} from './isSameResult';
@@ -90,13 +99,20 @@ export class LocalDatabase {
     return this.buildQuery(table, clauses).fetchCount();
   }
 
-  /** Emits the result of `fetchResult` now, and whenever a write to `tables` changes it. */
+  /**
+   * Emits the result of `fetchResult` now, and whenever a write to `tables` changes it.
+   * With `minIntervalMs`, a run of writes causes at most one fetch per interval.
+   */
   observeResult<Result>(
     tables: Table<BaseRow>[],
     fetchResult: () => Promise<Result>,
+    minIntervalMs?: number,
   ): Observable<Result> {
     const changes = this.changedTableNames.pipe(
       filter(names => tables.some(table => names.has(table.schema.name))),
+      minIntervalMs
+        ? throttleTime(minIntervalMs, asyncScheduler, {trailing: true})
+        : identity,
     );
     return refetchOnChange(changes, fetchResult).pipe(
       distinctUntilChanged<Result>(isSameResult),

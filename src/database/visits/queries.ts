@@ -30,6 +30,9 @@ export interface FailedQuestion {
 
 export const VISIT_ITEM_TABLES = [visitsTable, customersTable, sitesTable];
 
+/** A first pull writes hundreds of pages, and each would otherwise cause a recount. */
+const FAILURE_RECOUNT_INTERVAL_MS = 500;
+
 async function fetchVisits(
   database: LocalDatabase,
   filter: VisitFilter,
@@ -144,11 +147,18 @@ export function observeMostFailedQuestions(
   filter: VisitFilter,
   limit: number,
 ): Observable<FailedQuestion[]> {
-  return database.observeResult([visitsTable], async () => {
-    const visits = await fetchVisits(database, {...filter, hasBadResult: true});
-    const questions = await countFailures(database, visits);
-    return questions
-      .sort((left, right) => right.failureCount - left.failureCount)
-      .slice(0, limit);
-  });
+  return database.observeResult(
+    [visitsTable],
+    async () => {
+      const visits = await fetchVisits(database, {
+        ...filter,
+        hasBadResult: true,
+      });
+      const questions = await countFailures(database, visits);
+      return questions
+        .sort((left, right) => right.failureCount - left.failureCount)
+        .slice(0, limit);
+    },
+    FAILURE_RECOUNT_INTERVAL_MS,
+  );
 }
