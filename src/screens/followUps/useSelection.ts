@@ -4,6 +4,7 @@ import {
   observeFollowUpIds,
 } from '../../database/followUps/queries';
 import {useRetainedLiveQuery} from '../../hooks/useLiveQuery';
+import {useSystemBack} from '../../hooks/useSystemBack';
 
 interface Selection {
   isActive: boolean;
@@ -36,6 +37,9 @@ export function useSelection(filter: FollowUpFilter): Selection {
       return ids;
     });
   }, []);
+  const endSelection = (): void => setCheckedIds(null);
+
+  useSystemBack(checkedIds !== null, endSelection);
 
   return {
     isActive: checkedIds !== null,
@@ -44,6 +48,6 @@ export function useSelection(filter: FollowUpFilter): Selection {
     toggleId,
     toggleAll: () => setCheckedIds(new Set(isAllSelected ? [] : matchingIds)),
     startSelection: () => setCheckedIds(new Set()),
-    endSelection: () => setCheckedIds(null),
+    endSelection,
   };
 }

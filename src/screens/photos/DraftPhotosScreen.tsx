@@ -15,6 +15,7 @@ import {
   Text,
   useDisclosure,
 } from '../../components/ui';
+import {useSystemBack} from '../../hooks/useSystemBack';
 import type {RootScreenProps} from '../../navigation/routes';
 import {spacing} from '../../theme';
 import {MoveSheet} from './components/MoveSheet';
@@ -38,6 +39,8 @@ export function DraftPhotosScreen({
   const moveSheet = useDisclosure();
   /** Null outside selection mode. */
   const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
+
+  useSystemBack(selectedIds !== null, () => setSelectedIds(null));
 
   function toggleSelection(photoId: string): void {
     const ids = selectedIds ?? [];

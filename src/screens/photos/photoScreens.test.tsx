@@ -1,4 +1,5 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {Platform} from 'react-native';
 import {PhotoStrip} from '../../components/photos/PhotoGrid';
 import {PhotoProgressPill} from '../../components/photos/PhotoProgressPill';
 import {fillField, pressButton, pressRole} from '../../testing/interactions';
@@ -12,6 +13,7 @@ import {
 } from '../../testing/photos';
 import {renderApp} from '../../testing/renderApp';
 import {renderWithSession} from '../../testing/renderWithSession';
+import {pressSystemBack} from '../runner/testing/renderRunner';
 
 let phone: Awaited<ReturnType<typeof createSessionWithDraft>>;
 
@@ -74,6 +76,18 @@ it('moves the selected photos of a draft to another question', async () => {
     {fieldId: 'guardrails'},
     {fieldId: 'remarks'},
   ]);
+});
+
+it('ends the selection, not the screen, on Android’s back button', async () => {
+  await takePhotos(phone, phone.target, 1);
+  await renderApp(phone, 'DraftPhotos', {draftId: phone.draftId});
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  await pressButton('Select');
+  platform.restore();
+
+  await pressSystemBack();
+
+  expect(screen.getByRole('button', {name: 'Select'})).toBeOnTheScreen();
 });
 
 it('lets the user delete a shot that can never be processed', async () => {
