@@ -23,6 +23,7 @@ function mockPosition(ageMinutes: number, accuracy = 8) {
 
 function mockAndroidPermissions(fine: string, coarse: string) {
   jest.replaceProperty(Platform, 'OS', 'android');
+  jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(false);
   (
     jest.spyOn(PermissionsAndroid, 'requestMultiple') as jest.SpyInstance
   ).mockResolvedValue({
@@ -109,6 +110,16 @@ it.each([
     expect((await nativeLocation.getFreshFix()).status).toBe(expectedStatus);
   },
 );
+
+it('does not prompt again once Android has granted the approximate location', async () => {
+  mockAndroidPermissions('denied', 'granted');
+  jest.mocked(PermissionsAndroid.check).mockResolvedValue(true);
+
+  const result = await nativeLocation.getFreshFix();
+
+  expect(result.status).toBe('found');
+  expect(PermissionsAndroid.requestMultiple).not.toHaveBeenCalled();
+});
 
 it('does not reject when the permission request fails', async () => {
   requestAuthorization.mockRejectedValue(new Error('Native module failure'));

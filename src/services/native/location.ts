@@ -13,10 +13,16 @@ async function requestPermission(): Promise<boolean> {
   if (Platform.OS === 'ios') {
     return (await Geolocation.requestAuthorization('whenInUse')) === 'granted';
   }
-  // From Android 12 on, the user may grant the approximate location alone.
+  const {ACCESS_COARSE_LOCATION, ACCESS_FINE_LOCATION} =
+    PermissionsAndroid.PERMISSIONS;
+  // From Android 12 on, the user may grant the approximate location alone. Each
+  // further request for the precise one would pause the activity and its camera.
+  if (await PermissionsAndroid.check(ACCESS_COARSE_LOCATION)) {
+    return true;
+  }
   const statuses = await PermissionsAndroid.requestMultiple([
-    PermissionsAndroid.PERMISSIONS.ACCESS_FINE_LOCATION,
-    PermissionsAndroid.PERMISSIONS.ACCESS_COARSE_LOCATION,
+    ACCESS_FINE_LOCATION,
+    ACCESS_COARSE_LOCATION,
   ]);
   return Object.values(statuses).includes('granted');
 }
