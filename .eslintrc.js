@@ -20,6 +20,8 @@ const layerZones = Object.entries(FORBIDDEN_LAYERS).map(
 
 const TEST_FILES = ['*.test.ts', '*.test.tsx', '**/testing/**'];
 
+const OUTSIDE_TEXT = 'JSXElement[openingElement.name.name!=/Text$/]';
+
 module.exports = {
   root: true,
   extends: '@react-native',
@@ -96,6 +98,20 @@ module.exports = {
             selector:
               'Property[key.name=/^font(Size|Family|Weight)$/] > Literal',
             message: 'Use a text variant from src/theme.',
+          },
+          {
+            selector: `${OUTSIDE_TEXT} > JSXText[value=/\\S|^ +$/]`,
+            message: 'A phone cannot render a string outside <Text>.',
+          },
+          {
+            selector: `${OUTSIDE_TEXT} > JSXExpressionContainer > :matches(Literal[value=type(string)], TemplateLiteral, CallExpression[callee.name="t"])`,
+            message: 'A phone cannot render a string outside <Text>.',
+          },
+          {
+            selector:
+              'LogicalExpression[operator="&&"][right.type=/^JSX/]:matches([left.name="count"], [left.property.name=/^(length|size|count)$/])',
+            message:
+              'Compare the number: a 0 would be rendered outside <Text>.',
           },
         ],
       },
