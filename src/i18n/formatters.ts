@@ -1,8 +1,6 @@
-import {
-  differenceInCalendarDays,
-  differenceInMinutes,
-  parseISO,
-} from 'date-fns';
+import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
+import {differenceInMinutes} from 'date-fns/differenceInMinutes';
+import {parseISO} from 'date-fns/parseISO';
 import type {Language} from '../types';
 import {i18n} from './instance';
 

@@ -1,4 +1,5 @@
-import {format, parse} from 'date-fns';
+import {format} from 'date-fns/format';
+import {parse} from 'date-fns/parse';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {LOCALES, useFormatters, useLanguage} from '../../i18n';

@@ -1,4 +1,6 @@
-import {addDays, formatISO, parseISO} from 'date-fns';
+import {addDays} from 'date-fns/addDays';
+import {formatISO} from 'date-fns/formatISO';
+import {parseISO} from 'date-fns/parseISO';
 import {useTranslation} from 'react-i18next';
 import {useFormatters} from '../../i18n';
 

@@ -1,4 +1,4 @@
-import {subDays} from 'date-fns';
+import {subDays} from 'date-fns/subDays';
 import {firstValueFrom} from 'rxjs';
 import {v4 as createUuid} from 'uuid';
 import {buildVisit, USER_ID} from '../../testing/records';

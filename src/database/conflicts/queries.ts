@@ -1,5 +1,5 @@
 import {Q} from '@nozbe/watermelondb';
-import {milliseconds} from 'date-fns';
+import {milliseconds} from 'date-fns/milliseconds';
 import type {Observable} from 'rxjs';
 import type {LocalDatabase} from '../LocalDatabase';
 import {

@@ -1,4 +1,5 @@
-import {isValid, parse} from 'date-fns';
+import {isValid} from 'date-fns/isValid';
+import {parse} from 'date-fns/parse';
 import {createReader} from 'exifreader/core';
 import {heic, jpeg} from 'exifreader/formats';
 import {gps} from 'exifreader/groups';

@@ -1,5 +1,5 @@
 import {Q} from '@nozbe/watermelondb';
-import {milliseconds} from 'date-fns';
+import {milliseconds} from 'date-fns/milliseconds';
 import {draftsTable} from '../../database/drafts/table';
 import type {LocalDatabase} from '../../database/LocalDatabase';
 import {mediaFilesTable, uploadsTable} from '../../database/media/tables';

@@ -1,4 +1,5 @@
-import {formatDistanceStrict, secondsToMilliseconds} from 'date-fns';
+import {formatDistanceStrict} from 'date-fns/formatDistanceStrict';
+import {secondsToMilliseconds} from 'date-fns/secondsToMilliseconds';
 import {es} from 'date-fns/locale/es';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
