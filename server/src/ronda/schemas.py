@@ -22,7 +22,10 @@ _UNSTORABLE_CHARACTERS = re.compile("[\x00\ud800-\udfff]")
 
 def remove_unstorable_characters(value: object) -> object:
     """Remove U+0000 and unpaired surrogates, which PostgreSQL rejects, from a string."""
-    return _UNSTORABLE_CHARACTERS.sub("", value) if isinstance(value, str) else value
+    # Neither is printable, and that test is much cheaper than the pattern.
+    if isinstance(value, str) and not value.isprintable():
+        return _UNSTORABLE_CHARACTERS.sub("", value)
+    return value
 
 
 class ApiModel(BaseModel):

@@ -140,21 +140,18 @@ class _Evaluator:
         instance_id = instance.id if instance else None
         section = EvaluatedSection(step, instance, [])
         for field in step.fields:
-            if not self._is_met(field.visible_when, instance_id):
+            if field.visible_when and not self._is_met(field.visible_when, instance_id):
                 continue
             key = build_answer_key(field.id, instance_id)
             stored = self._content.answers.get(key)
-            value = self._read_value(field, instance_id, stored.value if stored else None)
+            stored_value, stored_note = (stored.value, stored.note) if stored else (None, None)
+            value = self._read_value(field, instance_id, stored_value)
+            note = stored_note if stored_note and stored_note.strip() else None
+            quantity = self._quantities.get(field.id)
+            is_bad = field.bad_when is not None and matches_rule(field.bad_when, value)
+            error = find_answer_error(field, value)
             answer = EvaluatedAnswer(
-                key=key,
-                field=field,
-                step=step,
-                instance=instance,
-                value=value,
-                note=stored.note if stored and stored.note and stored.note.strip() else None,
-                quantity=self._quantities.get(field.id),
-                is_bad=field.bad_when is not None and matches_rule(field.bad_when, value),
-                error=find_answer_error(field, value),
+                key, field, step, instance, value, note, quantity, is_bad, error
             )
             self.answers[key] = answer
             section.answers.append(answer)

@@ -79,7 +79,8 @@ def receive_upload(
         file, kind=declaration.kind, expected_digests={sha256, declaration.sha256 or sha256}
     )
     key = build_original_key(declaration.company_id, media_id)
-    write_object(key, file)
+    # The store writes bytes faster than it streams a file, but a PDF is too large to hold.
+    write_object(key, file if declaration.kind == "pdf" else file.read())
     if declaration.received_at is not None:
         return key
 

@@ -9,7 +9,7 @@ from pydantic import ValidationError
 from ronda.errors import ApiError, describe_validation_errors
 from ronda.sync.merge import RecordEdit
 from ronda.visits.changes import InstanceChange, VisitChange
-from ronda.visits.content import Answer, VisitContent
+from ronda.visits.content import Answer, AnswerValue, VisitContent
 from ronda.visits.schemas import RevisionEntry
 
 
@@ -17,7 +17,7 @@ class EditableValues:
     """Holds each target's value under the `kind` and `key` that a `VisitChange` names it by."""
 
     def __init__(self, columns: Mapping[Any, Any], content: VisitContent) -> None:
-        answers = content.answers
+        self._stored_answers = answers = content.answers
         self._last_instance_numbers = dict(content.last_instance_numbers)
         self._values: dict[str, dict[Any, Any]] = {
             "reference": {"customerId": columns["customer_id"], "siteId": columns["site_id"]},
@@ -68,7 +68,7 @@ class EditableValues:
         try:
             return VisitContent(
                 answers={
-                    key: Answer(value=values.get(key), note=notes.get(key))
+                    key: self._build_answer(key, values.get(key), notes.get(key))
                     for key in values | notes
                     if values.get(key) is not None or notes.get(key) is not None
                 },
@@ -81,6 +81,13 @@ class EditableValues:
             # Every part is valid by itself, so only a count can be wrong.
             message = describe_validation_errors(error.errors())
             raise ApiError(HTTPStatus.UNPROCESSABLE_ENTITY, "limitExceeded", message) from error
+
+    def _build_answer(self, key: str, value: AnswerValue, note: str | None) -> Answer:
+        """Reuse an unchanged answer, which needs no second validation."""
+        stored = self._stored_answers.get(key)
+        if stored and stored.value is value and stored.note is note:
+            return stored
+        return Answer(value=value, note=note)
 
     def _list_items(self, kind: str) -> list[Any]:
         return [item for item in self._values[kind].values() if item is not None]
