@@ -60,6 +60,5 @@ const styles = StyleSheet.create({
     right: 0,
     bottom: 0,
     paddingTop: 10,
-    paddingHorizontal: spacing.xs,
   },
 });

@@ -55,6 +55,7 @@ const styles = StyleSheet.create({
   iconArea: {
     alignSelf: 'stretch',
     height: 32,
+    marginHorizontal: spacing.xs,
     alignItems: 'center',
     justifyContent: 'center',
   },

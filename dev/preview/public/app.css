@@ -14,12 +14,9 @@
   --max-font-scale: 2;
 }
 
-[role='tablist']:not([aria-label]) {
-  --max-font-scale: 1.1;
-}
-
+[role='tablist']:not([aria-label]),
 [role='toolbar'] {
-  --max-font-scale: 1.2;
+  --max-font-scale: 1.1;
 }
 
 [data-testid='avatar'] {
@@ -48,6 +45,11 @@ input,
 textarea {
   min-width: 0;
   outline: none;
+}
+
+/* On a phone, a multiline input grows with its text. */
+textarea {
+  field-sizing: content;
 }
 
 /* A page cannot set env(safe-area-inset-*), so override the padding that reads it. */

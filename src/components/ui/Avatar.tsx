@@ -22,9 +22,9 @@ interface Props {
 
 function getInitials(name: string): string {
   return name
-    .trim()
-    .split(/\s+/, 2)
-    .map(word => Array.from(word)[0])
+    .split(/\s+/)
+    .flatMap(word => word.match(/[\p{L}\p{N}]/u) ?? [])
+    .slice(0, 2)
     .join('')
     .toUpperCase();
 }

@@ -57,17 +57,21 @@ export function BottomSheet({
         onClose={onClose}
         header={header ?? titleRow}>
         <SheetScrollView key={contentKey}>{children}</SheetScrollView>
-        {footer ? <Row style={styles.footer}>{footer}</Row> : null}
+        {footer ? (
+          <Row align="stretch" style={styles.footer}>
+            {footer}
+          </Row>
+        ) : null}
       </SheetPanel>
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
-  titleRow: {marginRight: -spacing.md},
+  titleRow: {marginRight: -spacing.md, paddingVertical: spacing.xs},
   footer: {
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xs,
+    paddingTop: spacing.sm,
     paddingBottom: spacing.md,
   },
 });

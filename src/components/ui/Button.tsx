@@ -5,6 +5,10 @@ import {GradientFill} from './GradientFill';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+import {useScaledWidth} from './useScaledWidth';
+
+/** Below this scaled width, the label needs the icon's room. */
+const MIN_WIDTH_FOR_ICON = 290;
 
 const CONTENT_COLORS = {
   primary: colors.textOnAccent,
@@ -47,6 +51,7 @@ export function Button({
   accessibleName,
 }: Props): ReactElement {
   const color = CONTENT_COLORS[isDisabled ? 'blocked' : variant];
+  const hasRoomForIcon = useScaledWidth() >= MIN_WIDTH_FOR_ICON;
   return (
     <Touchable
       aria-label={accessibleName}
@@ -66,7 +71,7 @@ export function Button({
       {isLoading ? (
         <ActivityIndicator aria-hidden color={color} />
       ) : (
-        icon && <Icon name={icon} color={color} />
+        icon && hasRoomForIcon && <Icon name={icon} color={color} />
       )}
       <Text
         variant={variant === 'text' ? 'body' : 'button'}
@@ -87,7 +92,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs,
+    paddingVertical: 5,
     borderRadius: radii.button,
   },
   compact: {minHeight: sizes.touch},

@@ -3,7 +3,7 @@ import {ScrollView, StyleSheet} from 'react-native';
 import {spacing} from '../../theme';
 
 interface Props {
-  role?: 'tablist' | 'radiogroup' | 'group';
+  role?: 'radiogroup' | 'group';
   label?: string;
   children: ReactNode;
 }

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {Chip} from './Chip';
-import {ChipRow} from './ChipRow';
+import {ChipGroup} from './ChipGroup';
 import type {ChoiceProps} from './option';
 
 export function ChipTabs<Value>({
@@ -10,7 +10,7 @@ export function ChipTabs<Value>({
   onChange,
 }: ChoiceProps<Value>): ReactElement {
   return (
-    <ChipRow role="tablist" label={label}>
+    <ChipGroup role="tablist" label={label}>
       {options.map(option => (
         <Chip
           key={String(option.value)}
@@ -21,6 +21,6 @@ export function ChipTabs<Value>({
           onPress={() => onChange(option.value)}
         />
       ))}
-    </ChipRow>
+    </ChipGroup>
   );
 }

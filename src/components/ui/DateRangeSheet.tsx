@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {BottomSheet} from './BottomSheet';
 import {Button} from './Button';
 import {Chip} from './Chip';
+import {ChipGroup} from './ChipGroup';
 import {
   type DateRange,
   isSameDateRange,
@@ -10,7 +11,6 @@ import {
 } from './dateRange';
 import {DateField} from './DateTimeField';
 import type {OverlayProps} from './Overlay';
-import {Row} from './Row';
 
 interface Props extends OverlayProps {
   /** Null means any date. */
@@ -52,10 +52,7 @@ export function DateRangeSheet({
           onPress={overlayProps.onClose}
         />
       }>
-      <Row
-        role="radiogroup"
-        aria-label={t('common.dateRange.title')}
-        isWrapping>
+      <ChipGroup role="radiogroup" label={t('common.dateRange.title')}>
         {presets.map(({label, range}) => (
           <Chip
             key={label}
@@ -68,7 +65,7 @@ export function DateRangeSheet({
             }}
           />
         ))}
-      </Row>
+      </ChipGroup>
       <DateField
         label={t('common.dateRange.start')}
         value={value?.start ?? null}

@@ -4,6 +4,9 @@ import {Column} from './Column';
 import {Row} from './Row';
 import {Text} from './Text';
 
+/** A longer value takes a line of its own instead of a tall, narrow column. */
+const MAX_COLUMN_VALUE_LENGTH = 30;
+
 interface Props {
   items: readonly {label: string; value: string}[];
   isLarge?: boolean;
@@ -16,7 +19,11 @@ export function LabeledValues({items, isLarge = false}: Props): ReactElement {
         <Column
           key={index}
           accessible
-          style={[styles.item, isLarge && styles.largeItem]}>
+          style={[
+            styles.item,
+            isLarge && styles.largeItem,
+            value.length > MAX_COLUMN_VALUE_LENGTH && styles.longItem,
+          ]}>
           <Text variant="label">{label}</Text>
           <Text variant={isLarge ? 'section' : 'body'}>{value}</Text>
         </Column>
@@ -28,4 +35,5 @@ export function LabeledValues({items, isLarge = false}: Props): ReactElement {
 const styles = StyleSheet.create({
   item: {flexGrow: 1, flexBasis: 96},
   largeItem: {flexBasis: 120},
+  longItem: {flexBasis: '100%'},
 });

@@ -48,6 +48,7 @@ export function Screen({header, footer, children}: Props): ReactElement {
         <KeyboardStickyView offset={{opened: bottomInset}}>
           <View style={[surfaces.bar, {paddingBottom: bottomInset}]}>
             <Row
+              align="stretch"
               onLayout={event =>
                 setFooterHeight(event.nativeEvent.layout.height)
               }

@@ -6,7 +6,7 @@ export const lists: Translation<typeof english> = {
   showFewer: 'Ver menos',
   stalledTitle: 'Aún no está todo en este teléfono',
   stalledMessage:
-    'Lo que falta se descarga solo cuando Ronda pueda conectarse.',
+    'Lo que falta se descargará automáticamente cuando Ronda pueda conectarse.',
   missingTitle: 'Esto no está en este teléfono',
   missingMessage: 'Aún no se ha descargado, o usted ya no tiene acceso.',
 };

@@ -13,7 +13,8 @@ export const syncStatus: Translation<typeof english> = {
   checkNow: 'Buscar novedades',
   waitingForSignal: 'Esperando señal',
   signInToSend: 'Inicie sesión para enviar',
-  offlineMessage: 'Siga trabajando. Todo se envía solo cuando vuelva la señal.',
+  offlineMessage:
+    'Siga trabajando. Todo se enviará automáticamente cuando vuelva la señal.',
   retryMessage:
     'Ronda no pudo terminar el envío y seguirá intentando por su cuenta.',
   nextRetry: 'Próximo intento: {{time}}',

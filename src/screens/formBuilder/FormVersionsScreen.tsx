@@ -46,7 +46,7 @@ export function FormVersionsScreen({
                 formatDateTime(record.publishedAt),
                 memberNames?.get(record.publishedBy),
               )}
-              right={
+              badge={
                 id === publication.currentVersion?.id && (
                   <Pill
                     tone="green"

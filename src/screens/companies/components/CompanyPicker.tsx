@@ -38,7 +38,7 @@ export function CompanyPicker(): ReactElement {
               icon="building"
               title={membership.companyName}
               subtitle={getRoleLabel(membership)}
-              right={
+              badge={
                 isCurrent && (
                   <Pill
                     tone="green"

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useDownloadState} from '../../../components/sync/useDownloadState';
 import {Column, HeroCard, Row, Text} from '../../../components/ui';
 import {useSubmittedRange} from '../../../components/visits/useSubmittedRange';
 import {observeBadResultCount} from '../../../database/dashboard/queries';
@@ -38,6 +39,12 @@ export function TodayCard(): ReactElement {
   const days = useWeekCounts(today);
   const badResultCount = useLiveQuery(observeBadResultCount, todayFilter);
   const openCount = useLiveQuery(observeOpenFollowUpCount, companyId);
+  const isDownloaded = useDownloadState(companyId, 'visits') === 'complete';
+
+  /** A zero says nothing until every visit has been downloaded. */
+  function getKnownCount(count: number | undefined): number | undefined {
+    return count === 0 && !isDownloaded ? undefined : count;
+  }
 
   function openVisits(date: string, filter: VisitFilter): void {
     navigation.navigate('DashboardVisits', {
@@ -82,13 +89,13 @@ export function TodayCard(): ReactElement {
           style={styles.figures}>
           <Figure
             label={t('dashboard.visits')}
-            count={days?.at(-1)?.visitCount}
+            count={getKnownCount(days?.at(-1)?.visitCount)}
             onPress={() => openVisits(today, todayFilter)}
           />
           <Figure
             label={t('dashboard.badResultsShort')}
             accessibleLabel={t('dashboard.badResults')}
-            count={badResultCount}
+            count={getKnownCount(badResultCount)}
             onPress={() =>
               openVisits(today, {...todayFilter, hasBadResult: true})
             }
@@ -96,7 +103,7 @@ export function TodayCard(): ReactElement {
           <Figure
             label={t('dashboard.openShort')}
             accessibleLabel={t('dashboard.openFollowUps')}
-            count={openCount}
+            count={getKnownCount(openCount)}
             onPress={
               canViewFollowUps
                 ? () => navigation.navigate('FollowUpList', {})

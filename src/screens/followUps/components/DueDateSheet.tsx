@@ -6,9 +6,9 @@ import {
   BottomSheet,
   Button,
   Chip,
+  ChipGroup,
   DateField,
   type OverlayProps,
-  Row,
 } from '../../../components/ui';
 import {useToday} from '../../../hooks/useToday';
 
@@ -47,7 +47,7 @@ export function DueDateSheet({
           onPress={overlayProps.onClose}
         />
       }>
-      <Row role="radiogroup" aria-label={t('followUps.dueDate')} isWrapping>
+      <ChipGroup role="radiogroup" label={t('followUps.dueDate')}>
         {presets.map(({label, date}) => (
           <Chip
             key={label}
@@ -57,7 +57,7 @@ export function DueDateSheet({
             onPress={() => selectPreset(date)}
           />
         ))}
-      </Row>
+      </ChipGroup>
       <DateField
         label={t('followUps.otherDate')}
         value={dueDate}

@@ -1,7 +1,14 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions} from 'react-native';
-import {Chip, IconButton, type Option, Pill, Row} from '../../../components/ui';
+import {StyleSheet} from 'react-native';
+import {
+  Chip,
+  IconButton,
+  type Option,
+  Pill,
+  Row,
+  useScaledWidth,
+} from '../../../components/ui';
 import {LANGUAGE_OPTIONS} from '../../../i18n';
 import {
   countMissingTranslations,
@@ -24,8 +31,7 @@ function LanguageTab({value, label}: Option<Language>): ReactElement {
   const {t, language} = useOutlineWording();
   const dispatch = useAppDispatch();
   const count = useAppSelector(state => countMissingTranslations(state, value));
-  const {width, fontScale} = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_WIDTH_FOR_WORDS;
+  const isNarrow = useScaledWidth() < MIN_WIDTH_FOR_WORDS;
   return (
     <Chip
       role="tab"

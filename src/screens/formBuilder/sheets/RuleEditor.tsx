@@ -1,6 +1,12 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Chip, FieldFrame, Row, SelectField} from '../../../components/ui';
+import {
+  Chip,
+  ChipGroup,
+  FieldFrame,
+  Row,
+  SelectField,
+} from '../../../components/ui';
 import {createValueRule} from '../../../forms/editing/elements';
 import {getUnitLabel} from '../../../forms/labels';
 import {
@@ -45,11 +51,7 @@ function ValueChips({
       label={t('formBuilder.rule.answers')}
       isLabelHidden
       error={hasSelection ? undefined : t('formBuilder.rule.chooseAnswers')}>
-      <Row
-        role="group"
-        aria-label={t('formBuilder.rule.answers')}
-        isWrapping
-        style={styles.chips}>
+      <ChipGroup role="group" label={t('formBuilder.rule.answers')}>
         {values.map(value => (
           <Chip
             key={value}
@@ -67,7 +69,7 @@ function ValueChips({
             onPress={() => toggleValue('')}
           />
         )}
-      </Row>
+      </ChipGroup>
     </FieldFrame>
   );
 }
@@ -153,7 +155,6 @@ export function RuleEditor(props: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  chips: {rowGap: 0},
   fullWidth: {width: '100%'},
   halfWidth: {flexGrow: 1, flexBasis: 140},
 });

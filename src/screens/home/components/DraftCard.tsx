@@ -86,5 +86,5 @@ const styles = StyleSheet.create({
   action: {flexGrow: 1},
   overline: {textTransform: 'uppercase', letterSpacing: 0.5},
   footer: {marginVertical: -spacing.md, marginRight: -spacing.md},
-  captions: {flex: 1},
+  captions: {flex: 1, paddingVertical: spacing.md},
 });

@@ -1,7 +1,12 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {ListSkeleton, Row, SectionHeader} from '../../../components/ui';
+import {StyleSheet, View} from 'react-native';
+import {
+  ListSkeleton,
+  Row,
+  SectionHeader,
+  useScaledWidth,
+} from '../../../components/ui';
 import type {PublishedForm} from '../../../database/forms/queries';
 import {observeRecentFormIds} from '../../../database/visits/suggestions';
 import {useLiveQuery} from '../../../hooks/useLiveQuery';
@@ -34,7 +39,7 @@ export function FormGrid(): ReactElement {
   const {t} = useTranslation();
   const {userId} = useSession();
   const companyId = useCurrentCompanyId();
-  const {width, fontScale} = useWindowDimensions();
+  const isNarrow = useScaledWidth() < MIN_TWO_COLUMN_WIDTH;
   const forms = useStartableForms(companyId);
   const recentFormIds = useLiveQuery(observeRecentFormIds, {companyId, userId});
   const startVisit = useStartVisit();
@@ -46,7 +51,7 @@ export function FormGrid(): ReactElement {
     return <NoForms companyId={companyId} />;
   }
 
-  const isNarrow = width / fontScale < MIN_TWO_COLUMN_WIDTH;
+  const isFullWidth = isNarrow || forms.length === 1;
   const allFormsAction = {
     label: t('home.forms.all', {total: forms.length}),
     onPress: () => startVisit({companyId}),
@@ -61,9 +66,10 @@ export function FormGrid(): ReactElement {
         {selectTileForms(forms, recentFormIds).map(form => (
           <View
             key={form.id}
-            style={[styles.cell, isNarrow && styles.fullWidth]}>
+            style={[styles.cell, isFullWidth && styles.fullWidth]}>
             <FormTile
               definition={form.definition}
+              isFullWidth={isFullWidth}
               onPress={() => startVisit({companyId, formId: form.id})}
             />
           </View>

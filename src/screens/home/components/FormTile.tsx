@@ -10,10 +10,15 @@ import {describeFormLength} from '../../startVisit/formLength';
 
 interface Props {
   definition: FormDefinition;
+  isFullWidth: boolean;
   onPress: () => void;
 }
 
-export function FormTile({definition, onPress}: Props): ReactElement {
+export function FormTile({
+  definition,
+  isFullWidth,
+  onPress,
+}: Props): ReactElement {
   const {t} = useTranslation();
   const title = getFormTitle(definition, useLanguage());
   const caption = useMemo(
@@ -26,9 +31,9 @@ export function FormTile({definition, onPress}: Props): ReactElement {
       gap="sm"
       label={t('home.forms.start', {title})}
       onPress={onPress}
-      style={styles.tile}>
+      style={[styles.tile, isFullWidth && styles.fullWidth]}>
       <IconTile icon={definition.icon} tone={definition.tone} />
-      <Column>
+      <Column isFlexible={isFullWidth}>
         <Text variant="card" numberOfLines={3}>
           {title}
         </Text>
@@ -40,4 +45,5 @@ export function FormTile({definition, onPress}: Props): ReactElement {
 
 const styles = StyleSheet.create({
   tile: {flexGrow: 1, padding: spacing.md},
+  fullWidth: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
 });

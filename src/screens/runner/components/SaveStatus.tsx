@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
-import {IconTile, Pill} from '../../../components/ui';
+import {View} from 'react-native';
+import {IconTile, Pill, useScaledWidth} from '../../../components/ui';
 import type {DraftPurpose} from '../../../database/drafts/table';
 
 /** In a narrower window, at the default text size, the label would squeeze the form's title. */
@@ -21,9 +21,8 @@ interface Props {
 
 export function SaveStatus({status}: Props): ReactElement {
   const {t} = useTranslation();
-  const {width, fontScale} = useWindowDimensions();
   const {tone, icon, label} = STATUSES[status];
-  return width / fontScale >= MIN_LABELED_WIDTH ? (
+  return useScaledWidth() >= MIN_LABELED_WIDTH ? (
     <Pill tone={tone} icon={icon} label={t(label)} />
   ) : (
     <View accessible role="img" aria-label={t(label)}>

@@ -1,6 +1,5 @@
 import type {ComponentProps, ReactElement} from 'react';
-import {useWindowDimensions} from 'react-native';
-import {ListRow, Pill} from '../../../components/ui';
+import {ListRow, Pill, useScaledWidth} from '../../../components/ui';
 import {useEntryDescription} from '../useEntryDescription';
 
 /** Below this width, at normal text size, a pill beside the text would squeeze it. */
@@ -13,9 +12,8 @@ interface Props {
 
 export function StatusRow({entry, status}: Props): ReactElement {
   const description = useEntryDescription(entry);
-  const {width, fontScale} = useWindowDimensions();
   const pill = <Pill {...status} />;
-  return width / fontScale >= MIN_INLINE_PILL_WIDTH ? (
+  return useScaledWidth() >= MIN_INLINE_PILL_WIDTH ? (
     <ListRow {...description} right={pill} />
   ) : (
     <ListRow {...description} badge={pill} />

@@ -6,7 +6,7 @@ import {colors, radii, sizes, tones} from '../../../../theme';
 export const KEY_GAP = 6;
 
 /** A key cannot grow sideways, so its text is enlarged by at most this much. */
-const MAX_FONT_SCALE = 1.2;
+const MAX_FONT_SCALE = 1.1;
 
 const VARIANTS = {
   digit: {fill: colors.page, text: colors.text},
