@@ -59,14 +59,14 @@ export const customers = {
       choose: 'Which customer stays?',
       empty: 'There is no other customer.',
       confirmMessage:
-        'Its sites and visits move to “{{target}}”. Its name and contact details are not kept. This can’t be undone.',
+        'Its sites and visits move to “{{target}}”. Its name is not kept, and its contact details only fill in blanks. This can’t be undone.',
     },
     site: {
       action: 'Merge into another site',
       choose: 'Which site stays?',
       empty: 'This customer has no other site.',
       confirmMessage:
-        'Its visits move to “{{target}}”. Its name, address and location are not kept. This can’t be undone.',
+        'Its visits move to “{{target}}”. Its name is not kept, and its address and location only fill in blanks. This can’t be undone.',
     },
   },
 } as const;

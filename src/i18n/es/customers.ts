@@ -64,14 +64,14 @@ export const customers: Translation<typeof english> = {
       choose: '¿Qué cliente se queda?',
       empty: 'No hay otro cliente.',
       confirmMessage:
-        'Sus obras y visitas pasan a “{{target}}”. Su nombre y sus datos de contacto no se conservan. No se puede deshacer.',
+        'Sus obras y visitas pasan a “{{target}}”. Su nombre no se conserva y sus datos de contacto solo completan los que falten. No se puede deshacer.',
     },
     site: {
       action: 'Unir con otra obra',
       choose: '¿Qué obra se queda?',
       empty: 'Este cliente no tiene otra obra.',
       confirmMessage:
-        'Sus visitas pasan a “{{target}}”. Su nombre, dirección y ubicación no se conservan. No se puede deshacer.',
+        'Sus visitas pasan a “{{target}}”. Su nombre no se conserva, y su dirección y ubicación solo se usan si faltan. No se puede deshacer.',
     },
   },
 };
