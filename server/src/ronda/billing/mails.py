@@ -2,48 +2,48 @@
 
 from datetime import datetime
 
-from babel.dates import format_date
 from babel.numbers import format_currency
 
 from ronda.accounts.models import User
 from ronda.billing.models import Order
 from ronda.mail.content import MailContent, MailFact
 from ronda.schemas import Language
+from ronda.texts import TextCatalog, format_long_date, get_locale
 
-_TEXTS = {
-    "en": {
-        "plan": "Plan",
-        "price": "Price",
-        "monthly": "Monthly",
-        "yearly": "Yearly",
-        "active_until": "Active until",
-        "received_heading": "We received your order",
-        "received_body": "We’ll write to you about payment, and your plan starts once it’s paid. "
-        "Reply to this email with any questions.",
-        "paid_heading": "Your Ronda subscription is active",
-        "paid_body": "Thank you for your payment. You can log visits for all of your companies.",
-    },
-    "es": {
-        "plan": "Plan",
-        "price": "Precio",
-        "monthly": "Mensual",
-        "yearly": "Anual",
-        "active_until": "Activa hasta",
-        "received_heading": "Recibimos su pedido",
-        "received_body": "Le escribiremos sobre el pago, y su plan comenzará cuando esté pagado. "
-        "Si tiene preguntas, responda a este correo.",
-        "paid_heading": "Su suscripción de Ronda está activa",
-        "paid_body": "Gracias por su pago. Ya puede registrar visitas para todas sus empresas.",
-    },
-}
+_TEXTS = TextCatalog(
+    {
+        "plan": ("Plan", "Plan"),
+        "price": ("Price", "Precio"),
+        "monthly": ("Monthly", "Mensual"),
+        "yearly": ("Yearly", "Anual"),
+        "activeUntil": ("Active until", "Activa hasta"),
+        "received.heading": ("We received your order", "Recibimos su pedido"),
+        "received.body": (
+            "We’ll write to you about payment, and your plan starts once it’s paid. Reply to this"
+            " email with any questions.",
+            "Le escribiremos sobre el pago, y su plan comenzará cuando esté pagado. Si tiene "
+            "preguntas, responda a este correo.",
+        ),
+        "paid.heading": (
+            "Your Ronda subscription is active",
+            "Su suscripción de Ronda está activa",
+        ),
+        "paid.body": (
+            "Thank you for your payment. You can log visits for all of your companies.",
+            "Gracias por su pago. Ya puede registrar visitas para todas sus empresas.",
+        ),
+    }
+)
 
 
 def _describe_order(order: Order, language: Language) -> list[MailFact]:
-    texts = _TEXTS[language]
-    price = format_currency(order.price, order.currency, locale=f"{language}_US")
+    price = format_currency(order.price, order.currency, locale=get_locale(language))
     return [
-        MailFact(label=texts["plan"], value=texts[order.plan]),
-        MailFact(label=texts["price"], value=price),
+        MailFact(
+            label=_TEXTS.translate_text("plan", language),
+            value=_TEXTS.translate_text(order.plan, language),
+        ),
+        MailFact(label=_TEXTS.translate_text("price", language), value=price),
     ]
 
 
@@ -66,12 +66,11 @@ def build_operator_mail(*, order: Order, user: User) -> MailContent:
 
 
 def build_order_received_mail(*, order: Order, language: Language) -> MailContent:
-    texts = _TEXTS[language]
     return MailContent(
         language=language,
-        subject=texts["received_heading"],
-        heading=texts["received_heading"],
-        paragraphs=[texts["received_body"]],
+        subject=_TEXTS.translate_text("received.heading", language),
+        heading=_TEXTS.translate_text("received.heading", language),
+        paragraphs=[_TEXTS.translate_text("received.body", language)],
         facts=_describe_order(order, language),
     )
 
@@ -79,15 +78,14 @@ def build_order_received_mail(*, order: Order, language: Language) -> MailConten
 def build_order_paid_mail(
     *, order: Order, language: Language, active_until: datetime
 ) -> MailContent:
-    texts = _TEXTS[language]
-    end_date = format_date(active_until, "long", locale=f"{language}_US")
+    end_date = format_long_date(active_until, language)
     return MailContent(
         language=language,
-        subject=texts["paid_heading"],
-        heading=texts["paid_heading"],
-        paragraphs=[texts["paid_body"]],
+        subject=_TEXTS.translate_text("paid.heading", language),
+        heading=_TEXTS.translate_text("paid.heading", language),
+        paragraphs=[_TEXTS.translate_text("paid.body", language)],
         facts=[
             *_describe_order(order, language),
-            MailFact(label=texts["active_until"], value=end_date),
+            MailFact(label=_TEXTS.translate_text("activeUntil", language), value=end_date),
         ],
     )

@@ -5,7 +5,6 @@ from itertools import groupby
 from operator import attrgetter
 from uuid import UUID
 
-from babel.dates import format_date
 from sqlalchemy import select
 
 from ronda.accounts.models import User
@@ -16,6 +15,7 @@ from ronda.mail.content import MailContent, MailItem, MailSection
 from ronda.mail.outbox import enqueue_mail
 from ronda.schemas import Language
 from ronda.sync.context import OperationContext
+from ronda.texts import format_long_date
 from ronda.visits.mail_summary import VisitSummary, describe_answer, load_visit_summary
 from ronda.visits.mail_texts import translate_count, translate_text
 
@@ -81,7 +81,7 @@ def _build_section(
             else MailItem(title=translate_text("removedAnswer", language))
         )
         if due_dates[key] is not None:
-            due_date = format_date(due_dates[key], "long", locale=f"{language}_US")
+            due_date = format_long_date(due_dates[key], language)
             item.lines.append(translate_text("dueDate", language, date=due_date))
         items.append(item)
     return MailSection(heading=summary.format_title(language), items=items)

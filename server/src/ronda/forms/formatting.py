@@ -3,8 +3,6 @@
 from datetime import date
 from fractions import Fraction
 
-from babel.dates import format_date
-
 from ronda.forms.calculations import round_half_up
 from ronda.forms.definition import CalculatedField, FormField, LengthUnit, NumberField
 from ronda.forms.evaluation import EvaluatedAnswer, EvaluatedSection
@@ -12,6 +10,7 @@ from ronda.forms.labels import get_unit_label, select_translation
 from ronda.forms.quantities import NANOMETERS_PER_UNIT, Quantity
 from ronda.forms.rules import normalize_value
 from ronda.schemas import Language
+from ronda.texts import format_long_date
 from ronda.visits.content import AnswerValue
 
 _ENTERED_DECIMAL_COUNT = 6
@@ -81,7 +80,7 @@ def format_value(field: FormField, value: AnswerValue, language: Language) -> st
     if field.type in ("passFail", "yesNo"):
         return select_translation(*_BINARY_LABELS[text], language)
     if field.type == "date":
-        return format_date(date.fromisoformat(text), "long", locale=f"{language}_US")
+        return format_long_date(date.fromisoformat(text), language)
     return _format_time_of_day(text, language) if field.type == "time" else text.strip()
 
 

@@ -16,7 +16,7 @@ THUMBNAIL_DIMENSION = 480
 THUMBNAIL_QUALITY = 75
 THUMBNAIL_BATCH_SIZE = 200
 
-logger = structlog.get_logger()
+_logger = structlog.get_logger()
 
 
 def build_thumbnail_key(company_id: UUID, media_id: UUID) -> str:
@@ -51,7 +51,7 @@ def store_pending_thumbnails(session: Session) -> None:
         try:
             thumbnail = _render_thumbnail(media_file)
         except (ApiError, FileNotFoundError) as error:
-            logger.warning("thumbnail_failed", media_id=str(media_file.id), reason=str(error))
+            _logger.warning("thumbnail_failed", media_id=str(media_file.id), reason=str(error))
         else:
             write_object(build_thumbnail_key(media_file.company_id, media_file.id), thumbnail)
         media_file.is_thumbnail_pending = False

@@ -22,6 +22,7 @@ from ronda.reports.images import load_logo, load_photos
 from ronda.reports.markup import ShapeGeometry
 from ronda.reports.texts import REPORT_TEXTS
 from ronda.schemas import Language
+from ronda.texts import format_long_date, get_locale
 
 # The rest of a job's progress is the page layout, which reports none.
 PHOTO_PROGRESS_SHARE = 0.7
@@ -60,11 +61,11 @@ def _load_stylesheet() -> tuple[CSS, FontConfiguration]:
 
 
 def _build_helpers(language: Language, time_zone: ZoneInfo) -> dict[str, object]:
-    locale = f"{language}_US"
+    locale = get_locale(language)
 
     def format_day(value: date) -> str:
         day = value.astimezone(time_zone) if isinstance(value, datetime) else value
-        return format_date(day, "long", locale=locale)
+        return format_long_date(day, language)
 
     def format_timestamp(value: datetime) -> str:
         local_time = value.astimezone(time_zone)
