@@ -9,7 +9,7 @@ const INPUT_PATTERNS = {date: 'yyyy-MM-dd', time: 'HH:mm'};
 export function DateTimePickerStandIn(
   props: DateTimePickerProps,
 ): ReactElement {
-  const {mode, value, minimumDate, maximumDate} = props;
+  const {mode, value} = props;
   const pattern = INPUT_PATTERNS[mode];
   const [text, setText] = useState(format(value, pattern));
 
@@ -31,8 +31,6 @@ export function DateTimePickerStandIn(
               data-testid="date-time-picker"
               type={mode}
               value={text}
-              min={minimumDate && format(minimumDate, pattern)}
-              max={maximumDate && format(maximumDate, pattern)}
               onChange={event => setText(event.target.value)}
             />
           </label>

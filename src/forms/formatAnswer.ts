@@ -75,7 +75,7 @@ export function formatAnswer(
 }
 
 /** Formats a `YYYY-MM-DD` date with the month spelled out. */
-export function formatCalendarDate(date: string, language: Language): string {
+function formatCalendarDate(date: string, language: Language): string {
   return language === 'es'
     ? format(parseISO(date), 'PPP', {locale: es})
     : format(parseISO(date), 'MMMM d, yyyy');

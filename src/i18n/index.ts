@@ -1,9 +1,4 @@
-export {
-  createFormatters,
-  type Formatters,
-  type Instant,
-  LOCALES,
-} from './formatters';
+export {createFormatters, type Formatters, LOCALES} from './formatters';
 export {FormattersProvider, useFormatters} from './FormattersProvider';
 export {i18n, type TranslationKey} from './instance';
 export {LANGUAGE_OPTIONS, selectLanguage} from './languages';

@@ -62,8 +62,6 @@ export interface DateTimePickerProps {
   mode: 'date' | 'time';
   /** The initial selection, in the phone's time zone. */
   value: Date;
-  minimumDate?: Date;
-  maximumDate?: Date;
   /** A BCP 47 tag. Android's picker follows the system's language instead. */
   locale: string;
   title: string;

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useCurrentTime} from '../../hooks/useCurrentTime';
+import {useToday} from '../../hooks/useToday';
 import {useFormatters} from '../../i18n';
 import {Pill} from '../ui';
 
@@ -11,8 +11,8 @@ interface Props {
 
 export function NextStepDatePill({dueDate}: Props): ReactElement {
   const {t} = useTranslation();
-  const {toCalendarDate, formatCalendarDate} = useFormatters();
-  const today = toCalendarDate(useCurrentTime());
+  const {formatCalendarDate} = useFormatters();
+  const today = useToday();
   const date = formatCalendarDate(dueDate);
 
   if (dueDate === today) {

@@ -6,6 +6,7 @@ import {observeMembersByStatus} from '../../database/members/queries';
 import {setMemberRole} from '../../database/members/writes';
 import {useExclusiveAction} from '../../hooks/useExclusiveAction';
 import {useLiveQuery} from '../../hooks/useLiveQuery';
+import {useQueuedToast} from '../../hooks/useQueuedToast';
 import {
   useCurrentCompanyId,
   usePermission,
@@ -15,7 +16,6 @@ import type {MemberRecord} from '../../types';
 import {FormIntro} from '../form/FormIntro';
 import {Button, Card} from '../ui';
 import {useJoinRequests} from './useJoinRequests';
-import {useQueuedToast} from './useQueuedToast';
 
 /** An admin's next step once a form is published, for as long as nobody can log visits. */
 export function NoCrewCard(): ReactElement | null {

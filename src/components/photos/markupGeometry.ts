@@ -76,14 +76,14 @@ export function computeTextLayout(
     FONT_SIZE * getLongerSide(size),
     size.width / relativeWidth,
   );
-  const keepInside = (
+  const clampCoordinate = (
     fraction: number,
     length: number,
     margin: number,
   ): number => Math.min(Math.max(fraction * length, margin), length - margin);
   return {
     fontSize,
-    x: keepInside(center.x, size.width, (relativeWidth * fontSize) / 2),
-    y: keepInside(center.y, size.height, fontSize) + fontSize / 3,
+    x: clampCoordinate(center.x, size.width, (relativeWidth * fontSize) / 2),
+    y: clampCoordinate(center.y, size.height, fontSize) + fontSize / 3,
   };
 }

@@ -4,6 +4,7 @@ import {observeMemberNames} from '../../database/members/queries';
 import {observeRecordOperations} from '../../database/syncOps/queries';
 import type {SyncOp} from '../../database/syncOps/table';
 import type {VisitRow} from '../../database/visits/table';
+import {joinLabels} from '../../forms/labels';
 import {useLiveQuery} from '../../hooks/useLiveQuery';
 import {type TranslationKey, useFormatters} from '../../i18n';
 import type {ReportDeliveryRecord, Tone} from '../../types';
@@ -54,12 +55,12 @@ export function ReportDeliveries({visit}: {visit: VisitRow}): ReactElement {
 
   function renderDelivery(delivery: ReportDeliveryRecord): ReactElement {
     const state = getDeliveryState(delivery, syncOps);
-    const summary = [
+    const summary = joinLabels(
       t('reports.deliveries.revision', {revision: delivery.revision}),
       memberNames?.get(delivery.sentBy),
       formatDateTime(delivery.sentAt ?? delivery.requestedAt),
-    ];
-    const lines = [summary.filter(Boolean).join(' · ')];
+    );
+    const lines = [summary];
     if (state === 'refused') {
       lines.push(
         delivery.refusalReason

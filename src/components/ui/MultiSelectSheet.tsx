@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {BottomSheet, type SheetProps} from './BottomSheet';
 import {Button} from './Button';
-import type {Option} from './option';
+import {type Option, toggleValue} from './option';
 import {OptionList} from './OptionList';
 
 interface Props<Value> extends SheetProps {
@@ -19,14 +19,6 @@ export function MultiSelectSheet<Value>({
   ...sheetProps
 }: Props<Value>): ReactElement {
   const {t} = useTranslation();
-
-  function toggleValue(value: Value): void {
-    onChange(
-      values.includes(value)
-        ? values.filter(other => other !== value)
-        : [...values, value],
-    );
-  }
 
   return (
     <BottomSheet
@@ -50,7 +42,7 @@ export function MultiSelectSheet<Value>({
         label={sheetProps.title}
         options={options}
         selectedValues={values}
-        onPress={toggleValue}
+        onPress={value => onChange(toggleValue(values, value))}
       />
     </BottomSheet>
   );

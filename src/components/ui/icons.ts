@@ -24,7 +24,6 @@ export {default as circleAlert} from 'lucide-react-native/icons/circle-alert';
 export {default as circleCheck} from 'lucide-react-native/icons/circle-check';
 export {default as circleDot} from 'lucide-react-native/icons/circle-dot';
 export {default as clipboardList} from 'lucide-react-native/icons/clipboard-list';
-export {default as clipboardPaste} from 'lucide-react-native/icons/clipboard-paste';
 export {default as clock} from 'lucide-react-native/icons/clock';
 export {default as cloudCheck} from 'lucide-react-native/icons/cloud-check';
 export {default as cloudOff} from 'lucide-react-native/icons/cloud-off';

@@ -16,3 +16,13 @@ export interface ChoiceProps<Value> {
   value: Value | null | undefined;
   onChange: (value: NoInfer<Value>) => void;
 }
+
+/** Returns `values` without `value` if it is among them, and otherwise with it. */
+export function toggleValue<Value>(
+  values: readonly Value[],
+  value: Value,
+): Value[] {
+  return values.includes(value)
+    ? values.filter(other => other !== value)
+    : [...values, value];
+}

@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {observeVisitAuthors} from '../../database/dashboard/queries';
 import {useLiveQuery} from '../../hooks/useLiveQuery';
 import {usePermission} from '../../session/hooks';
+import {DateRangeChip} from '../lists/DateRangeChip';
 import {FilterChip} from '../lists/FilterChip';
-import {Chip, DateRangeSheet, useDateRangeLabel, useDisclosure} from '../ui';
 import {FormFilterChip} from './FormFilterChip';
 import type {VisitFilters} from './useVisitFilters';
 
@@ -18,8 +18,6 @@ export function VisitFilterChips({filters}: Props): ReactElement {
   const {values, filter, changeValues} = filters;
   const canViewAllVisits = usePermission('viewAllVisits');
   const authors = useLiveQuery(observeVisitAuthors, filter.companyId) ?? [];
-  const getDateRangeLabel = useDateRangeLabel();
-  const dateSheet = useDisclosure();
 
   return (
     <>
@@ -41,19 +39,7 @@ export function VisitFilterChips({filters}: Props): ReactElement {
         formId={values.formId}
         onChange={formId => changeValues({formId})}
       />
-      <Chip
-        label={
-          values.dateRange
-            ? getDateRangeLabel(values.dateRange)
-            : t('common.dateRange.title')
-        }
-        hasDropdown
-        isSelected={values.dateRange !== null}
-        onPress={dateSheet.open}
-      />
-      <DateRangeSheet
-        isVisible={dateSheet.isVisible}
-        onClose={dateSheet.close}
+      <DateRangeChip
         value={values.dateRange}
         onChange={dateRange => changeValues({dateRange})}
       />

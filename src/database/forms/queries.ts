@@ -83,10 +83,3 @@ export function observeFormVersions(
     Q.sortBy('version', Q.desc),
   );
 }
-
-export function observeFormVersion(
-  database: LocalDatabase,
-  formVersionId: string | null,
-): Observable<FormVersionRow | null> {
-  return database.observeRow(formVersionsTable, formVersionId);
-}

@@ -9,7 +9,7 @@ import {
   fetchUnqueuedFiles,
   fetchUploads,
   IS_UNCONFIRMED,
-  whereFileOf,
+  buildFileIdClause,
 } from './uploads';
 
 export interface UploadProgress {
@@ -58,7 +58,10 @@ export async function fetchUploadSummary(
     Q.where('ownerId', Q.oneOf([...filesByOwnerId.keys()])),
   );
   const ownerIds = new Map(uploads.map(row => [row.mediaId, row.ownerId]));
-  const files = await database.fetchRows(mediaFilesTable, whereFileOf(uploads));
+  const files = await database.fetchRows(
+    mediaFilesTable,
+    buildFileIdClause(uploads),
+  );
   for (const file of files) {
     filesByOwnerId.get(ownerIds.get(file.id) ?? '')?.push(file);
   }

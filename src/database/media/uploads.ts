@@ -108,7 +108,7 @@ export async function fetchUnqueuedFiles(
   return files.filter(file => !queuedIds.has(file.id));
 }
 
-export function whereFileOf(uploads: Upload[]): Q.Where {
+export function buildFileIdClause(uploads: Upload[]): Q.Where {
   return Q.where('id', Q.oneOf(uploads.map(upload => upload.mediaId)));
 }
 
@@ -122,7 +122,7 @@ export async function hasUnconfirmedUploads(
   );
   const fileCount = await database.countRows(
     mediaFilesTable,
-    whereFileOf(uploads),
+    buildFileIdClause(uploads),
     IS_UNCONFIRMED,
   );
   return fileCount > 0;

@@ -1,5 +1,4 @@
 export const validation = {
-  required: 'Fill this in.',
   tooLong: 'This is too long. Shorten it.',
   emailRequired: 'Enter an email address.',
   emailInvalid: 'Enter an email like name@example.com.',

@@ -2,7 +2,6 @@ import type {validation as english} from '../en/validation';
 import type {Translation} from '../types';
 
 export const validation: Translation<typeof english> = {
-  required: 'Complete este campo.',
   tooLong: 'Es demasiado largo. Acórtelo.',
   emailRequired: 'Escriba un correo electrónico.',
   emailInvalid: 'Escriba un correo como nombre@ejemplo.com.',

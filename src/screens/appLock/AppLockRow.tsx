@@ -17,7 +17,6 @@ export function AppLockRow(): ReactElement {
     queryKey: ['biometryKind'],
     queryFn: () => biometrics.getEnrolledKind(),
     enabled: isAppActive,
-    networkMode: 'always',
     staleTime: 0,
   });
   const setEnabled = useExclusiveAction(async (value: boolean) => {

@@ -14,7 +14,6 @@ export function useAccountPolling(): void {
     queryFn: () => session.refreshAccount().then(() => null),
     enabled: isFocused && isOnline && !isSessionExpired,
     refetchInterval: POLL_INTERVAL_MS,
-    retry: false,
     gcTime: 0,
   });
 }

@@ -6,7 +6,7 @@ import {AdminScreenGuard} from '../../components/company/AdminScreenGuard';
 import {JoinCodeCard} from '../../components/company/JoinCodeCard';
 import {FormScreen} from '../../components/form/FormScreen';
 import {EMAIL_INPUT} from '../../components/form/inputProps';
-import {useQueuedToast} from '../../components/members/useQueuedToast';
+import {useChangedValues} from '../../components/form/useChangedValues';
 import {
   Card,
   FieldFrame,
@@ -17,11 +17,11 @@ import {
   SwitchRow,
 } from '../../components/ui';
 import {editCompany} from '../../database/companies/writes';
+import {useQueuedToast} from '../../hooks/useQueuedToast';
 import {LANGUAGE_OPTIONS} from '../../i18n';
 import {useSession} from '../../session/hooks';
 import type {CompanyRecord} from '../../types';
 import {useSubmitForm} from '../../validation/useSubmitForm';
-import {useChangedValues} from '../customers/useChangedValues';
 import {companySchema, splitEmailList} from './companySchema';
 import {LogoField} from './components/LogoField';
 import {TimeZoneField} from './components/TimeZoneField';

@@ -1,8 +1,7 @@
 import {boolean, object, string} from 'yup';
 import type {TranslationKey} from '../../i18n';
 import type {Language} from '../../types';
-import {emailRule, nameRule} from '../../validation/rules';
-import {shortTextRule} from '../../validation/shortTextRule';
+import {emailRule, nameRule, shortTextRule} from '../../validation/rules';
 
 const MAX_FOLLOW_UP_EMAIL_COUNT = 50;
 

@@ -1,15 +1,13 @@
 import {useMutation} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {
-  type MultipartBody,
-  type PickedDocument,
-  useServices,
-} from '../../services';
+  buildDocumentBody,
+  IMPORT_TIMEOUT_MS,
+  MAX_IMPORT_BYTES,
+} from '../../api/documentUpload';
+import {type PickedDocument, useServices} from '../../services';
 import {useCurrentCompanyId, useSession} from '../../session/hooks';
 import type {CustomerImportResult} from '../../types';
-
-const MAX_FILE_BYTES = 5 * 1024 * 1024;
-const UPLOAD_TIMEOUT_MS = 120_000;
 
 interface CustomerImport {
   /** What importing the chosen file would do. */
@@ -26,21 +24,14 @@ export function useCustomerImport(): CustomerImport {
   const companyId = useCurrentCompanyId();
 
   async function uploadFile(
-    {file, fileName}: PickedDocument,
+    document: PickedDocument,
     isDryRun: boolean,
   ): Promise<CustomerImportResult> {
-    const body: MultipartBody = new FormData();
-    body.append(
-      'file',
-      await files.createUploadPart(file, {
-        fileName,
-        mimeType: 'application/octet-stream',
-      }),
-    );
+    const body = await buildDocumentBody(files, document);
     const response = await session.api.http.postForm<CustomerImportResult>(
       `/companies/${companyId}/customer-imports`,
       body,
-      {params: {isDryRun}, timeout: UPLOAD_TIMEOUT_MS},
+      {params: {isDryRun}, timeout: IMPORT_TIMEOUT_MS},
     );
     return response.data;
   }
@@ -60,7 +51,7 @@ export function useCustomerImport(): CustomerImport {
     mutationFn: () =>
       documentPicker.pickDocument({
         kind: 'table',
-        maxSizeBytes: MAX_FILE_BYTES,
+        maxSizeBytes: MAX_IMPORT_BYTES,
       }),
     onSuccess: document => document && dryRun.mutate(document),
   });

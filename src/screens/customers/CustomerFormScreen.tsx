@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {object} from 'yup';
 import {FormScreen} from '../../components/form/FormScreen';
 import {EMAIL_INPUT, NEXT_KEY} from '../../components/form/inputProps';
+import {useChangedValues} from '../../components/form/useChangedValues';
 import {MissingRecordScreen} from '../../components/lists/MissingRecordScreen';
 import {Card, FormTextField} from '../../components/ui';
 import {
@@ -15,11 +16,13 @@ import {createCustomer, editCustomer} from '../../database/customers/writes';
 import {useLiveQuery} from '../../hooks/useLiveQuery';
 import type {RootScreenProps} from '../../navigation/routes';
 import {useCurrentCompanyId, useSession} from '../../session/hooks';
-import {nameRule, optionalEmailRule} from '../../validation/rules';
-import {shortTextRule} from '../../validation/shortTextRule';
+import {
+  nameRule,
+  optionalEmailRule,
+  shortTextRule,
+} from '../../validation/rules';
 import {useSubmitForm} from '../../validation/useSubmitForm';
 import {SimilarNames} from './components/SimilarNames';
-import {useChangedValues} from './useChangedValues';
 
 const schema = object({
   name: nameRule,

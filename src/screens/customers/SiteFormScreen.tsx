@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {number, object} from 'yup';
 import {FormScreen} from '../../components/form/FormScreen';
 import {NEXT_KEY} from '../../components/form/inputProps';
+import {useChangedValues} from '../../components/form/useChangedValues';
 import {MissingRecordScreen} from '../../components/lists/MissingRecordScreen';
 import {Button, Card, FormTextField, useDisclosure} from '../../components/ui';
 import {
@@ -20,13 +21,11 @@ import {
 import {useLiveQuery} from '../../hooks/useLiveQuery';
 import type {RootScreenProps} from '../../navigation/routes';
 import {usePermission, useSession} from '../../session/hooks';
-import {nameRule} from '../../validation/rules';
-import {shortTextRule} from '../../validation/shortTextRule';
+import {nameRule, shortTextRule} from '../../validation/rules';
 import {useSubmitForm} from '../../validation/useSubmitForm';
 import {MergeSheet} from './components/MergeSheet';
 import {SimilarNames} from './components/SimilarNames';
 import {SiteLocationCard} from './components/SiteLocationCard';
-import {useChangedValues} from './useChangedValues';
 
 const coordinateRule = number().defined().nullable();
 const schema = object({

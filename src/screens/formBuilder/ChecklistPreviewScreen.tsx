@@ -89,7 +89,6 @@ export function ChecklistPreviewScreen({
     placeholderData: keepPreviousData,
     staleTime: Infinity,
     gcTime: 0,
-    retry: false,
   });
   const fileName = 'fileName' in source ? source.fileName : '';
   const definition = preview?.steps.length

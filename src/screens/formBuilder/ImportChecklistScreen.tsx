@@ -2,6 +2,7 @@ import {useIsFocused} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {MAX_IMPORT_BYTES} from '../../api/documentUpload';
 import {
   Banner,
   Button,
@@ -19,7 +20,6 @@ import {selectIsOnline} from '../../redux/connectivity/slice';
 import {useAppSelector} from '../../redux/hooks';
 import {useServices} from '../../services';
 import {ImportErrorBanner} from './checklist/ImportErrorBanner';
-import {MAX_CHECKLIST_BYTES} from './checklist/requestPreview';
 
 export function ImportChecklistScreen({
   navigation,
@@ -37,7 +37,7 @@ export function ImportChecklistScreen({
     setPickerError(null);
     const source = await documentPicker.pickDocument({
       kind: 'table',
-      maxSizeBytes: MAX_CHECKLIST_BYTES,
+      maxSizeBytes: MAX_IMPORT_BYTES,
     });
     if (source) {
       navigation.navigate('ChecklistPreview', {source});

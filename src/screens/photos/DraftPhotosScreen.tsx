@@ -13,6 +13,7 @@ import {
   Screen,
   ScreenHeader,
   Text,
+  toggleValue,
   useDisclosure,
 } from '../../components/ui';
 import {useSystemBack} from '../../hooks/useSystemBack';
@@ -41,15 +42,6 @@ export function DraftPhotosScreen({
   const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
 
   useSystemBack(selectedIds !== null, () => setSelectedIds(null));
-
-  function toggleSelection(photoId: string): void {
-    const ids = selectedIds ?? [];
-    setSelectedIds(
-      ids.includes(photoId)
-        ? ids.filter(id => id !== photoId)
-        : [...ids, photoId],
-    );
-  }
 
   function applyToSelection(applyAction: (photoIds: string[]) => void): void {
     applyAction(selectedIds ?? []);
@@ -83,7 +75,9 @@ export function DraftPhotosScreen({
               onOpen={() =>
                 navigation.navigate('PhotoEditor', {scope, photoId: photo.id})
               }
-              onToggle={() => toggleSelection(photo.id)}
+              onToggle={() =>
+                setSelectedIds(toggleValue(selectedIds ?? [], photo.id))
+              }
             />
           ))}
         </TileGrid>

@@ -11,6 +11,7 @@ import {
   showToast,
   useErrorToast,
 } from '../../components/ui';
+import {joinLabels} from '../../forms/labels';
 import {useFormatters} from '../../i18n';
 import {useSession} from '../../session/hooks';
 import {StorageSummary} from './components/StorageSummary';
@@ -27,13 +28,11 @@ export function StorageScreen(): ReactElement {
   } = useQuery({
     queryKey: ['storageUsage'],
     queryFn: () => media.measureStorage(),
-    networkMode: 'always',
     gcTime: 0,
   });
   const removableBytes = usage ? usage.expiredBytes + usage.downloadedBytes : 0;
   const cleanUp = useMutation({
     mutationFn: () => media.freeUpSpace(),
-    networkMode: 'always',
     onSuccess: () =>
       showToast({
         message: t('photos.storage.freed', {
@@ -52,7 +51,10 @@ export function StorageScreen(): ReactElement {
           <Button
             label={
               removableBytes > 0
-                ? `${t('photos.storage.freeUp')} · ${formatFileSize(removableBytes)}`
+                ? joinLabels(
+                    t('photos.storage.freeUp'),
+                    formatFileSize(removableBytes),
+                  )
                 : t('photos.storage.nothingToRemove')
             }
             isFlexible

@@ -37,7 +37,7 @@ export function extendShape(
   return {...shape, points: [...keptPoints, point]};
 }
 
-/** False for the speck that a stray tap leaves. */
+/** False for a shape smaller than `MIN_SHAPE_EXTENT`, which an accidental tap draws. */
 export function isShapeVisible({points}: MarkupShape): boolean {
   return points.some(
     point => computeDistance(points[0] ?? point, point) >= MIN_SHAPE_EXTENT,

@@ -56,7 +56,7 @@ export function usePagerGestures({
     zoom.set({scale: 1, x: 0, y: 0});
   }, [index, pageCount, position, zoom]);
 
-  function limitZoom(
+  function clampZoom(
     scale: number,
     x: number,
     y: number,
@@ -68,17 +68,17 @@ export function usePagerGestures({
   }
 
   /** Returns the zoom at `scale` that keeps the point under the fingers still. */
-  function zoomAround(
+  function computeFocalZoom(
     scale: number,
     focalX: number,
     focalY: number,
-  ): ReturnType<typeof limitZoom> {
+  ): ReturnType<typeof clampZoom> {
     'worklet';
     const current = zoom.get();
     const ratio = scale / current.scale;
     const x = focalX - pageSize.width / 2;
     const y = focalY - pageSize.height / 2;
-    return limitZoom(
+    return clampZoom(
       scale,
       x + (current.x - x) * ratio,
       y + (current.y - y) * ratio,
@@ -88,7 +88,7 @@ export function usePagerGestures({
   const pinch = usePinchGesture({
     onUpdate: ({scaleChange, focalX, focalY}) => {
       zoom.set(
-        zoomAround(
+        computeFocalZoom(
           clamp(zoom.get().scale * scaleChange, 1, MAX_SCALE),
           focalX,
           focalY,
@@ -102,7 +102,7 @@ export function usePagerGestures({
     onActivate: ({x, y}) => {
       zoom.set(
         withTiming(
-          zoomAround(zoom.get().scale > 1 ? 1 : DOUBLE_TAP_SCALE, x, y),
+          computeFocalZoom(zoom.get().scale > 1 ? 1 : DOUBLE_TAP_SCALE, x, y),
         ),
       );
     },
@@ -112,7 +112,7 @@ export function usePagerGestures({
     onUpdate: ({changeX, changeY, translationX}) => {
       const {scale, x, y} = zoom.get();
       if (scale > 1) {
-        zoom.set(limitZoom(scale, x + changeX, y + changeY));
+        zoom.set(clampZoom(scale, x + changeX, y + changeY));
       } else {
         position.set(index - translationX / pageSize.width);
       }

@@ -17,7 +17,7 @@ import {
 import {sendReport} from '../../database/reports/writes';
 import {observeVisit, type VisitListItem} from '../../database/visits/queries';
 import {MAX_ANSWER_TEXT_LENGTH} from '../../forms/content';
-import {getFormTitle} from '../../forms/labels';
+import {getFormTitle, joinLabels} from '../../forms/labels';
 import {useLiveQuery} from '../../hooks/useLiveQuery';
 import {type TranslationKey, useLanguage} from '../../i18n';
 import type {RootScreenProps} from '../../navigation/routes';
@@ -79,9 +79,10 @@ function SendReportForm({item}: {item: VisitListItem}): ReactElement {
   return (
     <FormScreen
       title={t('reports.sendToCustomer')}
-      subtitle={[getFormTitle(definition, language), customer?.record.name]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={joinLabels(
+        getFormTitle(definition, language),
+        customer?.record.name,
+      )}
       form={form}
       submitLabel={t('reports.send.action')}>
       <Card gap="lg">

@@ -1,7 +1,7 @@
 import {object, type ObjectSchema, string, type StringSchema} from 'yup';
 import type {TranslationKey} from '../../i18n';
 import type {FormDefinition} from '../../types';
-import {shortTextRule} from '../../validation/shortTextRule';
+import {shortTextRule} from '../../validation/rules';
 
 /** Whom and what a visit is for. */
 export interface SubjectValues {

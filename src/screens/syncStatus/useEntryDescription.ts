@@ -11,7 +11,7 @@ import {
   observeSyncSubject,
   type SyncSubject,
 } from '../../database/syncOverview/subjects';
-import {getFormTitle} from '../../forms/labels';
+import {getFormTitle, joinLabels} from '../../forms/labels';
 import {useLiveQuery} from '../../hooks/useLiveQuery';
 import {useFormatters, useLanguage} from '../../i18n';
 import type {Operation, Tone} from '../../types';
@@ -31,10 +31,6 @@ interface EntryDescription {
   subtitle: string;
   icon: IconName;
   tone: Tone;
-}
-
-function joinParts(...parts: (string | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
 }
 
 /** Covers the operations whose record does not exist until the server accepts them. */
@@ -85,7 +81,7 @@ export function useEntryDescription({
     ? ENTITY_ICONS[getTarget(syncOp.operation).entity]
     : 'cloudUpload';
 
-  const recordTitle = joinParts(
+  const recordTitle = joinLabels(
     definition && getFormTitle(definition, language),
     name,
   );
@@ -94,7 +90,7 @@ export function useEntryDescription({
 
   return {
     title: recordTitle || fallbackTitle,
-    subtitle: joinParts(
+    subtitle: joinLabels(
       kindLabel,
       isRefused ? t('common.notSent') : progressLabel,
     ),

@@ -12,8 +12,6 @@ export function AndroidDateTimePicker(props: DateTimePickerProps): null {
     DateTimePickerAndroid.open({
       mode,
       value: props.value,
-      minimumDate: props.minimumDate,
-      maximumDate: props.maximumDate,
       positiveButton: {label: props.confirmLabel},
       negativeButton: {label: props.cancelLabel},
       onValueChange: (_event, value) => confirmValue(value),

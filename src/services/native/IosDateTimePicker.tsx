@@ -52,8 +52,6 @@ export function IosDateTimePicker(props: DateTimePickerProps): ReactElement {
             mode={props.mode}
             display={props.mode === 'date' ? 'inline' : 'spinner'}
             value={value}
-            minimumDate={props.minimumDate}
-            maximumDate={props.maximumDate}
             locale={props.locale}
             accentColor={colors.accent}
             themeVariant="light"

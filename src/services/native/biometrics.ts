@@ -16,7 +16,7 @@ import type {
   Biometrics,
   BiometryKind,
 } from '../security';
-import {getErrorCode} from './nativeError';
+import {getNativeErrorCode} from './nativeError';
 
 const APP_LOCK_SERVICE = 'com.ronda.appLock';
 
@@ -72,6 +72,6 @@ export const nativeBiometrics: Biometrics = {
   getEnrolledKind,
   verifyOwner: prompt =>
     unlockProtectedItem(prompt).catch(
-      error => RESULTS_BY_ERROR_CODE[getErrorCode(error)] ?? 'failed',
+      error => RESULTS_BY_ERROR_CODE[getNativeErrorCode(error)] ?? 'failed',
     ),
 };

@@ -11,7 +11,7 @@ import type {DocumentPicker, DocumentRequest} from '../documents';
 import {FileTooLargeError} from '../errors';
 import type {FileRef} from '../files';
 import {moveIntoApp, nativeFiles, throwWriteError} from './files';
-import {getErrorCode} from './nativeError';
+import {getNativeErrorCode} from './nativeError';
 
 const ANY_TEXT_TYPE = Platform.select({ios: 'public.text', default: 'text/*'});
 
@@ -34,7 +34,7 @@ async function openPicker(
     const [response] = await pick({mode: 'import', type: FILE_TYPES[kind]});
     return response;
   } catch (error) {
-    if (DISMISSAL_CODES.includes(getErrorCode(error))) {
+    if (DISMISSAL_CODES.includes(getNativeErrorCode(error))) {
       return null;
     }
     throw error;

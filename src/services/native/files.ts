@@ -2,7 +2,7 @@ import * as FileSystem from '@dr.pogodin/react-native-fs';
 import {v4 as createUuid} from 'uuid';
 import {DownloadError, FileNotFoundError, StorageFullError} from '../errors';
 import type {DownloadRequest, FileEntry, FileRef, Files} from '../files';
-import {getErrorCode} from './nativeError';
+import {getNativeErrorCode} from './nativeError';
 
 /** `ENOSPC` is POSIX error 28, and Cocoa's `NSFileWriteOutOfSpaceError` is 640. */
 const STORAGE_FULL_PATTERN =
@@ -11,7 +11,6 @@ const STORAGE_FULL_PATTERN =
 /** A write that fails with less free space than this is blamed on full storage. */
 const LOW_FREE_SPACE_BYTES = 5 * 1024 ** 2;
 const CONNECTION_TIMEOUT_MS = 20_000;
-/** The server builds a whole report before it sends the first byte. */
 const READ_TIMEOUT_MS = 120_000;
 
 export function toAbsolutePath({root, path}: FileRef): string {
@@ -23,8 +22,8 @@ export function toAbsolutePath({root, path}: FileRef): string {
 }
 
 /** Returns a `StorageFullError` if `error` reports full storage, otherwise `error`. */
-export function toStorageError(error: unknown): unknown {
-  return STORAGE_FULL_PATTERN.test(`${getErrorCode(error)} ${error}`)
+function toStorageError(error: unknown): unknown {
+  return STORAGE_FULL_PATTERN.test(`${getNativeErrorCode(error)} ${error}`)
     ? new StorageFullError()
     : error;
 }
@@ -56,7 +55,7 @@ async function removePath(absolutePath: string): Promise<void> {
   }
 }
 
-export async function createParentDirectory(file: FileRef): Promise<void> {
+async function createParentDirectory(file: FileRef): Promise<void> {
   const parentPath = toAbsolutePath(file).replace(/\/[^/]*$/, '');
   await FileSystem.mkdir(parentPath).catch(throwWriteError);
 }

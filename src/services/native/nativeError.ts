@@ -1,5 +1,5 @@
 /** Returns the `code` of a native module's rejection, or an empty string. */
-export function getErrorCode(error: unknown): string {
+export function getNativeErrorCode(error: unknown): string {
   return typeof error === 'object' && error !== null && 'code' in error
     ? String(error.code)
     : '';

@@ -9,7 +9,7 @@ import {
   listMediaIds,
   PENDING_OUTCOME,
   updateMediaFiles,
-  whereFileOf,
+  buildFileIdClause,
 } from '../../database/media/uploads';
 import {findSetting} from '../../database/settings';
 import {syncOpsTable} from '../../database/syncOps/table';
@@ -141,7 +141,7 @@ export async function removeCompanyCopies(
     uploadsTable,
     Q.where('companyId', companyId),
   );
-  await removeCopies(context, whereFileOf(uploads));
+  await removeCopies(context, buildFileIdClause(uploads));
 }
 
 /** After a restore, sends again the files of every operation that will be replayed. */
@@ -154,7 +154,7 @@ export async function requeueUploads({database}: MediaContext): Promise<void> {
   await updateMediaFiles(
     database,
     Q.or(
-      whereFileOf(uploads),
+      buildFileIdClause(uploads),
       Q.where('confirmedAt', Q.gte(await fetchRetentionStart(database))),
     ),
     PENDING_OUTCOME,

@@ -25,7 +25,7 @@ import {
 import {createTestDatabases} from './testDatabase';
 import {createTestFiles, type FetchDownload} from './testFiles';
 
-export const TEST_LOCATION_FIX = {lat: 30.2672, lng: -97.7431, accuracyM: 8};
+const TEST_LOCATION_FIX = {lat: 30.2672, lng: -97.7431, accuracyM: 8};
 
 const suiteDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'ronda-test-'));
 

@@ -2,6 +2,7 @@ import {useMutation} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Coordinates} from '../../../components/location/distance';
+import {formatCoordinates} from '../../../components/location/formatCoordinates';
 import {
   Banner,
   Button,
@@ -13,8 +14,6 @@ import {
 } from '../../../components/ui';
 import {useServices} from '../../../services';
 import {findPreciseFix} from '../../startVisit/siteLocation';
-
-const COORDINATE_DECIMAL_COUNT = 4;
 
 interface Props extends Coordinates {
   onChange: (coordinates: Coordinates) => void;
@@ -41,9 +40,7 @@ export function SiteLocationCard({lat, lng, onChange}: Props): ReactElement {
           )}
           subtitle={
             hasLocation
-              ? [lat, lng]
-                  .map(degrees => degrees.toFixed(COORDINATE_DECIMAL_COUNT))
-                  .join(', ')
+              ? formatCoordinates(lat, lng)
               : t('customers.location.hint')
           }
         />

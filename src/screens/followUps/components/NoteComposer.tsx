@@ -15,12 +15,11 @@ import {
   fetchNotePhotos,
   observeNotePhotos,
 } from '../../../database/media/queries';
+import {MAX_ANSWER_TEXT_LENGTH} from '../../../forms/content';
 import {useExclusiveAction} from '../../../hooks/useExclusiveAction';
 import {useLiveQuery} from '../../../hooks/useLiveQuery';
 import {useSession} from '../../../session/hooks';
 import {colors, sizes} from '../../../theme';
-
-const MAX_NOTE_LENGTH = 10_000;
 
 interface Props {
   followUpId: string;
@@ -60,7 +59,7 @@ export function NoteComposer({followUpId, onSend}: Props): ReactElement {
             isLabelHidden
             placeholder={t('followUps.thread.write')}
             multiline
-            maxLength={MAX_NOTE_LENGTH}
+            maxLength={MAX_ANSWER_TEXT_LENGTH}
             value={text}
             onChangeText={setText}
             style={[styles.input, !text && styles.emptyInput]}

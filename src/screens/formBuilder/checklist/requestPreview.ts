@@ -1,10 +1,10 @@
-import type {Files, MultipartBody, PickedDocument} from '../../../services';
+import {
+  buildDocumentBody,
+  IMPORT_TIMEOUT_MS,
+} from '../../../api/documentUpload';
+import type {Files, PickedDocument} from '../../../services';
 import {Session} from '../../../session/Session';
 import type {ChecklistOptions, ChecklistPreview} from '../../../types';
-
-export const MAX_CHECKLIST_BYTES = 5 * 1024 * 1024;
-
-const UPLOAD_TIMEOUT_MS = 120_000;
 
 export type ChecklistSource = {text: string} | PickedDocument;
 
@@ -19,7 +19,7 @@ export async function requestPreview(
   files: Files,
   {companyId, source, options}: PreviewRequest,
 ): Promise<ChecklistPreview> {
-  const config = {timeout: UPLOAD_TIMEOUT_MS};
+  const config = {timeout: IMPORT_TIMEOUT_MS};
   if ('text' in source) {
     return (
       await api.client.previewChecklistText(
@@ -29,16 +29,8 @@ export async function requestPreview(
       )
     ).data;
   }
-  // The generated client takes a Blob, which React Native cannot upload from a file.
-  const body: MultipartBody = new FormData();
+  const body = await buildDocumentBody(files, source);
   body.append('options', JSON.stringify(options));
-  body.append(
-    'file',
-    await files.createUploadPart(source.file, {
-      fileName: source.fileName,
-      mimeType: 'application/octet-stream',
-    }),
-  );
   const path = `/companies/${companyId}/checklist-previews/file`;
   return (await api.http.postForm<ChecklistPreview>(path, body, config)).data;
 }

@@ -7,9 +7,9 @@ import {RowSection} from '../../../components/lists/RowSection';
 import {ListRow} from '../../../components/ui';
 import {observeNextSteps} from '../../../database/nextSteps/queries';
 import {getFormTitle} from '../../../forms/labels';
-import {useCurrentTime} from '../../../hooks/useCurrentTime';
 import {useLiveQuery} from '../../../hooks/useLiveQuery';
-import {useFormatters, useLanguage} from '../../../i18n';
+import {useToday} from '../../../hooks/useToday';
+import {useLanguage} from '../../../i18n';
 import {useCurrentCompanyId, useSession} from '../../../session/hooks';
 
 /** The user's own next steps that are due today or overdue. */
@@ -20,7 +20,7 @@ export function DueNextSteps(): ReactElement {
   const items = useLiveQuery(observeNextSteps, {
     companyId: useCurrentCompanyId(),
     userId: useSession().userId,
-    dueBy: useFormatters().toCalendarDate(useCurrentTime()),
+    dueBy: useToday(),
   });
 
   return (

@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useQueuedToast} from '../../../components/members/useQueuedToast';
 import {
   ConfirmDialog,
   ListRow,
@@ -12,6 +11,7 @@ import {
 import type {MemberRow} from '../../../database/members/table';
 import {inviteMember, removeMember} from '../../../database/members/writes';
 import {useExclusiveAction} from '../../../hooks/useExclusiveAction';
+import {useQueuedToast} from '../../../hooks/useQueuedToast';
 import {useSession} from '../../../session/hooks';
 import type {MembershipStatus} from '../../../types';
 

@@ -9,13 +9,12 @@ import {editPhoto} from '../../../database/media/writes';
 import {useSession} from '../../../session/hooks';
 import {spacing} from '../../../theme';
 import type {Photo} from '../../../types';
+import {MAX_SHORT_TEXT_LENGTH} from '../../../validation/rules';
 import {usePhotoActions} from '../usePhotoActions';
 import type {Question} from '../useQuestions';
 import {MoveSheet} from './MoveSheet';
 import {TextSheet} from './TextSheet';
 import {ToolButton} from './ToolButton';
-
-const MAX_CAPTION_LENGTH = 500;
 
 interface Props {
   scope: PhotoScope;
@@ -77,7 +76,7 @@ export function EditorActions({scope, photo, questions}: Props): ReactElement {
         isVisible={captionSheet.isVisible}
         title={t('photos.caption')}
         text={captionText}
-        maxLength={MAX_CAPTION_LENGTH}
+        maxLength={MAX_SHORT_TEXT_LENGTH}
         isMultiline
         onChangeText={saveCaption}
         onClose={captionSheet.close}

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
+import {formatCoordinates} from '../../../components/location/formatCoordinates';
 import {Icon, Row, Text} from '../../../components/ui';
 import type {IconName} from '../../../components/ui';
 import {useFormatters} from '../../../i18n';
@@ -8,7 +9,7 @@ import {spacing} from '../../../theme';
 import {mediaColors} from '../../../theme/media';
 import type {Photo} from '../../../types';
 
-const COORDINATE_DECIMALS = 5;
+const COORDINATE_DECIMAL_COUNT = 5;
 
 function Detail({icon, text}: {icon: IconName; text: string}): ReactElement {
   return (
@@ -28,7 +29,7 @@ export function PhotoDetails({photo}: {photo: Photo}): ReactElement {
   const position =
     lat === null || lng === null
       ? t('photos.noLocation')
-      : `${lat.toFixed(COORDINATE_DECIMALS)}, ${lng.toFixed(COORDINATE_DECIMALS)}`;
+      : formatCoordinates(lat, lng, COORDINATE_DECIMAL_COUNT);
   return (
     <ScrollView
       style={styles.scrollView}

@@ -1,13 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard} from 'react-native';
+import {DateRangeChip} from '../../../components/lists/DateRangeChip';
 import {
   Chip,
   ChipRow,
   type DateRange,
-  DateRangeSheet,
-  useDateRangeLabel,
-  useDisclosure,
+  toggleValue,
 } from '../../../components/ui';
 import type {SearchScope} from '../../../database/visits/filter';
 
@@ -28,49 +26,19 @@ export function SearchFilters({
   onChangeDateRange,
 }: Props): ReactElement {
   const {t} = useTranslation();
-  const getDateRangeLabel = useDateRangeLabel();
-  const sheet = useDisclosure();
-
-  function toggleScope(scope: SearchScope): void {
-    onChangeScopes(
-      scopes.includes(scope)
-        ? scopes.filter(otherScope => otherScope !== scope)
-        : [...scopes, scope],
-    );
-  }
 
   return (
-    <>
-      <ChipRow label={t('search.filters')}>
+    <ChipRow label={t('search.filters')}>
+      <DateRangeChip value={dateRange} onChange={onChangeDateRange} />
+      {SCOPES.map(scope => (
         <Chip
-          label={
-            dateRange
-              ? getDateRangeLabel(dateRange)
-              : t('common.dateRange.title')
-          }
-          hasDropdown
-          isSelected={dateRange !== null}
-          onPress={() => {
-            Keyboard.dismiss();
-            sheet.open();
-          }}
+          key={scope}
+          role="checkbox"
+          label={t(`common.${scope}`)}
+          isSelected={scopes.includes(scope)}
+          onPress={() => onChangeScopes(toggleValue(scopes, scope))}
         />
-        {SCOPES.map(scope => (
-          <Chip
-            key={scope}
-            role="checkbox"
-            label={t(`common.${scope}`)}
-            isSelected={scopes.includes(scope)}
-            onPress={() => toggleScope(scope)}
-          />
-        ))}
-      </ChipRow>
-      <DateRangeSheet
-        isVisible={sheet.isVisible}
-        onClose={sheet.close}
-        value={dateRange}
-        onChange={onChangeDateRange}
-      />
-    </>
+      ))}
+    </ChipRow>
   );
 }

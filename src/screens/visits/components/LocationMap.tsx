@@ -6,11 +6,11 @@ import {
   computeDistanceMeters,
   formatDistance,
 } from '../../../components/location/distance';
+import {formatCoordinates} from '../../../components/location/formatCoordinates';
 import {Icon, Row, Text} from '../../../components/ui';
 import {colors, radii, spacing, tones} from '../../../theme';
 import type {SiteRecord, VisitRecord} from '../../../types';
 
-const COORDINATE_DECIMAL_COUNT = 4;
 const MIN_DISPLAYED_DISTANCE_M = 1;
 const MAP_HEIGHT = 104;
 /** Wider than any screen, so that the drawing is cropped and never stretched. */
@@ -83,9 +83,7 @@ export function LocationMap({visit, site}: Props): ReactElement {
       )}
       <Row justify="space-between" style={styles.readings}>
         <Text variant="label" color={tones.gray.text} selectable>
-          {[lat, lng]
-            .map(degrees => degrees.toFixed(COORDINATE_DECIMAL_COUNT))
-            .join(', ')}
+          {formatCoordinates(lat, lng)}
         </Text>
         {gpsAccuracyM !== null && (
           <Text

@@ -11,7 +11,7 @@ import {
 } from '../../../components/ui';
 import type {TranslationKey} from '../../../i18n';
 import {colors} from '../../../theme';
-import {shortTextRule} from '../../../validation/shortTextRule';
+import {shortTextRule} from '../../../validation/rules';
 import {useSubmitForm} from '../../../validation/useSubmitForm';
 import type {VisitActions} from '../useVisitActions';
 

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {FieldFrame, Row} from '../../../../components/ui';
+import {FieldFrame, Row, toggleValue} from '../../../../components/ui';
 import {getOptionLabel} from '../../../../forms/labels';
 import {matchesRule} from '../../../../forms/rules';
 import {useLanguage} from '../../../../i18n';
@@ -44,12 +44,10 @@ export function ChoiceInput({question, frame, field}: Props): ReactElement {
   }));
 
   function toggleOption(optionId: string): void {
-    const isSelected = selectedIds.includes(optionId);
     if (field.type === 'choice') {
-      selectValue(question, isSelected ? null : optionId);
+      selectValue(question, selectedIds.includes(optionId) ? null : optionId);
     } else {
-      const otherIds = selectedIds.filter(id => id !== optionId);
-      selectValue(question, isSelected ? otherIds : [...otherIds, optionId]);
+      selectValue(question, toggleValue(selectedIds, optionId));
     }
   }
 

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {useServices} from '../../services';
-import {showToast} from '../ui';
+import {showToast} from '../components/ui';
+import {useServices} from '../services';
 
 /** Returns a function that confirms a queued change, or says that it waits for signal. */
 export function useQueuedToast(): (message: string) => void {
