@@ -17,6 +17,10 @@ from pydantic import (
 from pydantic.alias_generators import to_camel
 from typing_extensions import TypeAliasType
 
+MAX_NAME_LENGTH = 200
+MAX_SHORT_TEXT_LENGTH = 500
+MAX_LONG_TEXT_LENGTH = 10_000
+
 _UNSTORABLE_CHARACTERS = re.compile("[\x00\ud800-\udfff]")
 
 
@@ -44,10 +48,12 @@ _STORABLE = BeforeValidator(remove_unstorable_characters)
 
 Language = TypeAliasType("Language", Literal["en", "es"])
 Name = Annotated[
-    str, StringConstraints(strip_whitespace=True, min_length=1, max_length=200), _STORABLE
+    str,
+    StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_NAME_LENGTH),
+    _STORABLE,
 ]
-ShortText = Annotated[str, StringConstraints(max_length=500), _STORABLE]
-LongText = Annotated[str, StringConstraints(max_length=10_000), _STORABLE]
+ShortText = Annotated[str, StringConstraints(max_length=MAX_SHORT_TEXT_LENGTH), _STORABLE]
+LongText = Annotated[str, StringConstraints(max_length=MAX_LONG_TEXT_LENGTH), _STORABLE]
 EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]

@@ -18,11 +18,11 @@ from ronda.imports.customers import import_customers
 from ronda.imports.dates import DateOrder
 from ronda.imports.forms import DEFAULT_FORM_TITLE
 from ronda.imports.report import ImportReport
-from ronda.imports.rows import MAX_NAME_LENGTH
 from ronda.imports.schemas import RowIssue
 from ronda.imports.users import import_users
 from ronda.imports.visit_rows import VisitOptions
 from ronda.imports.visits import import_visits
+from ronda.schemas import MAX_NAME_LENGTH
 from ronda.tables.reader import read_sheets
 from ronda.tables.table import Sheet, TableLimits, require_size
 

@@ -9,12 +9,12 @@ from ronda.companies.models import Company
 from ronda.customers.models import Customer, Site
 from ronda.imports.report import ImportContext, ImportReport, open_import
 from ronda.imports.rows import (
-    MAX_SHORT_TEXT_LENGTH,
     Layout,
     SourceRow,
     fold_name,
     read_rows,
 )
+from ronda.schemas import MAX_SHORT_TEXT_LENGTH
 from ronda.tables.table import Sheet
 
 CUSTOMER_COLUMN_NAMES = {

@@ -7,13 +7,11 @@ from typing import Self
 
 from ronda.imports.report import ImportReport, RowError
 from ronda.imports.schemas import RowIssue, RowIssueCode
+from ronda.schemas import MAX_NAME_LENGTH
 from ronda.tables.table import Sheet, TableRow
 from ronda.tables.text import normalize_column_name
 
 MAX_TITLE_ROW_COUNT = 20
-MAX_NAME_LENGTH = 200
-MAX_SHORT_TEXT_LENGTH = 500
-MAX_LONG_TEXT_LENGTH = 10_000
 
 
 @dataclass(frozen=True)

@@ -10,11 +10,11 @@ from ronda.accounts.users import create_user, find_user
 from ronda.companies.models import Company
 from ronda.imports.placeholders import can_own_records, claim_company_visits
 from ronda.imports.report import ImportContext, ImportReport, open_import
-from ronda.imports.rows import MAX_NAME_LENGTH, Layout, SourceRow, read_rows
+from ronda.imports.rows import Layout, SourceRow, read_rows
 from ronda.members.models import Membership
 from ronda.members.schemas import Role
 from ronda.members.service import find_invitation, find_membership, update_membership
-from ronda.schemas import EmailAddress, Language
+from ronda.schemas import MAX_NAME_LENGTH, EmailAddress, Language
 from ronda.tables.table import Sheet
 from ronda.tables.text import normalize_column_name
 

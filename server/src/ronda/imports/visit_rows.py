@@ -11,14 +11,13 @@ from ronda.imports.customers import CUSTOMER_COLUMN_NAMES, read_site
 from ronda.imports.dates import DateOrder, parse_visit_time
 from ronda.imports.report import ImportReport
 from ronda.imports.rows import (
-    MAX_LONG_TEXT_LENGTH,
-    MAX_SHORT_TEXT_LENGTH,
     Layout,
     SourceRow,
     SourceTable,
     fold_name,
     read_tables,
 )
+from ronda.schemas import MAX_LONG_TEXT_LENGTH, MAX_SHORT_TEXT_LENGTH
 from ronda.tables.table import Sheet
 from ronda.visits.content import MAX_ANSWER_COUNT, MAX_INSTANCE_COUNT
 

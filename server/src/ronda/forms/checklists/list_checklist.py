@@ -3,7 +3,6 @@
 from itertools import pairwise, takewhile
 
 from ronda.forms.checklists.outline import (
-    MAX_LABEL_LENGTH,
     BilingualText,
     ChecklistOutline,
     Question,
@@ -13,7 +12,7 @@ from ronda.forms.checklists.outline import (
 )
 from ronda.forms.checklists.schemas import ChecklistPreview
 from ronda.forms.checklists.text_lines import TextLine, parse_lines
-from ronda.schemas import Language
+from ronda.schemas import MAX_SHORT_TEXT_LENGTH, Language
 
 
 def read_list_checklist(source_lines: list[str], language: Language) -> ChecklistPreview:
@@ -38,7 +37,7 @@ def read_list_checklist(source_lines: list[str], language: Language) -> Checklis
 
 def _mark_unusable_lines(lines: list[TextLine]) -> None:
     for line in lines:
-        if len(line.text) > MAX_LABEL_LENGTH:
+        if len(line.text) > MAX_SHORT_TEXT_LENGTH:
             line.kind = "tooLong"
         elif not has_letters(line.text):
             line.kind = "noQuestion"

@@ -19,10 +19,6 @@ from ronda.schemas import Language
 from ronda.tables.table import require_count
 from ronda.tables.text import normalize_column_name
 
-# The maximum lengths of `ShortText` and `LongText`.
-MAX_LABEL_LENGTH = 500
-MAX_HELP_LENGTH = 10_000
-
 _EXCERPT_LENGTH = 200
 _NOT_APPLICABLE_WORDS = frozenset({"n a", "na", "no aplica"})
 _YES_NO_WORDS = frozenset({"yes", "no", "y", "n", "si"}) | _NOT_APPLICABLE_WORDS

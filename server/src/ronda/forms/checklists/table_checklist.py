@@ -5,8 +5,6 @@ from http import HTTPStatus
 from ronda.errors import ApiError
 from ronda.forms.checklists.columns import find_header_index, list_text_columns, select_columns
 from ronda.forms.checklists.outline import (
-    MAX_HELP_LENGTH,
-    MAX_LABEL_LENGTH,
     BilingualText,
     ChecklistOutline,
     Question,
@@ -20,6 +18,7 @@ from ronda.forms.checklists.schemas import (
     ChecklistPreview,
     ChecklistTable,
 )
+from ronda.schemas import MAX_LONG_TEXT_LENGTH, MAX_SHORT_TEXT_LENGTH
 from ronda.tables.table import Sheet, TableRow
 from ronda.tables.text import normalize_column_name
 
@@ -67,13 +66,13 @@ def _join_cells(row: TableRow) -> str:
 
 def _list_first_values(rows: list[TableRow]) -> list[str]:
     values = {index: cell for row in reversed(rows) for index, cell in enumerate(row.cells) if cell}
-    return [values.get(index, "")[:MAX_LABEL_LENGTH] for index in range(max(values) + 1)]
+    return [values.get(index, "")[:MAX_SHORT_TEXT_LENGTH] for index in range(max(values) + 1)]
 
 
 def _read_title_rows(outline: ChecklistOutline, rows: list[TableRow]) -> None:
     for row in rows:
         text = _join_cells(row)
-        is_title = text in row.cells and has_letters(text) and len(text) <= MAX_LABEL_LENGTH
+        is_title = text in row.cells and has_letters(text) and len(text) <= MAX_SHORT_TEXT_LENGTH
         if is_title and not outline.title:
             outline.title = " ".join(text.split())
         else:
@@ -110,8 +109,8 @@ def _read_question_rows(
         section = headings.get(row.number) or _read_label(row, columns.section, columns.section_es)
         help_text = BilingualText(row.get_cell(columns.help), row.get_cell(columns.help_es))
         if (
-            max(map(len, (*label, *section))) > MAX_LABEL_LENGTH
-            or max(map(len, help_text)) > MAX_HELP_LENGTH
+            max(map(len, (*label, *section))) > MAX_SHORT_TEXT_LENGTH
+            or max(map(len, help_text)) > MAX_LONG_TEXT_LENGTH
         ):
             outline.skip_line(row.number, _join_cells(row), "tooLong")
             continue

@@ -4,8 +4,9 @@ import re
 from dataclasses import dataclass, field
 from typing import Literal
 
-from ronda.forms.checklists.outline import MAX_LABEL_LENGTH, has_letters, is_binary_answer
+from ronda.forms.checklists.outline import has_letters, is_binary_answer
 from ronda.forms.checklists.schemas import SkipReason
+from ronda.schemas import MAX_SHORT_TEXT_LENGTH
 
 _HEADING = re.compile(r"#{1,6}\s+(.*?)[\s#]*|\*\*([^*]+)\*\*:?")
 # Word pastes its Symbol and Wingdings bullets as characters of the private use area.
@@ -65,7 +66,7 @@ def _merge_continuation(previous: TextLine, line: TextLine) -> bool:
 def _parse_line(number: int, source: str) -> list[TextLine]:
     text = source.strip()
     # Padding makes a table row much longer than its label.
-    if len(text) > MAX_LABEL_LENGTH * 2:
+    if len(text) > MAX_SHORT_TEXT_LENGTH * 2:
         return [TextLine(number, text, "tooLong")]
     text = re.sub(r"[^\S\t]+", " ", text)
     if heading := _HEADING.fullmatch(text):
