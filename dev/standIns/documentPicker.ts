@@ -1,7 +1,6 @@
 import {FileTooLargeError} from '../../src/services';
-import type {DocumentPicker, FileRef} from '../../src/services';
-import {chooseFiles} from './fileChooser';
-import {writeBlob} from './fileStore';
+import type {DocumentPicker} from '../../src/services';
+import {chooseFiles, copyToCache} from './fileChooser';
 
 const ACCEPTED_TYPES = {pdf: '.pdf', table: '.xlsx,.csv,.tsv,.txt,.md'};
 
@@ -14,11 +13,7 @@ export const documentPickerStandIn: DocumentPicker = {
     if (chosenFile.size > maxSizeBytes) {
       throw new FileTooLargeError(chosenFile.size, maxSizeBytes);
     }
-    const file: FileRef = {
-      root: 'cache',
-      path: `picked/${crypto.randomUUID()}`,
-    };
-    await writeBlob(file, new Blob([await chosenFile.arrayBuffer()]));
+    const file = await copyToCache(chosenFile);
     return {file, fileName: chosenFile.name, sizeBytes: chosenFile.size};
   },
 };

@@ -1,3 +1,6 @@
+import type {FileRef} from '../../src/services';
+import {writeBlob} from './fileStore';
+
 interface FileChooserOptions {
   accept: string;
   multiple?: boolean;
@@ -12,4 +15,11 @@ export function chooseFiles(options: FileChooserOptions): Promise<File[]> {
     input.addEventListener('cancel', () => resolve([]));
     input.click();
   });
+}
+
+/** Copies `chosenFile` into the cache, as a phone's pickers do. */
+export async function copyToCache(chosenFile: File): Promise<FileRef> {
+  const file: FileRef = {root: 'cache', path: `picked/${crypto.randomUUID()}`};
+  await writeBlob(file, new Blob([await chosenFile.arrayBuffer()]));
+  return file;
 }

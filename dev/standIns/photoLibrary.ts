@@ -4,8 +4,7 @@ import type {
   PhotoPickerResult,
 } from '../../src/services/photoLibrary';
 import {getDeviceState} from './deviceState';
-import {chooseFiles} from './fileChooser';
-import {writeBlob} from './fileStore';
+import {chooseFiles, copyToCache} from './fileChooser';
 
 async function choosePhotos(maxCount: number): Promise<PhotoPickerResult> {
   const chosenFiles = await chooseFiles({
@@ -14,12 +13,7 @@ async function choosePhotos(maxCount: number): Promise<PhotoPickerResult> {
   });
   const files: FileRef[] = [];
   for (const chosenFile of chosenFiles.slice(0, maxCount)) {
-    const file: FileRef = {
-      root: 'cache',
-      path: `picked/${crypto.randomUUID()}`,
-    };
-    await writeBlob(file, new Blob([await chosenFile.arrayBuffer()]));
-    files.push(file);
+    files.push(await copyToCache(chosenFile));
   }
   return {status: 'picked', files};
 }

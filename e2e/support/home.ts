@@ -26,15 +26,12 @@ export function getFormTile(
   );
 }
 
-/** Returns the rows and cards that show exactly `text`. */
-function getButtonsWithText(phone: Phone, text: string) {
+/** Returns the visit cards that show `text`: a form title, customer, site or work order. */
+export function getVisitCards(phone: Phone, text: string) {
   return phone
     .getRole('button')
     .filter({has: phone.page.getByText(text, {exact: true})});
 }
-
-/** Returns the visit cards that show `text`: a form title, customer, site or work order. */
-export const getVisitCards = getButtonsWithText;
 
 /** Picks the customer or site called `name`, or adds it if there is none. */
 export async function chooseOrAddName(

@@ -1,3 +1,5 @@
+import {createEmptyContent} from '../../src/forms/content';
+
 // Arranges and reads customers and visits through the real API.
 import {randomUUID} from 'node:crypto';
 import type {
@@ -59,14 +61,7 @@ export function buildVisitPayload(
     lng: -97.7431,
     gpsAccuracyM: 5,
     ...header,
-    content: {
-      answers: {},
-      instances: [],
-      lastInstanceNumbers: {},
-      photos: [],
-      attachments: [],
-      ...content,
-    },
+    content: {...createEmptyContent(), ...content},
   };
 }
 

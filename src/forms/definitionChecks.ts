@@ -4,6 +4,7 @@ import {
   MAX_OPTION_COUNT,
   MAX_STEP_COUNT,
 } from './definitionLimits';
+import {isBlankText} from './labels';
 import {
   checkRule,
   type FieldLocation,
@@ -72,13 +73,9 @@ export function findDefinitionErrors(
   return errors;
 }
 
-function isBlank(english: string, spanish: string): boolean {
-  return !english.trim() && !spanish.trim();
-}
-
 function checkForm(definition: FormDefinition, reportError: ReportError): void {
   const {titleEn, titleEs, steps} = definition;
-  reportError(isBlank(titleEn, titleEs) && 'missingTitle');
+  reportError(isBlankText(titleEn, titleEs) && 'missingTitle');
   reportError(steps.length === 0 && 'noSteps');
   reportError(steps.length > MAX_STEP_COUNT && 'tooManySteps');
   reportError(countFields(definition) > MAX_FIELD_COUNT && 'tooManyFields');
@@ -92,10 +89,10 @@ function checkStep(
 ): void {
   const {repeat} = step;
   reportError(checker.steps.get(step.id)?.step !== step && 'duplicateId');
-  reportError(isBlank(step.labelEn, step.labelEs) && 'missingLabel');
+  reportError(isBlankText(step.labelEn, step.labelEs) && 'missingLabel');
   reportError(
     repeat &&
-      isBlank(repeat.itemLabelEn, repeat.itemLabelEs) &&
+      isBlankText(repeat.itemLabelEn, repeat.itemLabelEs) &&
       'missingItemLabel',
   );
   reportError(step.fields.length === 0 && 'emptyStep');
@@ -113,7 +110,7 @@ function checkField(
   reportError(
     checker.fields.get(field.id)?.position !== position && 'duplicateId',
   );
-  reportError(isBlank(field.labelEn, field.labelEs) && 'missingLabel');
+  reportError(isBlankText(field.labelEn, field.labelEs) && 'missingLabel');
   reportError('options' in field && checkOptions(field));
   reportError(hasInvertedLimits(field) && 'invalidRange');
   reportError(
@@ -146,7 +143,7 @@ function checkOptions({options}: ChoiceField): DefinitionErrorCode | null {
   if (new Set(options.map(option => option.id)).size < options.length) {
     return 'duplicateId';
   }
-  return options.some(({en, es}) => isBlank(en, es))
+  return options.some(({en, es}) => isBlankText(en, es))
     ? 'missingOptionLabel'
     : null;
 }

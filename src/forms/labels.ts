@@ -69,3 +69,7 @@ export function getUnitLabel(
 ): string {
   return selectTranslation(field.unit, field.unitEs, language);
 }
+
+export function isBlankText(english: string, spanish: string): boolean {
+  return !english.trim() && !spanish.trim();
+}

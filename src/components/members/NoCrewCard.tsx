@@ -2,7 +2,10 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {observeFirstFormStage} from '../../database/formDrafts/queries';
-import {observeMembersByStatus} from '../../database/members/queries';
+import {
+  canLogVisits,
+  observeMembersByStatus,
+} from '../../database/members/queries';
 import {setMemberRole} from '../../database/members/writes';
 import {useExclusiveAction} from '../../hooks/useExclusiveAction';
 import {useLiveQuery} from '../../hooks/useLiveQuery';
@@ -36,9 +39,7 @@ export function NoCrewCard(): ReactElement | null {
   const ownMember = members?.find(
     ({record}) => record.userId === session.userId,
   );
-  const hasCrew = members?.some(
-    ({record}) => record.role === 'field' || record.hasFieldRole,
-  );
+  const hasCrew = members?.some(({record}) => canLogVisits(record));
   const needsCrew = formStage === 'published' && !hasCrew && !hasRequests;
   if (!canManageMembers || !ownMember || !needsCrew) {
     return null;

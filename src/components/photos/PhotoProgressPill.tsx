@@ -4,6 +4,7 @@ import {observeConfirmedCount} from '../../database/media/queries';
 import {useLiveQuery} from '../../hooks/useLiveQuery';
 import type {Photo} from '../../types';
 import {Pill} from '../ui';
+import {listMissingPhotoIds} from './listMissingPhotoIds';
 
 interface Props {
   photos: Photo[];
@@ -37,10 +38,7 @@ export function PhotoProgressPill({
   photos,
   receivedMediaIds,
 }: Props): ReactNode {
-  const receivedIds = new Set(receivedMediaIds);
-  const missingIds = photos
-    .map(({id}) => id)
-    .filter(id => !receivedIds.has(id));
+  const missingIds = listMissingPhotoIds(photos, receivedMediaIds);
   return (
     missingIds.length > 0 && (
       <MissingPhotosPill missingIds={missingIds} total={photos.length} />

@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {BottomSheet} from './BottomSheet';
-import {Button} from './Button';
 import {Chip} from './Chip';
 import {ChipGroup} from './ChipGroup';
 import {
@@ -10,6 +9,7 @@ import {
   useDateRangePresets,
 } from './dateRange';
 import {DateField} from './DateTimeField';
+import {DoneButton} from './DoneButton';
 import type {OverlayProps} from './Overlay';
 
 interface Props extends OverlayProps {
@@ -45,13 +45,7 @@ export function DateRangeSheet({
     <BottomSheet
       {...overlayProps}
       title={t('common.dateRange.title')}
-      footer={
-        <Button
-          isFlexible
-          label={t('common.done')}
-          onPress={overlayProps.onClose}
-        />
-      }>
+      footer={<DoneButton onPress={overlayProps.onClose} />}>
       <ChipGroup role="radiogroup" label={t('common.dateRange.title')}>
         {presets.map(({label, range}) => (
           <Chip

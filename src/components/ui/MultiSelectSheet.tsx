@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {BottomSheet, type SheetProps} from './BottomSheet';
 import {Button} from './Button';
+import {DoneButton} from './DoneButton';
 import {type Option, toggleValue} from './option';
 import {OptionList} from './OptionList';
 
@@ -30,11 +31,7 @@ export function MultiSelectSheet<Value>({
             label={t('common.clear')}
             onPress={() => onChange([])}
           />
-          <Button
-            isFlexible
-            label={t('common.done')}
-            onPress={sheetProps.onClose}
-          />
+          <DoneButton onPress={sheetProps.onClose} />
         </>
       }>
       <OptionList

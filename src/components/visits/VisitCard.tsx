@@ -9,6 +9,7 @@ import {findRoleAnswer} from '../../forms/summary';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {useFormatters, useLanguage} from '../../i18n';
 import {spacing} from '../../theme';
+import {listMissingPhotoIds} from '../photos/listMissingPhotoIds';
 import {PhotoStrip} from '../photos/PhotoGrid';
 import {PhotoProgressPill} from '../photos/PhotoProgressPill';
 import {isUnsent, SyncStatePill} from '../sync/SyncStatePill';
@@ -56,9 +57,8 @@ function VisitCardContent({
       ? {label: t('common.workOrder'), value: visit.workOrder}
       : null,
   ].filter(detail => detail !== null);
-  const hasMissingPhotos = photos.some(
-    ({id}) => !receivedMediaIds.includes(id),
-  );
+  const hasMissingPhotos =
+    listMissingPhotoIds(photos, receivedMediaIds).length > 0;
 
   return (
     <Card

@@ -3,6 +3,7 @@ import type {Observable} from 'rxjs';
 import type {MemberRecord} from '../../types';
 import {buildEqualityClauses} from '../clauses';
 import type {LocalDatabase} from '../LocalDatabase';
+import {canLogVisits} from '../members/queries';
 import {membersTable} from '../members/table';
 import {buildVisitClauses, type VisitFilter} from '../visits/filter';
 import {visitsTable} from '../visits/table';
@@ -45,18 +46,13 @@ export function observeVisitAuthors(
   database: LocalDatabase,
   companyId: string,
 ): Observable<VisitAuthor[]> {
-  async function isAuthor({
-    userId,
-    status,
-    role,
-    hasFieldRole,
-  }: VisitAuthor): Promise<boolean> {
-    if (status === 'active' && (role === 'field' || hasFieldRole)) {
+  async function isAuthor(member: VisitAuthor): Promise<boolean> {
+    if (canLogVisits(member)) {
       return true;
     }
     const visitIds = await database.fetchIds(
       visitsTable,
-      ...buildEqualityClauses({companyId, userId}),
+      ...buildEqualityClauses({companyId, userId: member.userId}),
       Q.take(1),
     );
     return visitIds.length > 0;

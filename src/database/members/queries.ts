@@ -1,7 +1,7 @@
 import {Q} from '@nozbe/watermelondb';
 import {map} from 'rxjs';
 import type {Observable} from 'rxjs';
-import type {MembershipStatus} from '../../types';
+import type {MemberRecord, MembershipStatus} from '../../types';
 import type {LocalDatabase} from '../LocalDatabase';
 import {membersTable} from './table';
 import type {MemberRow} from './table';
@@ -46,4 +46,12 @@ export function observeMembersByStatus(
     Q.where('status', status),
     Q.sortBy('searchText'),
   );
+}
+
+export function canLogVisits({
+  status,
+  role,
+  hasFieldRole,
+}: MemberRecord): boolean {
+  return status === 'active' && (role === 'field' || hasFieldRole);
 }

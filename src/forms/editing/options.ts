@@ -1,4 +1,5 @@
 import type {ChoiceOption, Language} from '../../types';
+import {isBlankText} from '../labels';
 import {createElementId} from './elements';
 
 const LINE_BREAKS = /[\r\n]+/;
@@ -9,7 +10,7 @@ export function createOption(): ChoiceOption {
 }
 
 export function isBlankOption({en, es}: ChoiceOption): boolean {
-  return !en.trim() && !es.trim();
+  return isBlankText(en, es);
 }
 
 /**

@@ -1,7 +1,12 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Button, Screen, ScreenScrollView} from '../../components/ui';
+import {
+  Button,
+  DoneButton,
+  Screen,
+  ScreenScrollView,
+} from '../../components/ui';
 import {observeVisit} from '../../database/visits/queries';
 import {useLiveQuery} from '../../hooks/useLiveQuery';
 import type {RootScreenProps} from '../../navigation/routes';
@@ -24,11 +29,7 @@ export function VisitSubmittedScreen({
             label={t('runner.submitted.viewVisit')}
             onPress={() => navigation.replace('VisitDetail', {visitId})}
           />
-          <Button
-            isFlexible
-            label={t('common.done')}
-            onPress={navigation.goBack}
-          />
+          <DoneButton onPress={navigation.goBack} />
         </DoubleTapGuard>
       }>
       <ScreenScrollView contentContainerStyle={styles.content}>

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {IconButton, MenuSheet, useDisclosure} from '../../../components/ui';
+import {IconButton, MenuButton, useDisclosure} from '../../../components/ui';
 import {observeCustomers} from '../../../database/customers/queries';
 import type {CustomerRow} from '../../../database/customers/table';
 import {mergeCustomers} from '../../../database/customers/writes';
@@ -20,7 +20,6 @@ export function CustomerActions({customer}: Props): ReactElement {
   const session = useSession();
   const canMerge = usePermission('mergeCustomers', customer.companyId);
   const customers = useLiveQuery(observeCustomers, customer.companyId);
-  const menu = useDisclosure();
   const mergeSheet = useDisclosure();
   const editAction = {
     icon: 'pencil',
@@ -34,14 +33,7 @@ export function CustomerActions({customer}: Props): ReactElement {
   }
   return (
     <>
-      <IconButton
-        icon="ellipsisVertical"
-        label={t('common.moreOptions')}
-        onPress={menu.open}
-      />
-      <MenuSheet
-        isVisible={menu.isVisible}
-        onClose={menu.close}
+      <MenuButton
         title={customer.record.name}
         items={[
           editAction,

@@ -4,10 +4,10 @@ import {useTranslation} from 'react-i18next';
 import {
   addCalendarDays,
   BottomSheet,
-  Button,
   Chip,
   ChipGroup,
   DateField,
+  DoneButton,
   type OverlayProps,
 } from '../../../components/ui';
 import {useToday} from '../../../hooks/useToday';
@@ -40,13 +40,7 @@ export function DueDateSheet({
     <BottomSheet
       {...overlayProps}
       title={t('followUps.dueDate')}
-      footer={
-        <Button
-          isFlexible
-          label={t('common.done')}
-          onPress={overlayProps.onClose}
-        />
-      }>
+      footer={<DoneButton onPress={overlayProps.onClose} />}>
       <ChipGroup role="radiogroup" label={t('followUps.dueDate')}>
         {presets.map(({label, date}) => (
           <Chip

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
+import {listMissingPhotoIds} from '../../../components/photos/listMissingPhotoIds';
 import {PhotoStrip} from '../../../components/photos/PhotoGrid';
 import {PhotoProgressPill} from '../../../components/photos/PhotoProgressPill';
 import {isUnsent, SyncStatePill} from '../../../components/sync/SyncStatePill';
@@ -23,9 +24,8 @@ export function ThreadNote({
   syncState,
 }: Props): ReactElement {
   const {formatDateTime} = useFormatters();
-  const hasMissingPhotos = photos.some(
-    ({id}) => !receivedMediaIds.includes(id),
-  );
+  const hasMissingPhotos =
+    listMissingPhotoIds(photos, receivedMediaIds).length > 0;
 
   return (
     <Column gap="sm" style={styles.note}>

@@ -1,9 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {
-  IconButton,
+  MenuButton,
   type MenuItem,
-  MenuSheet,
   ScreenHeader,
   useDisclosure,
 } from '../../../components/ui';
@@ -25,7 +24,6 @@ export function EditorHeader(): ReactElement {
   const {t} = wording;
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const menu = useDisclosure();
   const deleteDialog = useDisclosure();
   const formId = useAppSelector(state => selectEditor(state).draft.id);
   const title = useAppSelector(state =>
@@ -73,19 +71,7 @@ export function EditorHeader(): ReactElement {
       <ScreenHeader
         title={title}
         subtitle={subtitle}
-        right={
-          <IconButton
-            icon="ellipsisVertical"
-            label={t('common.moreOptions')}
-            onPress={menu.open}
-          />
-        }
-      />
-      <MenuSheet
-        isVisible={menu.isVisible}
-        onClose={menu.close}
-        title={title}
-        items={items}
+        right={<MenuButton title={title} items={items} />}
       />
       <DeleteDraftDialog
         formId={formId}

@@ -4,9 +4,9 @@ import {StyleSheet, View} from 'react-native';
 import {shallowEqual} from 'react-redux';
 import {
   BottomSheet,
-  Button,
   Column,
   Divider,
+  DoneButton,
   ListRow,
   OptionRow,
   type OverlayProps,
@@ -177,13 +177,7 @@ export function FieldSheet({
       contentKey={elementId}
       title={t('formBuilder.field.title')}
       header={<FieldSheetHeader {...location} />}
-      footer={
-        <Button
-          isFlexible
-          label={t('common.done')}
-          onPress={overlayProps.onClose}
-        />
-      }>
+      footer={<DoneButton onPress={overlayProps.onClose} />}>
       <FieldSettings {...sectionProps} />
     </BottomSheet>
   );

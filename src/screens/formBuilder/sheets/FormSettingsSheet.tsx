@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {
   BottomSheet,
-  Button,
   ChipRow,
   type ChoiceProps,
+  DoneButton,
   FieldFrame,
   FORM_ICONS,
   type IconName,
@@ -75,13 +75,7 @@ export function FormSettingsSheet(overlayProps: OverlayProps): ReactElement {
     <BottomSheet
       {...overlayProps}
       title={t('formBuilder.settings.title')}
-      footer={
-        <Button
-          isFlexible
-          label={t('common.done')}
-          onPress={overlayProps.onClose}
-        />
-      }>
+      footer={<DoneButton onPress={overlayProps.onClose} />}>
       <BilingualField
         label={t('formBuilder.settings.name')}
         english={form.titleEn}

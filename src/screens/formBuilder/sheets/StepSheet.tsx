@@ -6,6 +6,7 @@ import {
   BottomSheet,
   Button,
   Divider,
+  DoneButton,
   type OverlayProps,
   SwitchRow,
   useActionAfterClose,
@@ -130,13 +131,7 @@ export function StepSheet({
           />
         )
       }
-      footer={
-        <Button
-          isFlexible
-          label={t('common.done')}
-          onPress={overlayProps.onClose}
-        />
-      }>
+      footer={<DoneButton onPress={overlayProps.onClose} />}>
       {!isNew && <ElementErrors stepId={stepId} />}
       {!isNew && step.fields.length === 0 && (
         <Button

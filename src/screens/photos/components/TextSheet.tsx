@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BottomSheet, Button, TextField} from '../../../components/ui';
+import {BottomSheet, DoneButton, TextField} from '../../../components/ui';
 
 interface Props {
   isVisible: boolean;
@@ -24,13 +24,7 @@ export function TextSheet({
   return (
     <BottomSheet
       {...sheetProps}
-      footer={
-        <Button
-          label={t('common.done')}
-          isFlexible
-          onPress={sheetProps.onClose}
-        />
-      }>
+      footer={<DoneButton onPress={sheetProps.onClose} />}>
       <TextField
         label={t('photos.markup.kinds.text')}
         isLabelHidden

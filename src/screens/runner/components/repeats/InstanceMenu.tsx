@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {IconButton, MenuSheet, useDisclosure} from '../../../../components/ui';
+import {MenuButton} from '../../../../components/ui';
 import {formatInstanceNumber} from '../../../../forms/summary';
 import {useLanguage} from '../../../../i18n';
 import type {FormStep, RepeatInstance} from '../../../../types';
@@ -15,32 +15,22 @@ interface Props {
 export function InstanceMenu({step, instance, actions}: Props): ReactElement {
   const {t} = useTranslation();
   const language = useLanguage();
-  const menu = useDisclosure();
   return (
-    <>
-      <IconButton
-        icon="ellipsisVertical"
-        label={t('common.moreOptions')}
-        onPress={menu.open}
-      />
-      <MenuSheet
-        isVisible={menu.isVisible}
-        onClose={menu.close}
-        title={formatInstanceNumber({step, instance}, language)}
-        items={[
-          {
-            icon: 'copy',
-            label: t('common.duplicate'),
-            onPress: () => actions.duplicateItem(step, instance),
-          },
-          {
-            icon: 'trash',
-            label: t('common.delete'),
-            isDestructive: true,
-            onPress: () => actions.deleteItem(step, instance),
-          },
-        ]}
-      />
-    </>
+    <MenuButton
+      title={formatInstanceNumber({step, instance}, language)}
+      items={[
+        {
+          icon: 'copy',
+          label: t('common.duplicate'),
+          onPress: () => actions.duplicateItem(step, instance),
+        },
+        {
+          icon: 'trash',
+          label: t('common.delete'),
+          isDestructive: true,
+          onPress: () => actions.deleteItem(step, instance),
+        },
+      ]}
+    />
   );
 }
