@@ -10,7 +10,7 @@ import {expect, test} from './support/test';
 
 const NEW_PASSWORD = 'a brand new password';
 
-test('a newcomer signs up, creates a company and stays signed in without signal', async ({
+test('a new user signs up, creates a company and stays signed in without signal', async ({
   openPhone,
 }) => {
   const phone = await openPhone();

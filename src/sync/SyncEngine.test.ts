@@ -44,7 +44,7 @@ it('sends waiting work when signal returns', async () => {
   expect(server.appliedOperations).toHaveLength(1);
 });
 
-it('abandons a hung request when the network changes', async () => {
+it('aborts a hung request when the network changes', async () => {
   const {session, server, services, submitVisit} =
     await createSessionWithForm();
   await submitVisit();

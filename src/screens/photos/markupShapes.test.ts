@@ -27,7 +27,7 @@ it('keeps a finger that leaves the photo on its edge', () => {
   expect([toFraction(-40, 300), toFraction(900, 300)]).toEqual([0, 1]);
 });
 
-it('ignores a stray tap', () => {
+it('ignores an accidental tap', () => {
   expect(isShapeVisible(drawShape('circle', [0.005]))).toBe(false);
 });
 

@@ -106,7 +106,7 @@ it('resumes unprocessed shots after a kill, with the note typed before them', as
   expect(await listLabels(restarted)).toEqual(['shot 1', 'shot 2']);
 });
 
-it('forgets a press that was killed before the camera delivered a file', async () => {
+it('deletes a capture whose process was killed before the camera delivered a file', async () => {
   await phone.session.media.stop();
   phone.services.camera.capturePhoto.mockResolvedValueOnce();
   await addShot(phone, phone.target);

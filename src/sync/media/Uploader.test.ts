@@ -125,7 +125,7 @@ it('sends the answers first, then three photos at a time', async () => {
   );
 });
 
-it('abandons a stalled upload when the signal returns', async () => {
+it('aborts a stalled upload when the signal returns', async () => {
   const expectedDigests = await submitPhotos(1);
   phone.server.setRoute(UPLOAD_ROUTE, () => new Promise(() => {}));
   phone.services.device.setOnline(true);
