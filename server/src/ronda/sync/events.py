@@ -22,15 +22,21 @@ from ronda.members.models import Membership
 POLL_INTERVAL_SECONDS = 0.2
 HEARTBEAT_INTERVAL_SECONDS = 15
 
-_SELECT_AUTHORIZED_COUNTERS = (
-    select(SessionToken.token_hash, Company.id, Company.change_counter)
-    .join_from(SessionToken, Membership, Membership.user_id == SessionToken.user_id)
-    .join(Company, Company.id == Membership.company_id)
+# Without MATERIALIZED, stale statistics let the planner repeat this search for each membership.
+_VALID_TOKENS = (
+    select(SessionToken.token_hash, SessionToken.user_id)
     .where(
         SessionToken.token_hash == any_of(bindparam("token_hashes", type_=ARRAY(LargeBinary))),
         SessionToken.expires_at > func.now(),
-        Membership.status == "active",
     )
+    .cte("valid_tokens")
+    .prefix_with("MATERIALIZED")
+)
+_SELECT_AUTHORIZED_COUNTERS = (
+    select(_VALID_TOKENS.c.token_hash, Company.id, Company.change_counter)
+    .join_from(_VALID_TOKENS, Membership, Membership.user_id == _VALID_TOKENS.c.user_id)
+    .join(Company, Company.id == Membership.company_id)
+    .where(Membership.status == "active")
 )
 
 _logger = structlog.get_logger()
