@@ -1,5 +1,6 @@
 import pytest
 
+from ronda.forms.template_catalog import load_template
 from tests.support.mailbox import get_html, get_text
 from tests.support.records import (
     build_attachment,
@@ -11,6 +12,7 @@ from tests.support.records import (
     create_site,
     edit_follow_up,
     edit_visit,
+    publish_form,
     remove_member,
     submit_bad_visit,
     submit_visit,
@@ -63,6 +65,33 @@ def test_mail_describes_the_item_of_a_bad_answer(manager, field_user, form, mail
     [message] = mailbox.receive_messages(manager.email)
     assert "Item 1 · Kitchen · Finish" in get_text(message)
     assert "Defect: Chipped tile" in get_text(message)
+
+
+@pytest.mark.parametrize(
+    ("is_office_only", "expected_title"),
+    [(False, "Vehicle check · Van 7"), (True, "Vehicle check")],
+)
+def test_title_names_a_visit_without_a_customer(
+    admin, manager, field_user, mailbox, is_office_only, expected_title
+):
+    definition = load_template("vehicleCheck").model_dump(mode="json")
+    definition["steps"][0]["fields"][0]["officeOnly"] = is_office_only
+    form = publish_form(admin, definition=definition)
+
+    submit_visit(field_user, form, content=build_content({"unit": "Van 7", "tires": "fail"}))
+
+    [message] = mailbox.receive_messages(manager.email)
+    assert message["Subject"] == f"1 bad result · {expected_title}"
+
+
+def test_mail_has_the_text_that_a_bad_answer_asked_for(admin, manager, field_user, mailbox):
+    form = publish_form(admin, definition=load_template("customerVisit").model_dump(mode="json"))
+    values = {"metAnyone": "yes", "hasComplaint": "yes", "complaintDetails": "Floor squeaks"}
+
+    submit_visit(field_user, form, content=build_content(values))
+
+    [message] = mailbox.receive_messages(manager.email)
+    assert "Floor squeaks" in get_text(message)
 
 
 def test_mail_is_in_the_language_of_each_recipient(admin, coworker, field_user, form, mailbox):

@@ -38,10 +38,15 @@ class VisitSummary:
     evaluation: VisitEvaluation
 
     def format_title(self, language: Language) -> str:
-        """Return a title such as "Safety walk · Oak Street"."""
-        location = self.site or self.customer
+        """Return a title such as "Safety walk · Oak Street" or "Vehicle check · Van 7"."""
         form_title = get_form_title(self.definition, language)
-        return f"{form_title} · {location.name}" if location else form_title
+        if location := self.site or self.customer:
+            return f"{form_title} · {location.name}"
+        name = self.evaluation.find_role_answer("instanceTitle")
+        # The mail that carries a customer's report has this title too.
+        if name is None or name.field.office_only or name.field.type == "calculated":
+            return form_title
+        return f"{form_title} · {format_answer(name, language)}"
 
     def list_facts(self, language: Language) -> list[MailFact]:
         locale = f"{language}_US"
@@ -97,17 +102,31 @@ def describe_answer(
     lines = [format_answer(answer, language)]
     if answer.note:
         lines.append(translate_text("note", language, note=answer.note))
-    if answer.instance is not None:
-        # A punch item's bad answer is only its status. Its text answers say what is wrong.
-        lines += [
-            f"{get_label(sibling.field, language)}: {format_answer(sibling, language)}"
-            for sibling in _get_instance_section(evaluation, answer).answers
-            if sibling.field.type in ("text", "note")
-            and sibling.field.semantic_role != "instanceTitle"
-            and sibling.value is not None
-        ]
+    # A bad answer may be only a status or a "Yes". The related text answers say what is wrong.
+    lines += [
+        f"{get_label(related.field, language)}: {format_answer(related, language)}"
+        for related in _list_related_answers(evaluation, answer)
+        if related.field.type in ("text", "note")
+        and related.field.semantic_role != "instanceTitle"
+        and related.value is not None
+    ]
     title = format_question(evaluation, answer, language)
     return MailItem(title=title, lines=lines, is_alert=answer.is_bad)
+
+
+def _list_related_answers(
+    evaluation: VisitEvaluation, answer: EvaluatedAnswer
+) -> list[EvaluatedAnswer]:
+    """Return the answers of the same repeat instance, or else those that `answer` made visible."""
+    if answer.instance is not None:
+        return _get_instance_section(evaluation, answer).answers
+    return [
+        other
+        for other in evaluation.answers.values()
+        if other.instance is None
+        and other.field.visible_when is not None
+        and other.field.visible_when.field_id == answer.field.id
+    ]
 
 
 def _get_instance_section(evaluation: VisitEvaluation, answer: EvaluatedAnswer) -> EvaluatedSection:
