@@ -72,6 +72,17 @@ export function appendBlankInstance(
   };
 }
 
+export function isInstanceBlank(
+  content: VisitContent,
+  instanceId: string,
+): boolean {
+  const {answers, photos, attachments} = filterByInstance(
+    content,
+    id => id === instanceId,
+  );
+  return Object.keys(answers).length + photos.length + attachments.length === 0;
+}
+
 /** Removes an instance with its answers, photos and attachments. */
 export function removeInstance(
   content: VisitContent,

@@ -23,7 +23,16 @@ const PUNCH_LIST = buildDefinition({
       labelEn: 'Items',
       labelEs: '',
       repeat: {itemLabelEn: 'Item', itemLabelEs: ''},
-      fields: [{id: 'defect', type: 'photos', labelEn: 'Defect', labelEs: ''}],
+      fields: [
+        {id: 'defect', type: 'photos', labelEn: 'Defect', labelEs: ''},
+        {
+          id: 'room',
+          type: 'text',
+          labelEn: 'Room',
+          labelEs: '',
+          copyFromPreviousInstance: true,
+        },
+      ],
     },
   ],
 });
@@ -281,4 +290,26 @@ it('files each shot of a walk under its item, and leaves no empty item', async (
   expect(screen.getByRole('heading', {name: 'Item 3'})).toBeOnTheScreen();
   expect(itemNumbers).toEqual([1, 1, 2]);
   expect(instances).toHaveLength(2);
+});
+
+it('leaves the room of a photographed item to be filled in later', async () => {
+  phone = await createSessionWithDraft({definition: PUNCH_LIST});
+  const instance = {id: createUuid(), stepId: 'items', number: 1};
+  const content = {
+    ...buildContent({[`room:${instance.id}`]: 'Kitchen'}),
+    instances: [instance],
+  };
+  await updateDraft(phone.session, phone.draftId, () => ({content}));
+  await renderApp(phone, 'Camera', {
+    draftId: phone.draftId,
+    fieldId: 'defect',
+    instanceId: createUuid(),
+  });
+
+  await pressShutter();
+
+  await listSavedPhotos();
+  const draft = await phone.session.drafts.findDraft(phone.draftId);
+  expect(draft!.content.instances).toHaveLength(2);
+  expect(draft!.content.answers).toEqual(content.answers);
 });

@@ -9,7 +9,7 @@ import {useErrorToast} from '../../components/ui';
 import {observeSite} from '../../database/customers/queries';
 import {updateDraft} from '../../database/drafts/writes';
 import type {PhotoTarget} from '../../database/media/tables';
-import {addInstance, canAddInstance} from '../../forms/instances';
+import {appendBlankInstance, canAddInstance} from '../../forms/instances';
 import {getFormTitle, getItemLabel, getLabel} from '../../forms/labels';
 import {useLiveQuery} from '../../hooks/useLiveQuery';
 import {useLanguage} from '../../i18n';
@@ -96,10 +96,17 @@ export function useCameraTarget(initialTarget: PhotoTarget): CameraTarget {
     subtitle: fieldLabel,
     prepareTarget() {
       if (!instance) {
+        // Values carry over when the item is described, since the walk passes through many rooms.
         updateDraft(session, draft.id, latest =>
           latest.content.instances.some(({id}) => id === instanceId)
             ? {}
-            : {content: addInstance(latest.content, step, instanceId)},
+            : {
+                content: appendBlankInstance(
+                  latest.content,
+                  step.id,
+                  instanceId,
+                ),
+              },
         ).catch(showError);
       }
     },

@@ -1,7 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {MAX_INSTANCE_COUNT} from '../../forms/instances';
 import {buildForm, ROOM_REPEAT} from '../../forms/testing/buildForm';
-import {pressButton} from '../../testing/interactions';
+import {pressButton, pressRole} from '../../testing/interactions';
 import {buildContent} from '../../testing/records';
 import {getInput, pressAction, renderRunner} from './testing/renderRunner';
 
@@ -108,6 +108,15 @@ it('leads to the error in an unfinished item before the next step', async () => 
   expect(screen.getByText('Enter 0 or more.')).toBeVisible();
 });
 
+it('goes on to a later unfinished item before one that was skipped', async () => {
+  await renderRooms(3, {'Boxes:2': 3});
+  await pressRole('tab', 'Room 2');
+
+  await pressAction('Next unfinished');
+
+  expect(screen.getByRole('tab', {name: 'Room 3'})).toBeSelected();
+});
+
 it('carries answers over to an item that has only been photographed', async () => {
   await renderRooms(3, {'Floor:1': 'Upstairs', 'Boxes:1': 3, 'Boxes:3': 4});
 
@@ -125,6 +134,16 @@ it('opens the camera on a new item for Walk and shoot', async () => {
 
   expect(await screen.findByRole('button', {name: 'Take photo'})).toBeVisible();
   expect(screen.getByText(/Room 3/)).toBeVisible();
+});
+
+it('starts Walk and shoot on the first item while that is blank', async () => {
+  await renderRooms(1);
+  await pressButton('All 1');
+
+  await pressButton(/Walk and shoot/);
+
+  await screen.findByRole('button', {name: 'Take photo'});
+  expect(screen.getByRole('heading', {name: 'Room 1'})).toBeVisible();
 });
 
 it('renders as many chips for item 100 as for item 5', async () => {

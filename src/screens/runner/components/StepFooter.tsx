@@ -33,7 +33,11 @@ export function StepFooter({page, pages, onAddItem}: Props): ReactElement {
         },
       };
     }
-    const unfinished = sections.find(item => item.blockingAnswers.length > 0);
+    // The search starts at the open instance, so that one which was skipped comes last.
+    const openIndex = page.section ? sections.indexOf(page.section) : 0;
+    const unfinished = [...sections.slice(openIndex), ...sections].find(
+      item => item.blockingAnswers.length > 0,
+    );
     if (unfinished) {
       return {
         label: t('runner.repeat.nextUnfinished'),

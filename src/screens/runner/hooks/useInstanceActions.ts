@@ -8,6 +8,8 @@ import {
   addInstance,
   canAddInstance,
   duplicateInstance,
+  isInstanceBlank,
+  listInstances,
   MAX_INSTANCE_COUNT,
   removeInstance,
   restoreInstance,
@@ -20,7 +22,7 @@ import type {PageNavigation} from './usePageNavigation';
 
 export interface InstanceActions {
   addItem: (step: FormStep) => void;
-  /** Adds an instance and opens the camera on its field `fieldId`. */
+  /** Opens the camera on a blank instance's field `fieldId`. */
   photographItems: (step: FormStep, fieldId: string) => void;
   duplicateItem: (step: FormStep, instance: RepeatInstance) => void;
   deleteItem: (step: FormStep, instance: RepeatInstance) => void;
@@ -61,8 +63,18 @@ export function useInstanceActions(
     );
   }
 
+  /** A required repeat starts with a blank instance, which would block Next if it were skipped. */
+  function openBlankInstance(step: FormStep): string | null {
+    const [first, second] = listInstances(draft.content, step.id);
+    if (first && !second && isInstanceBlank(draft.content, first.id)) {
+      openInstance(step.id, first.id);
+      return first.id;
+    }
+    return addItem(step);
+  }
+
   function photographItems(step: FormStep, fieldId: string): void {
-    const instanceId = addItem(step);
+    const instanceId = openBlankInstance(step);
     if (instanceId) {
       navigation.navigate('Camera', {draftId: draft.id, fieldId, instanceId});
     }
