@@ -36,6 +36,15 @@ export function findRoleAnswer(
   );
 }
 
+/** Returns what names a visit that has no customer, such as a vehicle's unit; null when blank. */
+export function getVisitName(
+  evaluation: VisitEvaluation,
+  language: Language,
+): string | null {
+  const answer = findRoleAnswer(evaluation, 'instanceTitle');
+  return answer && formatAnswer(answer, language);
+}
+
 /** Returns the instance's `instanceTitle` answers, such as "Kitchen"; null when blank. */
 export function getInstanceName(
   section: EvaluatedSection,

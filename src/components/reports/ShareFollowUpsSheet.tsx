@@ -4,7 +4,6 @@ import {observePrintableFollowUpCount} from '../../database/reports/queries';
 import {useLiveQuery} from '../../hooks/useLiveQuery';
 import {selectIsOnline} from '../../redux/connectivity/slice';
 import {useAppSelector} from '../../redux/hooks';
-import {useCurrentCompanyId} from '../../session/hooks';
 import {fetchFollowUpReport} from '../../sync/reports/fetchReports';
 import {Banner} from '../ui';
 import {PdfSheet, type VisibilityProps} from './PdfSheet';
@@ -13,12 +12,17 @@ import {useReportOptions} from './useReportOptions';
 
 const MAX_FOLLOW_UP_COUNT = 500;
 
+interface Props extends VisibilityProps {
+  companyId: string;
+  followUpIds: string[];
+}
+
 export function ShareFollowUpsSheet({
+  companyId,
   followUpIds,
   ...visibilityProps
-}: VisibilityProps & {followUpIds: string[]}): ReactElement {
+}: Props): ReactElement {
   const {t} = useTranslation();
-  const companyId = useCurrentCompanyId();
   const isOnline = useAppSelector(selectIsOnline);
   const options = useReportOptions(companyId);
   const job = useFileJob(companyId);

@@ -35,7 +35,8 @@ export const companySettings = {
     'America/Mexico_City': 'Mexico City',
   },
   followUpEmails: 'Also email bad results to',
-  followUpEmailsHint: 'One address per line. Managers always get them.',
+  followUpEmailsHint:
+    'One address per line. Managers always get them. Admins only if listed here.',
   tooManyEmails: 'Enter up to 50 addresses.',
   crewSeesAllVisits: 'Crew see all visits',
   crewSeesAllVisitsHint: 'When off, field crew see only their own.',

@@ -42,6 +42,8 @@ export const reports = {
     waitingForPhotos: 'Waiting for photos',
     refused: 'The email was refused: {{reason}}',
     failed: 'The report couldn’t be sent.',
+    notReceived: 'The report didn’t reach {{email}}. See History for details.',
+    sendAgain: 'Send it again',
   },
   export: {
     title: 'Export to Excel',

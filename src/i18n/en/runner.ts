@@ -121,6 +121,8 @@ export const runner = {
     failedTitle: 'Saved, but not sent',
     failedMessage:
       'The office hasn’t been told yet. Your visit is safe on this phone.',
+    otherCompany:
+      'This visit is for {{company}}. Switch to that company on Home to find it in Visits.',
     viewVisit: 'View visit',
     seeWhy: 'See why',
     urgent: 'If this can’t wait, call the office.',

@@ -38,7 +38,8 @@ export const companySettings: Translation<typeof english> = {
     'America/Mexico_City': 'Ciudad de México',
   },
   followUpEmails: 'Avisar de fallas también a',
-  followUpEmailsHint: 'Un correo por línea. Los gerentes siempre los reciben.',
+  followUpEmailsHint:
+    'Un correo por línea. Los gerentes siempre los reciben. Los administradores, solo si están aquí.',
   tooManyEmails: 'Escriba hasta 50 correos.',
   crewSeesAllVisits: 'La cuadrilla ve todas las visitas',
   crewSeesAllVisitsHint: 'Si está apagado, cada quien ve solo las suyas.',

@@ -46,6 +46,9 @@ export const reports: Translation<typeof english> = {
     waitingForPhotos: 'Esperando fotos',
     refused: 'El correo fue rechazado: {{reason}}',
     failed: 'No se pudo enviar el reporte.',
+    notReceived:
+      'El reporte no llegó a {{email}}. Vea los detalles en Historial.',
+    sendAgain: 'Enviarlo de nuevo',
   },
   export: {
     title: 'Exportar a Excel',

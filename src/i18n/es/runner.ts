@@ -128,6 +128,8 @@ export const runner: Translation<typeof english> = {
     failedTitle: 'Guardada, pero sin enviar',
     failedMessage:
       'La oficina aún no la ha recibido. Su visita está segura en este teléfono.',
+    otherCompany:
+      'Esta visita es para {{company}}. Cambie a esa empresa en Inicio para verla en Visitas.',
     viewVisit: 'Ver visita',
     seeWhy: 'Ver por qué',
     urgent: 'Si esto no puede esperar, llame a la oficina.',

@@ -26,7 +26,11 @@ export function FollowUpDetailScreen({
   const {t} = useTranslation();
   const language = useLanguage();
   const item = useLiveQuery(observeFollowUp, route.params.followUpId);
-  const memberNames = useLiveQuery(observeMemberNames, useCurrentCompanyId());
+  const currentCompanyId = useCurrentCompanyId();
+  const memberNames = useLiveQuery(
+    observeMemberNames,
+    item?.followUp.companyId ?? currentCompanyId,
+  );
   const scrollView = useRef<ScrollView>(null);
   const isScrollPending = useRef(false);
   if (!item || !memberNames) {

@@ -6,7 +6,5 @@ import {FollowUpBrowser} from './components/FollowUpBrowser';
 export function FollowUpListScreen({
   route,
 }: RootScreenProps<'FollowUpList'>): ReactElement {
-  return (
-    <FollowUpBrowser Header={ScreenHeader} visitId={route.params.visitId} />
-  );
+  return <FollowUpBrowser Header={ScreenHeader} scope={route.params} />;
 }

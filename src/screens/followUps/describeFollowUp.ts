@@ -7,8 +7,8 @@ import type {
 } from '../../forms/evaluationTypes';
 import {listFields} from '../../forms/fields';
 import {formatAnswer} from '../../forms/formatAnswer';
-import {getLabel} from '../../forms/labels';
-import {formatInstanceTitle} from '../../forms/summary';
+import {getLabel, joinLabels} from '../../forms/labels';
+import {formatInstanceTitle, getVisitName} from '../../forms/summary';
 import type {FollowUpRecord, FormField, Language, Photo} from '../../types';
 
 const DETAIL_TYPES: FormField['type'][] = [
@@ -26,8 +26,14 @@ export interface FollowUpDescription {
   answer: string;
   isBad: boolean;
   note: string | null;
-  /** The answers that describe the repeat instance, such as its defect and trade. */
+  /** The answers that describe the finding, such as its defect and trade. */
   details: {label: string; value: string}[];
+  /** One line that says what is wrong, without repeating `title`. */
+  summary: string;
+  /** The chosen options by which follow-ups can be selected together, such as the trade. */
+  optionLabels: string[];
+  /** The site, else the customer, else the visit's own name. */
+  subject: string | null;
   photos: Photo[];
 }
 
@@ -44,10 +50,22 @@ function getEvaluation(source: VisitListItem): VisitEvaluation {
 
 function isDetail({field, value}: EvaluatedAnswer): boolean {
   return (
-    value !== null &&
-    !field.badWhen &&
-    !field.semanticRole &&
-    DETAIL_TYPES.includes(field.type)
+    value !== null && !field.semanticRole && DETAIL_TYPES.includes(field.type)
+  );
+}
+
+/** Such an answer, like a punch item's "Open", says nothing that having a follow-up does not. */
+function isOnlyBadOption({field, isBad}: EvaluatedAnswer): boolean {
+  return isBad && field.type === 'choice' && field.badWhen?.op === 'equals';
+}
+
+/** Returns the answers outside repeats that the answer to `fieldId` made visible. */
+function listRevealedAnswers(
+  evaluation: VisitEvaluation,
+  fieldId: string,
+): EvaluatedAnswer[] {
+  return Array.from(evaluation.answers.values()).filter(
+    ({field, instance}) => !instance && field.visibleWhen?.fieldId === fieldId,
   );
 }
 
@@ -65,24 +83,41 @@ export function describeFollowUp(
   const section = evaluation.steps
     .flatMap(step => step.sections)
     .find(({instance}) => instance?.id === instanceId);
-  const instanceAnswers = section?.answers ?? [];
-  const photoFieldIds = [
-    fieldId,
-    ...instanceAnswers
-      .filter(({field}) => field.type === 'photos')
-      .map(({field}) => field.id),
-  ];
+  // Another check has a follow-up of its own.
+  const relatedAnswers = (
+    section?.answers ?? listRevealedAnswers(evaluation, fieldId)
+  ).filter(({field}) => !field.badWhen);
+  const photoFieldIds = [fieldId, ...relatedAnswers.map(({field}) => field.id)];
+  const detailAnswers = relatedAnswers.filter(isDetail);
+  const details = detailAnswers.map(detail => ({
+    label: getLabel(detail.field, language),
+    value: formatAnswer(detail, language),
+  }));
+  const answerText = answer ? formatAnswer(answer, language) : '';
+  const isAnswerImplied =
+    section && answer && details.length > 0 && isOnlyBadOption(answer);
 
   return {
     title: section ? formatInstanceTitle(section, language) : question,
     question,
-    answer: answer ? formatAnswer(answer, language) : '',
+    answer: answerText,
     isBad: answer?.isBad ?? false,
     note: answer?.note || null,
-    details: instanceAnswers.filter(isDetail).map(detail => ({
-      label: getLabel(detail.field, language),
-      value: formatAnswer(detail, language),
-    })),
+    details,
+    summary: joinLabels(
+      !isAnswerImplied && joinLabels(section && question, answerText),
+      ...details.map(({value}) => value),
+      answer?.note,
+    ),
+    optionLabels: [
+      ...(answer && !answer.isBad ? [answer] : []),
+      ...detailAnswers,
+    ]
+      .filter(({field, value}) => field.type === 'choice' && value !== null)
+      .map(choice => formatAnswer(choice, language)),
+    subject:
+      (source.site ?? source.customer)?.record.name ??
+      getVisitName(evaluation, language),
     photos: source.visit.record.content.photos.filter(
       photo =>
         photo.instanceId === instanceId &&

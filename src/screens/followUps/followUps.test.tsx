@@ -46,6 +46,7 @@ async function createPunchList(
   }));
   const values = instances.flatMap(({id, number}) => [
     [`itemDescription:${id}`, `Scuff ${number}`],
+    [`itemTrade:${id}`, number % 2 === 1 ? 'paint' : 'drywall'],
     [`itemStatus:${id}`, 'open'],
   ]);
   const visit = buildVisit(punchList.formVersion, {
@@ -178,6 +179,17 @@ describe('the list', () => {
     expect(await listFollowUps(testSession)).toMatchObject(
       Array(31).fill({assigneeId: LUIS_ID}),
     );
+  });
+
+  it('selects the items of one trade, also past the first page', async () => {
+    await renderList(Array(31).fill({}));
+    await pressButton('Select several');
+
+    await pressRole('checkbox', 'Paint (16)');
+
+    expect(await screen.findByText('16 selected')).toBeOnTheScreen();
+    expect(screen.getByRole('checkbox', {name: /Scuff 1 /})).toBeChecked();
+    expect(screen.getByRole('checkbox', {name: /Scuff 2 /})).not.toBeChecked();
   });
 
   it('closes the selected ones, and Undo gives each its own state back', async () => {

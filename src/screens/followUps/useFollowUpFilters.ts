@@ -3,6 +3,7 @@ import type {FollowUpFilter} from '../../database/followUps/queries';
 import {useToday} from '../../hooks/useToday';
 import {useCurrentCompanyId, useSession} from '../../session/hooks';
 import type {FollowUpState} from '../../types';
+import type {FollowUpScope} from './routes';
 
 export interface FollowUpFilterValues {
   /** Undefined matches every state but `closed`. */
@@ -15,18 +16,19 @@ export interface FollowUpFilterValues {
 
 export interface FollowUpFilters {
   values: FollowUpFilterValues;
-  /** `values` as a query on the current company. */
+  /** `values` as a query within the scope. */
   filter: FollowUpFilter;
+  /** False when the scope is one visit or site. */
+  isCompanyWide: boolean;
   isFiltered: boolean;
   changeValues: (changes: FollowUpFilterValues) => void;
   clearValues: () => void;
 }
 
-export function useFollowUpFilters(
-  visitId: string | undefined,
-): FollowUpFilters {
+export function useFollowUpFilters(scope: FollowUpScope): FollowUpFilters {
   const {userId} = useSession();
-  const companyId = useCurrentCompanyId();
+  const currentCompanyId = useCurrentCompanyId();
+  const {companyId = currentCompanyId, visitId} = scope;
   const today = useToday();
   const initialValues: FollowUpFilterValues = visitId ? {state: 'all'} : {};
   const [values, setValues] = useState(initialValues);
@@ -38,13 +40,14 @@ export function useFollowUpFilters(
     filter: {
       companyId,
       visitId,
-      siteId,
+      siteId: scope.siteId ?? siteId,
       formId,
       state,
       isClosed: values.state === undefined || isOverdue ? false : undefined,
       assigneeId: isMine ? userId : undefined,
       dueBefore: isOverdue ? today : undefined,
     },
+    isCompanyWide: !visitId && !scope.siteId,
     isFiltered: [state, isMine, isOverdue, siteId, formId].some(Boolean),
     changeValues: changes => setValues({...values, ...changes}),
     clearValues: () => setValues(initialValues),

@@ -6,12 +6,13 @@ import {
 import {useRetainedLiveQuery} from '../../hooks/useLiveQuery';
 import {useSystemBack} from '../../hooks/useSystemBack';
 
-interface Selection {
+export interface Selection {
   isActive: boolean;
   /** In the list's order. A follow-up that `filter` hides is never among them. */
   selectedIds: string[];
   isAllSelected: boolean;
   toggleId: (followUpId: string) => void;
+  setSelectedIds: (followUpIds: string[]) => void;
   /** Covers every match, also those on pages that are not loaded. */
   toggleAll: () => void;
   startSelection: () => void;
@@ -46,6 +47,7 @@ export function useSelection(filter: FollowUpFilter): Selection {
     selectedIds,
     isAllSelected,
     toggleId,
+    setSelectedIds: ids => setCheckedIds(new Set(ids)),
     toggleAll: () => setCheckedIds(new Set(isAllSelected ? [] : matchingIds)),
     startSelection: () => setCheckedIds(new Set()),
     endSelection,

@@ -1,9 +1,8 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {VisitDraft} from '../../database/drafts/table';
-import {formatAnswer} from '../../forms/formatAnswer';
 import {getFormTitle, joinLabels} from '../../forms/labels';
-import {findRoleAnswer} from '../../forms/summary';
+import {getVisitName} from '../../forms/summary';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {useFormatters, useLanguage} from '../../i18n';
 import {useCurrentMembership, useMembership} from '../../session/hooks';
@@ -31,16 +30,13 @@ export function useDraftSummary(draft: VisitDraft): DraftSummary {
   const {steps, evaluation} = useMemo(() => getDraftProgress(draft), [draft]);
   const page = findStepPage(draft, steps);
   const stepNumber = page ? page.stepIndex + 1 : steps.length;
-  const titleAnswer = findRoleAnswer(evaluation, 'instanceTitle');
   const isSavedToday =
     toCalendarDate(useCurrentTime()) === toCalendarDate(draft.updatedAt);
 
   return {
     title: getFormTitle(draft.definition, language),
     subject: joinLabels(
-      siteName ??
-        customerName ??
-        (titleAnswer && formatAnswer(titleAnswer, language)),
+      siteName ?? customerName ?? getVisitName(evaluation, language),
       draft.workOrder,
       isOtherCompany && companyName,
     ),

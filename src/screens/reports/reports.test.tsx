@@ -188,6 +188,7 @@ describe('Share PDF', () => {
     const onClose = jest.fn();
     await renderWithSession(
       <ShareFollowUpsSheet
+        companyId={COMPANY_ID}
         followUpIds={followUpIds}
         isVisible
         onClose={onClose}
@@ -253,7 +254,7 @@ describe('Send report', () => {
     ]);
   });
 
-  it('lists a refused delivery with its reason, and one that has not left the phone', async () => {
+  async function createPhoneWithRefusal() {
     const phone = await createPhone();
     const mail = {visitId: phone.visit.id, recipientEmail: 'oak@example.com'};
     const delivery = {
@@ -270,6 +271,23 @@ describe('Send report', () => {
     await phone.receiveChanges({
       visits: [{...phone.visit, reportDeliveries: [delivery]}],
     });
+    return {phone, mail};
+  }
+
+  it('offers to send a refused report again from the top of the visit', async () => {
+    const {phone} = await createPhoneWithRefusal();
+    await renderApp(phone, 'VisitDetail', {visitId: phone.visit.id});
+    await screen.findByText(/didn’t reach oak@example.com/);
+
+    await pressButton('Send it again');
+
+    expect(
+      await screen.findByRole('button', {name: 'Send report'}),
+    ).toBeOnTheScreen();
+  });
+
+  it('lists a refused delivery with its reason, and one that has not left the phone', async () => {
+    const {phone, mail} = await createPhoneWithRefusal();
     await sendReport(phone.session, {
       ...mail,
       message: '',

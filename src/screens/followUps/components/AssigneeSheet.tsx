@@ -4,10 +4,10 @@ import {useRoleLabel} from '../../../components/company/useRoleLabel';
 import {type OverlayProps, SelectSheet} from '../../../components/ui';
 import {observeMembers} from '../../../database/members/queries';
 import {useLiveQuery} from '../../../hooks/useLiveQuery';
-import {useCurrentCompanyId} from '../../../session/hooks';
 import type {MemberRecord} from '../../../types';
 
 interface Props extends OverlayProps {
+  companyId: string;
   /** Null is nobody; undefined marks no option. */
   assigneeId?: string | null;
   onSelect: (assigneeId: string | null) => void;
@@ -19,12 +19,13 @@ function isAssignable({status, role, hasFieldRole}: MemberRecord): boolean {
 }
 
 export function AssigneeSheet({
+  companyId,
   assigneeId,
   ...sheetProps
 }: Props): ReactElement {
   const {t} = useTranslation();
   const getRoleLabel = useRoleLabel();
-  const members = useLiveQuery(observeMembers, useCurrentCompanyId()) ?? [];
+  const members = useLiveQuery(observeMembers, companyId) ?? [];
   const memberOptions = members
     .map(({record}) => record)
     .filter(isAssignable)

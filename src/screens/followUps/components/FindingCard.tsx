@@ -35,7 +35,7 @@ export function FindingCard({
   const navigation = useNavigation();
   const {formatDateTime} = useFormatters();
   const {visit, definition, customer, site} = source;
-  const {title, question, answer, isBad, note, details, photos} =
+  const {title, question, answer, isBad, note, details, subject, photos} =
     describeFollowUp(followUp.record, source, useLanguage());
   const answerText = answer || t('followUps.noAnswer');
 
@@ -73,6 +73,7 @@ export function FindingCard({
           tone={definition.tone}
           title={
             joinLabels(site?.record.name, customer?.record.name) ||
+            subject ||
             t('followUps.openVisit')
           }
           subtitle={authorName && t('followUps.visitBy', {name: authorName})}

@@ -18,23 +18,24 @@ import {
 import {observeMemberNames} from '../../../database/members/queries';
 import {useLiveQuery, useRetainedLiveQuery} from '../../../hooks/useLiveQuery';
 import {usePageLimit} from '../../../hooks/usePageLimit';
+import type {FollowUpScope} from '../routes';
 import {useFollowUpFilters} from '../useFollowUpFilters';
 import {useSelection} from '../useSelection';
 import {FollowUpCard} from './FollowUpCard';
 import {FollowUpFilterChips} from './FollowUpFilterChips';
+import {MAX_GROUPED_COUNT, OptionChips} from './OptionChips';
 import {SelectionActions} from './SelectionActions';
 
 interface Props {
   Header: typeof TabHeader | typeof ScreenHeader;
-  /** Limits the list to one visit's follow-ups. */
-  visitId?: string;
+  scope?: FollowUpScope;
 }
 
 /** A screen of follow-ups, with filters and multiple selection. */
-export function FollowUpBrowser({Header, visitId}: Props): ReactElement {
+export function FollowUpBrowser({Header, scope = {}}: Props): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const filters = useFollowUpFilters(visitId);
+  const filters = useFollowUpFilters(scope);
   const {filter} = filters;
   const selection = useSelection(filter);
   const {limit, loadNextPage} = usePageLimit(JSON.stringify(filter));
@@ -42,6 +43,8 @@ export function FollowUpBrowser({Header, visitId}: Props): ReactElement {
   const count = useRetainedLiveQuery(observeFollowUpCount, filter);
   const memberNames = useLiveQuery(observeMemberNames, filter.companyId);
   const downloadState = useDownloadState(filter.companyId, 'visits');
+  const hasOptionChips =
+    selection.isActive && count !== undefined && count <= MAX_GROUPED_COUNT;
 
   const openFollowUp = useCallback(
     (followUpId: string) => navigation.navigate('FollowUpDetail', {followUpId}),
@@ -102,13 +105,21 @@ export function FollowUpBrowser({Header, visitId}: Props): ReactElement {
       footer={
         selection.isActive && (
           <SelectionActions
+            companyId={filter.companyId}
             followUpIds={selection.selectedIds}
             onEdited={selection.endSelection}
           />
         )
       }>
       <SyncedList
-        header={<FollowUpFilterChips filters={filters} />}
+        header={
+          <>
+            <FollowUpFilterChips filters={filters} />
+            {hasOptionChips && (
+              <OptionChips filter={filter} selection={selection} />
+            )}
+          </>
+        }
         items={items}
         renderItem={renderItem}
         keyExtractor={item => item.followUp.id}

@@ -44,16 +44,7 @@ export const FollowUpCard = memo(function FollowUpCardContent({
   const description =
     source && describeFollowUp(followUp.record, source, language);
   const photo = description?.photos[0];
-  const summary = description
-    ? joinLabels(
-        joinLabels(...description.details.map(({value}) => value)) ||
-          joinLabels(
-            description.question !== description.title && description.question,
-            description.answer,
-          ),
-        description.note,
-      )
-    : t('followUps.visitPending');
+  const summary = description?.summary ?? t('followUps.visitPending');
 
   return (
     <Touchable
@@ -86,7 +77,7 @@ export const FollowUpCard = memo(function FollowUpCardContent({
           {summary ? <Text numberOfLines={3}>{summary}</Text> : null}
           <Text variant="caption">
             {joinLabels(
-              (source?.site ?? source?.customer)?.record.name,
+              description?.subject,
               source && getFormTitle(source.definition, language),
               formatShortDate(followUp.createdAt),
             )}

@@ -28,7 +28,7 @@ export function FollowUpControls({followUp, memberNames}: Props): ReactElement {
   const session = useSession();
   const showError = useErrorToast();
   const {formatCalendarDate} = useFormatters();
-  const canManage = usePermission('manageFollowUps');
+  const canManage = usePermission('manageFollowUps', followUp.companyId);
   const assigneeSheet = useDisclosure();
   const dueDateSheet = useDisclosure();
   const today = useToday();
@@ -73,6 +73,7 @@ export function FollowUpControls({followUp, memberNames}: Props): ReactElement {
         onChange={date => editFollowUp({dueDate: date})}
       />
       <AssigneeSheet
+        companyId={followUp.companyId}
         isVisible={assigneeSheet.isVisible}
         onClose={assigneeSheet.close}
         assigneeId={assigneeId}

@@ -13,7 +13,7 @@ interface Props {
 
 export function FollowUpFilterChips({filters}: Props): ReactElement {
   const {t} = useTranslation();
-  const {values, filter, changeValues} = filters;
+  const {values, isCompanyWide, changeValues} = filters;
 
   return (
     <ChipRow label={t('filters.title')}>
@@ -43,7 +43,7 @@ export function FollowUpFilterChips({filters}: Props): ReactElement {
         isSelected={values.isOverdue}
         onPress={() => changeValues({isOverdue: !values.isOverdue})}
       />
-      {filter.visitId === undefined && (
+      {isCompanyWide && (
         <>
           <SiteFilterChip
             siteId={values.siteId}

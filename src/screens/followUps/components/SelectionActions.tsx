@@ -15,16 +15,21 @@ import type {FollowUpChanges} from '../../../types';
 import {AssigneeSheet} from './AssigneeSheet';
 
 interface Props {
+  companyId: string;
   followUpIds: string[];
   onEdited: () => void;
 }
 
 /** The bottom bar's actions on the selected follow-ups. */
-export function SelectionActions({followUpIds, onEdited}: Props): ReactElement {
+export function SelectionActions({
+  companyId,
+  followUpIds,
+  onEdited,
+}: Props): ReactElement {
   const {t} = useTranslation();
   const session = useSession();
   const showError = useErrorToast();
-  const canAssign = usePermission('manageFollowUps');
+  const canAssign = usePermission('manageFollowUps', companyId);
   const shareSheet = useDisclosure();
   const assigneeSheet = useDisclosure();
   const {closeThenRun, runPendingAction} = useActionAfterClose(
@@ -77,11 +82,13 @@ export function SelectionActions({followUpIds, onEdited}: Props): ReactElement {
         }
       />
       <ShareFollowUpsSheet
+        companyId={companyId}
         followUpIds={followUpIds}
         isVisible={shareSheet.isVisible}
         onClose={shareSheet.close}
       />
       <AssigneeSheet
+        companyId={companyId}
         isVisible={assigneeSheet.isVisible}
         onClose={assigneeSheet.close}
         onClosed={runPendingAction}

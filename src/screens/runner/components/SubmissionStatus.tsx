@@ -16,6 +16,7 @@ import {
 import type {VisitListItem} from '../../../database/visits/queries';
 import {getFormTitle, joinLabels} from '../../../forms/labels';
 import {useLanguage} from '../../../i18n';
+import {useCurrentMembership, useMembership} from '../../../session/hooks';
 
 const STATES = {
   waiting: {icon: 'cloudUpload', tone: 'amber', label: 'common.waitingToSend'},
@@ -34,6 +35,8 @@ export function SubmissionStatus({item}: Props): ReactElement {
   const navigation = useNavigation();
   const {visit, definition, customer, site} = item;
   const {badResultCount, content, receivedMediaIds, workOrder} = visit.record;
+  const membership = useMembership(visit.companyId);
+  const isOtherCompany = useCurrentMembership()?.companyId !== visit.companyId;
   const state = visit.syncState === 'synced' ? 'sent' : visit.syncState;
   const {icon, tone, label} = STATES[state];
   const failureAction = {
@@ -72,6 +75,15 @@ export function SubmissionStatus({item}: Props): ReactElement {
           />
         </Row>
       </Card>
+      {membership && isOtherCompany && (
+        <Banner
+          tone="blue"
+          icon="building"
+          message={t('runner.submitted.otherCompany', {
+            company: membership.companyName,
+          })}
+        />
+      )}
       {badResultCount > 0 && (
         <Banner
           tone={state === 'sent' ? 'blue' : 'amber'}

@@ -27,6 +27,7 @@ import {
 } from '../subjectSchema';
 import {useStartVisit} from '../useStartVisit';
 import {LastVisitCard} from './LastVisitCard';
+import {SiteFollowUpsRow} from './SiteFollowUpsRow';
 import {SubjectFields} from './SubjectFields';
 
 interface Props {
@@ -112,6 +113,9 @@ export function VisitSetup({request, publishedForm}: Props): ReactElement {
             requirements={requirements}
             isOnSite
           />
+        )}
+        {siteId !== null && (
+          <SiteFollowUpsRow companyId={companyId} siteId={siteId} />
         )}
       </ScreenScrollView>
     </Screen>

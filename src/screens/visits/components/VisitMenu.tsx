@@ -11,7 +11,7 @@ import {observeFollowUpCount} from '../../../database/followUps/queries';
 import {getFormTitle} from '../../../forms/labels';
 import {useLiveQuery} from '../../../hooks/useLiveQuery';
 import {useLanguage} from '../../../i18n';
-import {useCurrentCompanyId, usePermission} from '../../../session/hooks';
+import {usePermission} from '../../../session/hooks';
 import type {VisitActions} from '../useVisitActions';
 import type {VisitView} from '../visitView';
 import {VoidSheet} from './VoidSheet';
@@ -29,10 +29,8 @@ export function VisitMenu({view, actions, onAttach}: Props): ReactElement {
   const navigation = useNavigation();
   const {visit, definition, customer} = view;
   const canSendReports = usePermission('sendReports', visit.companyId);
-  const followUpCount = useLiveQuery(observeFollowUpCount, {
-    companyId: useCurrentCompanyId(),
-    visitId: visit.id,
-  });
+  const followUpScope = {companyId: visit.companyId, visitId: visit.id};
+  const followUpCount = useLiveQuery(observeFollowUpCount, followUpScope);
   const menu = useDisclosure();
   const voidSheet = useDisclosure();
 
@@ -55,7 +53,7 @@ export function VisitMenu({view, actions, onAttach}: Props): ReactElement {
     Boolean(followUpCount) && {
       icon: 'flag',
       label: t('visits.actions.openFollowUps'),
-      onPress: () => navigation.navigate('FollowUpList', {visitId: visit.id}),
+      onPress: () => navigation.navigate('FollowUpList', followUpScope),
     },
     customer !== null && {
       icon: 'users',

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {RefusedDeliveryBanner} from '../../../components/reports/RefusedDeliveryBanner';
 import {Banner} from '../../../components/ui';
 import {EditNotices} from '../../../components/visits/EditNotices';
 import {isCreation} from '../../../database/syncOps/operationLinks';
@@ -53,6 +54,7 @@ export function VisitNotices({visit, actions}: Props): ReactElement {
           action={actions.canVoid ? restoreAction : undefined}
         />
       )}
+      <RefusedDeliveryBanner visit={visit} />
       <EditNotices visitId={visit.id} />
     </>
   );
