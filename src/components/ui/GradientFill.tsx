@@ -1,4 +1,4 @@
-import {type ReactElement, useId} from 'react';
+import {memo, type ReactElement, useId} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 import {gradients} from '../../theme';
@@ -7,8 +7,7 @@ interface Props {
   borderRadius: number;
 }
 
-/** Fills its parent with the accent gradient, behind the siblings that follow it. */
-export function GradientFill({borderRadius}: Props): ReactElement {
+function GradientFillContent({borderRadius}: Props): ReactElement {
   const gradientId = useId();
   return (
     <View
@@ -30,6 +29,9 @@ export function GradientFill({borderRadius}: Props): ReactElement {
     </View>
   );
 }
+
+/** Fills its parent with the accent gradient, behind the siblings that follow it. */
+export const GradientFill = memo(GradientFillContent);
 
 const styles = StyleSheet.create({
   clip: {overflow: 'hidden', pointerEvents: 'none'},

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {Column} from './Column';
 import {Text} from './Text';
 
@@ -9,8 +9,7 @@ interface Props {
   numberOfLines?: number;
 }
 
-/** The title and subtitle in a header row. */
-export function Heading({
+function HeadingContent({
   title,
   subtitle,
   variant = 'section',
@@ -29,3 +28,6 @@ export function Heading({
     </Column>
   );
 }
+
+/** The title and subtitle in a header row. */
+export const Heading = memo(HeadingContent);

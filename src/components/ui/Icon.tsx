@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {colors} from '../../theme';
 import * as icons from './icons';
@@ -11,8 +11,7 @@ interface Props {
   color?: string;
 }
 
-/** Decorative: the control or the text beside it carries the meaning. */
-export function Icon({
+function IconContent({
   name,
   size = 20,
   color = colors.text,
@@ -24,3 +23,6 @@ export function Icon({
     </View>
   );
 }
+
+/** Decorative: the control or the text beside it carries the meaning. */
+export const Icon = memo(IconContent);

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {radii, spacing, tones} from '../../theme';
 import type {Tone} from '../../types';
@@ -12,7 +12,7 @@ interface Props {
   icon?: IconName;
 }
 
-export function Pill({label, tone = 'gray', icon}: Props): ReactElement {
+function PillContent({label, tone = 'gray', icon}: Props): ReactElement {
   const {fill, text} = tones[tone];
   return (
     <Row gap="xs" style={[styles.pill, {backgroundColor: fill}]}>
@@ -23,6 +23,8 @@ export function Pill({label, tone = 'gray', icon}: Props): ReactElement {
     </Row>
   );
 }
+
+export const Pill = memo(PillContent);
 
 const styles = StyleSheet.create({
   pill: {

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colors, radii} from '../../theme';
 import {ProgressBar} from './ProgressBar';
@@ -14,7 +14,7 @@ interface Props {
   label: string;
 }
 
-export function StepProgress({
+function StepProgressContent({
   stepCount,
   completedCount,
   label,
@@ -40,6 +40,8 @@ export function StepProgress({
     </Row>
   );
 }
+
+export const StepProgress = memo(StepProgressContent);
 
 const styles = StyleSheet.create({
   segment: {

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {Text as NativeText, StyleSheet, type TextProps} from 'react-native';
 import {type TextVariant, textVariants} from '../../theme';
 
@@ -8,7 +8,7 @@ interface Props extends TextProps {
   align?: 'left' | 'center' | 'right';
 }
 
-export function Text({
+function TextContent({
   variant = 'body',
   color,
   align,
@@ -28,6 +28,8 @@ export function Text({
     />
   );
 }
+
+export const Text = memo(TextContent);
 
 const styles = StyleSheet.create({
   ...textVariants,
