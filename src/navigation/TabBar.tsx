@@ -3,7 +3,7 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import {type ReactElement, useContext} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Row, surfaces} from '../components/ui';
 import {spacing} from '../theme';
@@ -27,29 +27,28 @@ export function TabBar({state, navigation}: BottomTabBarProps): ReactElement {
   }
 
   return (
-    <Row
-      role="tablist"
-      gap="none"
+    <View
       onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
-      style={[
-        surfaces.bar,
-        styles.bar,
-        {paddingBottom: Math.max(insets.bottom, spacing.sm)},
-      ]}>
-      {state.routes.map((route, index) => {
-        const tab = TABS.find(({name}) => name === route.name);
-        return (
-          tab && (
-            <TabButton
-              key={route.key}
-              tab={tab}
-              isSelected={index === state.index}
-              onPress={() => openTab(route)}
-            />
-          )
-        );
-      })}
-    </Row>
+      style={[surfaces.bar, styles.bar]}>
+      <Row
+        role="tablist"
+        gap="none"
+        style={{paddingBottom: Math.max(insets.bottom, spacing.sm)}}>
+        {state.routes.map((route, index) => {
+          const tab = TABS.find(({name}) => name === route.name);
+          return (
+            tab && (
+              <TabButton
+                key={route.key}
+                tab={tab}
+                isSelected={index === state.index}
+                onPress={() => openTab(route)}
+              />
+            )
+          );
+        })}
+      </Row>
+    </View>
   );
 }
 

@@ -7,6 +7,7 @@ interface Props {
   subtitle?: string;
   variant?: 'page' | 'section';
   numberOfLines?: number;
+  subtitleLineCount?: number;
 }
 
 function HeadingContent({
@@ -14,6 +15,7 @@ function HeadingContent({
   subtitle,
   variant = 'section',
   numberOfLines,
+  subtitleLineCount = numberOfLines,
 }: Props): ReactElement {
   return (
     <Column isFlexible>
@@ -21,7 +23,7 @@ function HeadingContent({
         {title}
       </Text>
       {subtitle ? (
-        <Text variant="caption" numberOfLines={numberOfLines}>
+        <Text variant="caption" numberOfLines={subtitleLineCount}>
           {subtitle}
         </Text>
       ) : null}

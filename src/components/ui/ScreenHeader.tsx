@@ -9,6 +9,7 @@ import {surfaces} from './surfaces';
 interface Props {
   title: string;
   subtitle?: string;
+  subtitleLineCount?: number;
   leading?: 'back' | 'close';
   /** Defaults to going back one screen. */
   onBack?: () => void;
@@ -18,6 +19,7 @@ interface Props {
 export function ScreenHeader({
   title,
   subtitle,
+  subtitleLineCount,
   leading = 'back',
   onBack,
   right,
@@ -31,7 +33,12 @@ export function ScreenHeader({
         label={t(`common.${leading}`)}
         onPress={onBack ?? navigation.goBack}
       />
-      <Heading title={title} subtitle={subtitle} numberOfLines={2} />
+      <Heading
+        title={title}
+        subtitle={subtitle}
+        numberOfLines={2}
+        subtitleLineCount={subtitleLineCount}
+      />
       {right}
     </Row>
   );

@@ -11,7 +11,7 @@ export const followUps: Translation<typeof english> = {
     'Cada mal resultado de una visita aparece aquí hasta que se cierre.',
   state: 'Estado',
   states: {open: 'Abierto', in_progress: 'En proceso', closed: 'Cerrado'},
-  notClosed: 'Pendientes',
+  notClosed: 'Sin cerrar',
   mine: 'Míos',
   overdue: 'Vencidos',
   pastDue: 'Venció',

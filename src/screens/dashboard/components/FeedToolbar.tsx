@@ -50,5 +50,5 @@ export function FeedToolbar({filters}: Props): ReactElement {
 
 const styles = StyleSheet.create({
   row: {marginVertical: -spacing.xs},
-  export: {marginLeft: 'auto'},
+  export: {flexGrow: 1},
 });

@@ -42,6 +42,7 @@ export function RunnerHeader({
       <ScreenHeader
         title={getFormTitle(draft.definition, language)}
         subtitle={joinLabels(siteName ?? customerName, draft.workOrder)}
+        subtitleLineCount={1}
         leading="close"
         onBack={onClose}
         right={<SaveStatus status={hasSaveFailed ? 'failed' : draft.purpose} />}

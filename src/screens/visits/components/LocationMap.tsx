@@ -13,6 +13,7 @@ import type {SiteRecord, VisitRecord} from '../../../types';
 
 const MIN_DISPLAYED_DISTANCE_M = 1;
 const MAP_HEIGHT = 104;
+const HALO_RADIUS = 28;
 /** Wider than any screen, so that the drawing is cropped and never stretched. */
 const MAP_WIDTH = 1440;
 const GRID_SPACING = 36;
@@ -63,7 +64,7 @@ export function LocationMap({visit, site}: Props): ReactElement {
             strokeOpacity={0.4}
           />
           <Circle
-            r={28}
+            r={HALO_RADIUS}
             fill={colors.accent}
             fillOpacity={0.14}
             stroke={colors.accentBorder}
@@ -98,6 +99,7 @@ export function LocationMap({visit, site}: Props): ReactElement {
 const styles = StyleSheet.create({
   map: {
     minHeight: MAP_HEIGHT,
+    gap: 2 * HALO_RADIUS,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radii.control,

@@ -1,6 +1,11 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {FieldFrame, Row, toggleValue} from '../../../../components/ui';
+import {
+  FieldFrame,
+  Row,
+  toggleValue,
+  useScaledWidth,
+} from '../../../../components/ui';
 import {getOptionLabel} from '../../../../forms/labels';
 import {matchesRule} from '../../../../forms/rules';
 import {useLanguage} from '../../../../i18n';
@@ -13,6 +18,9 @@ import type {InputProps} from './inputProps';
 
 /** More options than this open in a sheet with a search box. */
 const MAX_INLINE_OPTION_COUNT = 10;
+/** In points at the default text size: what two columns leave unused by text, and a wide letter. */
+const TWO_COLUMN_PADDING = 180;
+const CHARACTER_WIDTH = 9;
 
 const MODES = {
   choice: {
@@ -33,6 +41,15 @@ interface Props extends InputProps {
   field: ChoiceField;
 }
 
+/** Whether `label` fits half of the card in about two lines, without a broken word. */
+function fitsHalfWidth(label: string, scaledWidth: number): boolean {
+  const lineLength = (scaledWidth - TWO_COLUMN_PADDING) / 2 / CHARACTER_WIDTH;
+  return (
+    label.length <= 2 * lineLength &&
+    label.split(' ').every(word => word.length <= lineLength)
+  );
+}
+
 export function ChoiceInput({question, frame, field}: Props): ReactElement {
   const language = useLanguage();
   const {selectValue} = useQuestionActions();
@@ -42,6 +59,10 @@ export function ChoiceInput({question, frame, field}: Props): ReactElement {
     value: option.id,
     label: getOptionLabel(option, language),
   }));
+  const scaledWidth = useScaledWidth();
+  const hasTwoColumns = options.every(({label}) =>
+    fitsHalfWidth(label, scaledWidth),
+  );
 
   function toggleOption(optionId: string): void {
     if (field.type === 'choice') {
@@ -81,7 +102,7 @@ export function ChoiceInput({question, frame, field}: Props): ReactElement {
             }
             isSelected={selectedIds.includes(value)}
             onPress={() => toggleOption(value)}
-            style={styles.option}
+            style={hasTwoColumns ? styles.halfWidth : styles.fullWidth}
           />
         ))}
       </Row>
@@ -90,5 +111,6 @@ export function ChoiceInput({question, frame, field}: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  option: {minWidth: '48%'},
+  halfWidth: {flexBasis: '45%'},
+  fullWidth: {flexBasis: '100%'},
 });
