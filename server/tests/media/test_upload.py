@@ -56,6 +56,19 @@ def test_upload_before_its_operation_is_asked_to_retry(field_user):
     assert read_error(upload_media(field_user, uuid4(), JPEG)) == (409, "missingDependency")
 
 
+def test_photographer_uploads_when_a_caption_of_the_photo_arrived_first(
+    admin, field_user, submit_files
+):
+    photo = describe_photo(JPEG)
+    visit_id = submit_files()
+    edit_visit(admin, visit_id, build_change("photo", photo["id"], photo | {"caption": "Rail"}))
+    edit_visit(field_user, visit_id, build_change("photo", photo["id"], photo))
+
+    upload_media(field_user, photo["id"], JPEG)
+
+    assert admin.get(f"/media/{photo['id']}").content == JPEG
+
+
 def test_only_the_author_of_the_operation_uploads(admin, submit_files):
     photo = describe_photo(JPEG)
     submit_files(photos=[photo])

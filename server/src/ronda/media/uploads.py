@@ -3,7 +3,7 @@
 from typing import IO
 from uuid import UUID
 
-from sqlalchemy import Update, bindparam, func, select, update
+from sqlalchemy import Executable, Update, bindparam, exists, func, select, update
 from sqlalchemy.orm import Session
 
 from ronda.companies.change_counter import increment_change_counter
@@ -14,7 +14,7 @@ from ronda.media.models import MediaFile
 from ronda.media.service import build_original_key
 from ronda.media.storage import write_object
 from ronda.sync.context import MissingDependencyError
-from ronda.visits.models import Visit
+from ronda.visits.models import Visit, VisitRevision
 
 _SELECT_DECLARATION = select(
     MediaFile.company_id,
@@ -22,7 +22,8 @@ _SELECT_DECLARATION = select(
     MediaFile.kind,
     MediaFile.sha256,
     MediaFile.received_at,
-).where(MediaFile.id == bindparam("media_id"), MediaFile.user_id == bindparam("user_id"))
+).where(MediaFile.id == bindparam("media_id"))
+_SELECT_OWN_DECLARATION = _SELECT_DECLARATION.where(MediaFile.user_id == bindparam("user_id"))
 
 # Returns no row when a concurrent retry came first, which leaves the owner untouched.
 _RECEIVED_FILE = (
@@ -61,6 +62,18 @@ _RECEIVE_FOR_COMPANY = (
 )
 
 
+def _select_edited_declaration(media_id: UUID) -> Executable:
+    """After a restore, another user's caption can declare a photo before the edit that added it."""
+    return _SELECT_DECLARATION.where(
+        exists().where(
+            VisitRevision.company_id == MediaFile.company_id,
+            VisitRevision.visit_id == MediaFile.visit_id,
+            VisitRevision.edited_by == bindparam("user_id"),
+            VisitRevision.entries.contains([{"after": {"key": str(media_id)}}]),
+        )
+    )
+
+
 def receive_upload(
     session: Session, *, user_id: UUID, media_id: UUID, sha256: str, file: IO[bytes]
 ) -> str:
@@ -69,9 +82,11 @@ def receive_upload(
     Membership is not checked: the accepted operation that declared the file is the permission.
     """
     connection = session.connection()
-    declaration = connection.execute(
-        _SELECT_DECLARATION, {"media_id": media_id, "user_id": user_id}
-    ).one_or_none()
+    parameters = {"media_id": media_id, "user_id": user_id}
+    declaration = (
+        connection.execute(_SELECT_OWN_DECLARATION, parameters).one_or_none()
+        or connection.execute(_select_edited_declaration(media_id), parameters).one_or_none()
+    )
     if declaration is None:
         raise MissingDependencyError("media file", media_id)
 
