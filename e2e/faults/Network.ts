@@ -48,7 +48,7 @@ async function truncateResponse({forwardRequest}: Exchange) {
 
 /** A status of 200 is a captive portal. A 504 comes after the server did the work. */
 async function respondWithHtml({config, random, forwardRequest}: Exchange) {
-  const status = random.drawItem(PROXY_STATUSES);
+  const status = random.drawOption(PROXY_STATUSES);
   if (status === 504) {
     await Promise.allSettled([forwardRequest()]);
   }

@@ -15,8 +15,11 @@ export class Random {
     return this.drawFraction() < probability;
   }
 
-  drawItem<Item>(items: readonly [Item, ...Item[]]): Item;
-  drawItem<Item>(items: readonly Item[]): Item | undefined;
+  drawOption<Option>(options: readonly [Option, ...Option[]]): Option {
+    return this.drawItem(options)!;
+  }
+
+  /** Returns undefined when `items` is empty. */
   drawItem<Item>(items: readonly Item[]): Item | undefined {
     return items[this.drawInteger(items.length)];
   }

@@ -60,7 +60,7 @@ function drawActionMix(seed: number): Action[] {
     ...DEVICE_FAULTS,
   ].map(action => ({
     ...action,
-    weight: action.weight * random.drawItem(WEIGHT_FACTORS),
+    weight: action.weight * random.drawOption(WEIGHT_FACTORS),
   }));
 }
 

@@ -41,7 +41,7 @@ async function changeRole(context: ActionContext) {
   if (member) {
     await setMemberRole(phone.session, {
       membershipId: member.id,
-      role: random.drawItem(['field', 'field', 'manager', 'viewer'] as const),
+      role: random.drawOption(['field', 'field', 'manager', 'viewer'] as const),
       hasFieldRole: random.drawBoolean(),
     });
   }

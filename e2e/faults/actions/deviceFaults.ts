@@ -36,7 +36,7 @@ async function freeUpSpace({phone}: ActionContext) {
 }
 
 function changeClock({phone, random}: ActionContext) {
-  phone.clockOffsetMs = random.drawItem(CLOCK_OFFSETS_MS);
+  phone.clockOffsetMs = random.drawOption(CLOCK_OFFSETS_MS);
 }
 
 function expireToken({phone}: ActionContext) {

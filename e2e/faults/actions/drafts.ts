@@ -50,7 +50,7 @@ function changeItems(content: VisitContent, random: Random): VisitContent {
   return updateAnswer(
     isNew ? addInstance(content, ITEMS_STEP, instanceId) : content,
     buildAnswerKey('finish', instanceId),
-    {value: random.drawItem(RESULTS)},
+    {value: random.drawOption(RESULTS)},
   );
 }
 
@@ -71,7 +71,7 @@ export async function fillDraft(context: ActionContext, draftId: string) {
     );
   }
   await setValue('remarks', expectations.createMarker('answer'));
-  await setValue('guardrails', random.drawItem(RESULTS));
+  await setValue('guardrails', random.drawOption(RESULTS));
   if (random.drawBoolean(0.4)) {
     await changeContent(content => changeItems(content, random));
   }

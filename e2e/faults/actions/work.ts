@@ -125,7 +125,7 @@ async function addNote(context: ActionContext) {
 
 async function changeFollowUpState(context: ActionContext) {
   const followUp = await drawFollowUp(context);
-  const state = context.random.drawItem([
+  const state = context.random.drawOption([
     'open',
     'in_progress',
     'closed',
