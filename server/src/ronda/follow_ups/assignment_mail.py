@@ -80,8 +80,8 @@ def _build_section(
             if key in answers
             else MailItem(title=translate_text("removedAnswer", language))
         )
-        if due_dates[key] is not None:
-            due_date = format_long_date(due_dates[key], language)
-            item.lines.append(translate_text("dueDate", language, date=due_date))
+        if due_date := due_dates[key]:
+            date_text = format_long_date(due_date, language)
+            item.lines.append(translate_text("dueDate", language, date=date_text))
         items.append(item)
     return MailSection(heading=summary.format_title(language), items=items)

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from babel.dates import format_date, format_time
+from babel.dates import format_time
 from sqlalchemy.orm import Session
 
 from ronda.accounts.models import User
@@ -22,6 +22,7 @@ from ronda.forms.labels import get_form_title, get_label
 from ronda.forms.service import load_definition
 from ronda.mail.content import MailFact, MailItem
 from ronda.schemas import Language
+from ronda.texts import format_long_date, get_locale
 from ronda.visits.content import VisitContent
 from ronda.visits.mail_texts import translate_text
 from ronda.visits.models import Visit
@@ -49,7 +50,7 @@ class VisitSummary:
         return f"{form_title} · {format_answer(name, language)}"
 
     def list_facts(self, language: Language) -> list[MailFact]:
-        locale = f"{language}_US"
+        locale = get_locale(language)
         submitted_at = self.visit.submitted_at.astimezone(ZoneInfo(self.company.time_zone))
         parts_by_key: dict[str, list[str | None]] = {
             "form": [get_form_title(self.definition, language)],
@@ -58,7 +59,7 @@ class VisitSummary:
             "workOrder": [self.visit.work_order],
             "author": [self.author.display_name],
             "submittedAt": [
-                format_date(submitted_at, "long", locale=locale),
+                format_long_date(submitted_at, language),
                 format_time(submitted_at, "short", locale=locale),
             ],
         }
