@@ -1,7 +1,6 @@
-import {createEmptyContent} from '../../src/forms/content';
-
 // Arranges and reads customers and visits through the real API.
 import {randomUUID} from 'node:crypto';
+import {createEmptyContent} from '../../src/forms/content';
 import type {
   ChangePage,
   VisitContent,

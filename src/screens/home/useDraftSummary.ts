@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {VisitDraft} from '../../database/drafts/table';
 import {getFormTitle, joinLabels} from '../../forms/labels';
 import {getVisitName} from '../../forms/summary';
-import {useCurrentTime} from '../../hooks/useCurrentTime';
+import {useToday} from '../../hooks/useToday';
 import {useFormatters, useLanguage} from '../../i18n';
 import {useCurrentMembership, useMembership} from '../../session/hooks';
 import {useVisitSubject} from '../runner/hooks/useVisitSubject';
@@ -30,8 +30,7 @@ export function useDraftSummary(draft: VisitDraft): DraftSummary {
   const {steps, evaluation} = useMemo(() => getDraftProgress(draft), [draft]);
   const page = findStepPage(draft, steps);
   const stepNumber = page ? page.stepIndex + 1 : steps.length;
-  const isSavedToday =
-    toCalendarDate(useCurrentTime()) === toCalendarDate(draft.updatedAt);
+  const isSavedToday = useToday() === toCalendarDate(draft.updatedAt);
 
   return {
     title: getFormTitle(draft.definition, language),

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {formatNextStep} from '../../../components/customers/formatNextStep';
-import {NextStepDatePill} from '../../../components/customers/NextStepDatePill';
+import {DueDatePill} from '../../../components/dates/DueDatePill';
 import {Card, Row, Text} from '../../../components/ui';
 import type {CustomerRow} from '../../../database/customers/table';
 import {observeNextSteps} from '../../../database/nextSteps/queries';
@@ -35,7 +35,7 @@ export function NextStepCard({customer}: Props): ReactElement | null {
       <Row justify="space-between" isWrapping>
         <Text variant="card">{t('customers.nextStep.title')}</Text>
         {visit.nextStepDate ? (
-          <NextStepDatePill dueDate={visit.nextStepDate} />
+          <DueDatePill dueDate={visit.nextStepDate} />
         ) : null}
       </Row>
       <Text>{formatNextStep(item, language)}</Text>

@@ -1,7 +1,7 @@
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {NextStepDatePill} from '../../../components/customers/NextStepDatePill';
+import {DueDatePill} from '../../../components/dates/DueDatePill';
 import {FollowUpStatePill} from '../../../components/followUps/FollowUpStatePill';
 import {PhotoThumbnail} from '../../../components/photos/PhotoThumbnail';
 import {SyncStatePill} from '../../../components/sync/SyncStatePill';
@@ -94,7 +94,7 @@ export const FollowUpCard = memo(function FollowUpCardContent({
       <Row gap="xs" isWrapping>
         <FollowUpStatePill state={followUp.state} />
         {followUp.dueDate && !followUp.isClosed ? (
-          <NextStepDatePill dueDate={followUp.dueDate} />
+          <DueDatePill dueDate={followUp.dueDate} />
         ) : null}
         {assigneeName ? <Pill icon="user" label={assigneeName} /> : null}
         <SyncStatePill syncState={followUp.syncState} />

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {formatNextStep} from '../../../components/customers/formatNextStep';
-import {NextStepDatePill} from '../../../components/customers/NextStepDatePill';
+import {DueDatePill} from '../../../components/dates/DueDatePill';
 import {RowSection} from '../../../components/lists/RowSection';
 import {ListRow} from '../../../components/ui';
 import {observeNextSteps} from '../../../database/nextSteps/queries';
@@ -33,9 +33,7 @@ export function DueNextSteps(): ReactElement {
           title={customer?.record.name ?? getFormTitle(definition, language)}
           subtitle={formatNextStep({visit, definition}, language)}
           badge={
-            visit.nextStepDate && (
-              <NextStepDatePill dueDate={visit.nextStepDate} />
-            )
+            visit.nextStepDate && <DueDatePill dueDate={visit.nextStepDate} />
           }
           onPress={() =>
             customer

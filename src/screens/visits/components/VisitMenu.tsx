@@ -1,12 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  IconButton,
-  type MenuItem,
-  MenuSheet,
-  useDisclosure,
-} from '../../../components/ui';
+import {MenuButton, type MenuItem, useDisclosure} from '../../../components/ui';
 import {observeFollowUpCount} from '../../../database/followUps/queries';
 import {getFormTitle} from '../../../forms/labels';
 import {useLiveQuery} from '../../../hooks/useLiveQuery';
@@ -31,7 +26,6 @@ export function VisitMenu({view, actions, onAttach}: Props): ReactElement {
   const canSendReports = usePermission('sendReports', visit.companyId);
   const followUpScope = {companyId: visit.companyId, visitId: visit.id};
   const followUpCount = useLiveQuery(observeFollowUpCount, followUpScope);
-  const menu = useDisclosure();
   const voidSheet = useDisclosure();
 
   const candidates: (MenuItem | false)[] = [
@@ -75,19 +69,7 @@ export function VisitMenu({view, actions, onAttach}: Props): ReactElement {
 
   return (
     <>
-      {items.length > 0 && (
-        <IconButton
-          icon="ellipsisVertical"
-          label={t('common.moreOptions')}
-          onPress={menu.open}
-        />
-      )}
-      <MenuSheet
-        title={getFormTitle(definition, language)}
-        items={items}
-        isVisible={menu.isVisible}
-        onClose={menu.close}
-      />
+      <MenuButton title={getFormTitle(definition, language)} items={items} />
       <VoidSheet
         isVisible={voidSheet.isVisible}
         onClose={voidSheet.close}

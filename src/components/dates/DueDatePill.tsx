@@ -9,7 +9,7 @@ interface Props {
   dueDate: string;
 }
 
-export function NextStepDatePill({dueDate}: Props): ReactElement {
+export function DueDatePill({dueDate}: Props): ReactElement {
   const {t} = useTranslation();
   const {formatCalendarDate} = useFormatters();
   const today = useToday();
