@@ -13,10 +13,11 @@ export function isSameResult(left: unknown, right: unknown): boolean {
   if (left === right || !isContainer(left) || !isContainer(right)) {
     return left === right;
   }
-  const leftEntries = Object.entries(getStoredRow(left) ?? left);
+  const leftValues = getStoredRow(left) ?? left;
   const rightValues = getStoredRow(right) ?? right;
+  const keys = Object.keys(leftValues);
   return (
-    leftEntries.length === Object.keys(rightValues).length &&
-    leftEntries.every(([key, value]) => isSameResult(value, rightValues[key]))
+    keys.length === Object.keys(rightValues).length &&
+    keys.every(key => isSameResult(leftValues[key], rightValues[key]))
   );
 }

@@ -61,10 +61,13 @@ export function defineTable<Row extends BaseRow>(options: {
   indexes?: IndexColumn<keyof Row & string>[][];
 }): Table<Row> {
   const {name, indexes = []} = options;
-  const columns = Object.entries<ColumnType>(options.columns);
+  // Babel compiles the destructuring of a pair to an iterator, which is slow for every cell of every row.
+  const columns = Object.entries<ColumnType>(options.columns).map(
+    ([key, type]) => ({key, type}),
+  );
   const schema = tableSchema({
     name,
-    columns: columns.map(([key, type]) => ({
+    columns: columns.map(({key, type}) => ({
       name: key,
       ...COLUMN_SCHEMAS[type],
     })),
@@ -74,7 +77,7 @@ export function defineTable<Row extends BaseRow>(options: {
 
   function encodeRow(row: Row): RawRecord {
     const storedRow: StoredRow = {id: row.id};
-    for (const [key, type] of columns) {
+    for (const {key, type} of columns) {
       const value = row[key as keyof Row];
       storedRow[key] = type === 'json' ? JSON.stringify(value ?? null) : value;
     }
@@ -83,7 +86,7 @@ export function defineTable<Row extends BaseRow>(options: {
 
   function decodeRow(storedRow: StoredRow): Row {
     const row: StoredRow = {id: storedRow.id};
-    for (const [key, type] of columns) {
+    for (const {key, type} of columns) {
       const value = storedRow[key];
       if (type === 'json') {
         defineLazyProperty(row, key, String(value));
