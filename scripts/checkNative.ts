@@ -1,21 +1,18 @@
 // Runs the parts of a phone build that need no phone SDK.
 import assert from 'node:assert/strict';
-import {execFileSync} from 'node:child_process';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import {codegenConfig, dependencies, version} from '../package.json';
-
-const PROJECT_DIRECTORY = path.resolve(__dirname, '..');
-const PLATFORMS = ['ios', 'android'] as const;
-const RELEASE_API_URL = 'https://ronda.example';
-const MAX_OUTPUT_BYTES = 64 * 1024 ** 2;
-
-const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {
-  darwin: 'osx-bin/hermesc',
-  linux: 'linux64-bin/hermesc',
-  win32: 'win64-bin/hermesc.exe',
-};
+import {
+  buildRelease,
+  type PhonePlatform,
+  PLATFORMS,
+  PROJECT_DIRECTORY,
+  RELEASE_API_URL,
+  resolvePath,
+  runReactNative,
+} from './releaseBuild';
 
 /** Matched against each bundled module's path from the project directory. */
 const FORBIDDEN_MODULE_PATTERNS = [
@@ -24,23 +21,6 @@ const FORBIDDEN_MODULE_PATTERNS = [
   /^src\/.+\.test\.tsx?$/,
   /node_modules\/(@nozbe\/)?(better-sqlite3|lokijs|pdfjs-dist|react-dom|react-native-web)\//,
 ];
-
-type PhonePlatform = (typeof PLATFORMS)[number];
-
-function resolvePath(...segments: string[]): string {
-  return path.resolve(PROJECT_DIRECTORY, ...segments);
-}
-
-function runReactNative(args: string[], apiUrl = RELEASE_API_URL): string {
-  const cliPath = resolvePath('node_modules/react-native/cli.js');
-  return execFileSync(process.execPath, [cliPath, ...args], {
-    cwd: PROJECT_DIRECTORY,
-    encoding: 'utf8',
-    env: {...process.env, RONDA_API_URL: apiUrl},
-    maxBuffer: MAX_OUTPUT_BYTES,
-    stdio: 'pipe',
-  });
-}
 
 function checkAutolinking(): void {
   const linkedPackages = JSON.parse(runReactNative(['config'])).dependencies;
@@ -98,55 +78,25 @@ function checkIosVersion(): void {
   );
 }
 
-function buildReleaseBundle(
-  platform: PhonePlatform,
-  bundlePath: string,
-  apiUrl: string,
-): void {
-  runReactNative(
-    [
-      'bundle',
-      `--platform=${platform}`,
-      '--dev=false',
-      // Gradle and Xcode also leave minification to Hermes.
-      '--minify=false',
-      '--entry-file=index.js',
-      `--bundle-output=${bundlePath}`,
-      `--sourcemap-output=${bundlePath}.map`,
-    ],
-    apiUrl,
-  );
-}
-
 function checkHttpsRequirement(outputDirectory: string): void {
-  const bundlePath = path.join(outputDirectory, 'http.bundle');
   assert.throws(
-    () => buildReleaseBundle('ios', bundlePath, 'http://ronda.example'),
+    () => buildRelease('ios', outputDirectory, 'http://ronda.example'),
     /RONDA_API_URL must be an https/,
   );
   console.log('Server address: a release build refuses plain HTTP');
-}
-
-function compileBytecode(bundlePath: string): string {
-  const hermescPath = HERMESC_PATHS[process.platform];
-  assert(hermescPath, `hermesc has no build for ${process.platform}`);
-  const bytecodePath = `${bundlePath}.hbc`;
-  execFileSync(
-    resolvePath('node_modules/hermes-compiler/hermesc', hermescPath),
-    ['-emit-binary', '-O', '-w', '-out', bytecodePath, bundlePath],
-  );
-  return bytecodePath;
 }
 
 function checkReleaseBundle(
   platform: PhonePlatform,
   outputDirectory: string,
 ): void {
-  const bundlePath = path.join(outputDirectory, `${platform}.bundle`);
-  buildReleaseBundle(platform, bundlePath, RELEASE_API_URL);
+  const {bundlePath, sourceMapPath, bytecodeMegabytes} = buildRelease(
+    platform,
+    outputDirectory,
+  );
 
   const sourceMap: {sources: string[]} = JSON.parse(
-    fs.readFileSync(`${bundlePath}.map`, 'utf8'),
+    fs.readFileSync(sourceMapPath, 'utf8'),
   );
   const modulePaths = sourceMap.sources.map(source =>
     path
@@ -169,9 +119,8 @@ function checkReleaseBundle(
     `The ${platform} bundle does not hold RONDA_API_URL`,
   );
 
-  const sizeMegabytes = fs.statSync(compileBytecode(bundlePath)).size / 1e6;
   console.log(
-    `Release bundle for ${platform}: ${sizeMegabytes.toFixed(2)} MB of bytecode from ${modulePaths.length} modules, none from dev/`,
+    `Release bundle for ${platform}: ${bytecodeMegabytes.toFixed(2)} MB of bytecode from ${modulePaths.length} modules, none from dev/`,
   );
 }
 
