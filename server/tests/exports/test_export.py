@@ -7,6 +7,7 @@ from openpyxl.utils.escape import unescape
 
 from ronda.exports import handler, queries, sheets
 from ronda.forms.quantities import NANOMETERS_PER_UNIT
+from ronda.forms.template_catalog import load_template
 from ronda.jobs.execution import run_due_jobs
 from tests.support.clients import read_error
 from tests.support.jobs import (
@@ -85,6 +86,15 @@ def test_follow_ups_of_every_batch_are_listed(manager, field_user, form, monkeyp
     rows = read_columns(export_workbook(manager)["Follow-ups"], "Question", "Status", "Assigned to")
 
     assert rows == [["Guardrails", "Open", None], ["Guardrails", "Closed", "Max Okafor"]]
+
+
+def test_follow_up_of_a_vehicle_check_names_the_vehicle(admin, field_user):
+    form = publish_form(admin, definition=load_template("vehicleCheck").model_dump(mode="json"))
+    submit_visit(field_user, form, content=build_content({"unit": "Van 7", "tires": "fail"}))
+
+    rows = read_columns(export_workbook(admin)["Follow-ups"], "Item", "Question")
+
+    assert rows == [["Van 7", "Tires"]]
 
 
 def test_dates_and_numbers_are_typed_with_units_in_the_heading(admin, field_user):

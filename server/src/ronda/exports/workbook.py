@@ -160,6 +160,8 @@ class ExportWriter:
             for section in step.sections
             if section.instance
         }
+        name_answer = evaluation.find_role_answer("instanceTitle")
+        visit_name = format_answer(name_answer, self._language) if name_answer else None
         rows: dict[str, Sequence[object]] = {}
         for follow_up in follow_ups:
             key = build_answer_key(follow_up.field_id, follow_up.instance_id)
@@ -167,7 +169,7 @@ class ExportWriter:
             section = sections.get(follow_up.instance_id) if follow_up.instance_id else None
             rows[key] = (
                 version.title,
-                format_instance_title(section, self._language) if section else None,
+                format_instance_title(section, self._language) if section else visit_name,
                 _join_text_answers(section) if section else None,
                 version.labels.get(follow_up.field_id),
                 format_answer(answer, self._language) if answer else None,
