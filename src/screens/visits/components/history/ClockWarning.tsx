@@ -1,6 +1,6 @@
 import {formatDistanceStrict} from 'date-fns/formatDistanceStrict';
-import {secondsToMilliseconds} from 'date-fns/secondsToMilliseconds';
 import {es} from 'date-fns/locale/es';
+import {secondsToMilliseconds} from 'date-fns/secondsToMilliseconds';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useLanguage} from '../../../../i18n';
