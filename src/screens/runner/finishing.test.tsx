@@ -212,6 +212,20 @@ describe('the location', () => {
     });
   });
 
+  it('is not taken when a draft is reopened the next day', async () => {
+    const phone = await createSessionWithForm({definition});
+    const draftId = await phone.startVisit({
+      stepId: 'Cleanup',
+      startedAt: Date.now() - 24 * 60 * 60 * 1000,
+    });
+
+    await openDraft(phone, draftId);
+    await pressAction('Review');
+
+    expect(screen.getByText('No location')).toBeVisible();
+    expect(phone.services.location.getFreshFix).not.toHaveBeenCalled();
+  });
+
   it('is left empty when permission is denied', async () => {
     const denial = {status: 'denied', fix: null} as const;
     const phone = await renderReview({Footing: 'pass'}, [

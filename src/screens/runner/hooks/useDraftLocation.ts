@@ -1,7 +1,11 @@
 import {useCallback, useEffect, useRef, useState} from 'react';
 import type {VisitDraft} from '../../../database/drafts/table';
 import {type LocationResult, useServices} from '../../../services';
+import {useSession} from '../../../session/hooks';
 import {useRunnerActions} from '../RunnerContext';
+
+/** A draft reopened later than this has probably left the site, so its pin would be wrong. */
+const MAX_LOCATION_DELAY_MS = 4 * 60 * 60 * 1000;
 
 export interface DraftLocation {
   status: LocationResult['status'] | 'searching';
@@ -18,13 +22,19 @@ export function useDraftLocation(
   isReviewing: boolean,
 ): DraftLocation {
   const {location} = useServices();
+  const {clock} = useSession();
   const {saveChange} = useRunnerActions();
   const [status, setStatus] = useState<DraftLocation['status']>('searching');
   const pendingRequest = useRef<Promise<void> | null>(null);
   const needsLocation = draft.purpose === 'visit' && draft.lat === null;
+  const locationDeadline = draft.startedAt + MAX_LOCATION_DELAY_MS;
 
   const requestLocation = useCallback(async () => {
     if (!needsLocation) {
+      return;
+    }
+    if (clock.now() > locationDeadline) {
+      setStatus('unavailable');
       return;
     }
     pendingRequest.current ??= location.getFreshFix().then(result => {
@@ -37,7 +47,7 @@ export function useDraftLocation(
       }
     });
     await pendingRequest.current;
-  }, [needsLocation, location, saveChange]);
+  }, [needsLocation, locationDeadline, clock, location, saveChange]);
 
   useEffect(() => {
     void requestLocation();
