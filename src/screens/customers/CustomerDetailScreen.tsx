@@ -10,7 +10,7 @@ import {usePermission} from '../../session/hooks';
 import {useStartVisit} from '../startVisit/useStartVisit';
 import {ContactCard} from './components/ContactCard';
 import {CustomerActions} from './components/CustomerActions';
-import {NextStepCard} from './components/NextStepCard';
+import {NextStepCard} from '../../components/customers/NextStepCard';
 import {SiteSection} from './components/SiteSection';
 
 export function CustomerDetailScreen({
@@ -54,7 +54,7 @@ export function CustomerDetailScreen({
         header={
           <>
             <ContactCard customer={customer} />
-            <NextStepCard customer={customer} />
+            <NextStepCard {...filter} />
             <SiteSection customerId={customer.id} canEdit={canEdit} />
             <SectionHeader
               title={t(

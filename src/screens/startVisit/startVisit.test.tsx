@@ -300,3 +300,22 @@ it('clears the site of a draft whose customer is changed', async () => {
     siteId: null,
   });
 });
+
+it("shows the customer's previous next step on a form that asks for one", async () => {
+  const definition = buildDefinition({customerRequirement: 'customer'});
+  const nextStepField = definition.steps[0]!.fields[1]!;
+  nextStepField.semanticRole = 'nextStep';
+  const testSession = await createSessionWithForm({
+    definition,
+    records: {customers: [customer]},
+  });
+  await testSession.submitVisit({
+    customerId: customer.id,
+    content: buildContent({[nextStepField.id]: 'Bring tile samples'}),
+  });
+  await pressFormTile(testSession);
+
+  await chooseCustomer();
+
+  expect(await screen.findByText('Bring tile samples')).toBeVisible();
+});

@@ -2,6 +2,7 @@ import {yupResolver} from '@hookform/resolvers/yup';
 import type {ReactElement} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {NextStepCard} from '../../../components/customers/NextStepCard';
 import {
   Button,
   IconTile,
@@ -14,6 +15,7 @@ import {
   type LastVisitCopy,
   observeLastVisitCopy,
 } from '../../../database/visits/suggestions';
+import {listFields} from '../../../forms/fields';
 import {getFormTitle} from '../../../forms/labels';
 import {useRetainedLiveQuery} from '../../../hooks/useLiveQuery';
 import {useLanguage} from '../../../i18n';
@@ -43,6 +45,9 @@ export function VisitSetup({request, publishedForm}: Props): ReactElement {
   const companyName = useMembership(companyId)?.companyName;
   const startVisit = useStartVisit('replace');
   const hasSubject = definition.customerRequirement !== 'none';
+  const asksForNextStep = listFields(definition).some(
+    field => field.semanticRole === 'nextStep',
+  );
   const requirements = getSubjectRequirements(definition);
   const form = useForm<SubjectValues>({
     resolver: yupResolver(buildSubjectSchema(requirements)),
@@ -113,6 +118,9 @@ export function VisitSetup({request, publishedForm}: Props): ReactElement {
             requirements={requirements}
             isOnSite
           />
+        )}
+        {asksForNextStep && customerId !== null && (
+          <NextStepCard companyId={companyId} customerId={customerId} />
         )}
         {siteId !== null && (
           <SiteFollowUpsRow companyId={companyId} siteId={siteId} />

@@ -1,28 +1,27 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {formatNextStep} from '../../../components/customers/formatNextStep';
-import {DueDatePill} from '../../../components/dates/DueDatePill';
-import {Card, Row, Text} from '../../../components/ui';
-import type {CustomerRow} from '../../../database/customers/table';
-import {observeNextSteps} from '../../../database/nextSteps/queries';
-import {getFormTitle} from '../../../forms/labels';
-import {useLiveQuery} from '../../../hooks/useLiveQuery';
-import {useLanguage} from '../../../i18n';
+import {formatNextStep} from './formatNextStep';
+import {DueDatePill} from '../dates/DueDatePill';
+import {Card, Row, Text} from '../ui';
+import {observeNextSteps} from '../../database/nextSteps/queries';
+import {getFormTitle} from '../../forms/labels';
+import {useLiveQuery} from '../../hooks/useLiveQuery';
+import {useLanguage} from '../../i18n';
 
 interface Props {
-  customer: CustomerRow;
+  companyId: string;
+  customerId: string;
 }
 
-export function NextStepCard({customer}: Props): ReactElement | null {
+export function NextStepCard({
+  companyId,
+  customerId,
+}: Props): ReactElement | null {
   const {t} = useTranslation();
   const language = useLanguage();
   const navigation = useNavigation();
-  const [item] =
-    useLiveQuery(observeNextSteps, {
-      companyId: customer.companyId,
-      customerId: customer.id,
-    }) ?? [];
+  const [item] = useLiveQuery(observeNextSteps, {companyId, customerId}) ?? [];
   if (!item) {
     return null;
   }
