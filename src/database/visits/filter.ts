@@ -37,19 +37,26 @@ async function buildTermClause(
   database: LocalDatabase,
   companyId: string,
   term: string,
-  scope: SearchScope,
-): Promise<Q.Where> {
+  scopes: SearchScope[],
+): Promise<{clause: Q.Where; nameCount: number}> {
   const containsTerm = Q.where('searchText', Q.includes(term));
-  if (scope === 'workOrder') {
-    return containsTerm;
+  const alternatives: Q.Where[] = [];
+  let nameCount = 0;
+  for (const scope of scopes) {
+    if (scope === 'workOrder') {
+      alternatives.push(containsTerm);
+    } else {
+      const {table, column} = REFERENCES[scope];
+      const ids = await database.fetchIds(
+        table,
+        Q.where('companyId', companyId),
+        containsTerm,
+      );
+      alternatives.push(Q.where(column, Q.oneOf(ids)));
+      nameCount += ids.length;
+    }
   }
-  const {table, column} = REFERENCES[scope];
-  const ids = await database.fetchIds(
-    table,
-    Q.where('companyId', companyId),
-    containsTerm,
-  );
-  return Q.where(column, Q.oneOf(ids));
+  return {clause: Q.or(alternatives), nameCount};
 }
 
 /** Matches the filter's customer and site, and those that were merged into them. */
@@ -91,11 +98,12 @@ export async function buildVisitClauses(
     );
   }
   const scopes = search?.scopes?.length ? search.scopes : ALL_SCOPES;
-  for (const term of splitSearchTerms(search?.text ?? '')) {
-    const alternatives = await Promise.all(
-      scopes.map(scope => buildTermClause(database, companyId, term, scope)),
-    );
-    clauses.push(Q.or(alternatives));
-  }
-  return clauses;
+  const terms = await Promise.all(
+    splitSearchTerms(search?.text ?? '').map(term =>
+      buildTermClause(database, companyId, term, scopes),
+    ),
+  );
+  // SQLite tests clauses in order, so the rarest word rejects most rows before a long id list is read.
+  terms.sort((left, right) => left.nameCount - right.nameCount);
+  return [...clauses, ...terms.map(({clause}) => clause)];
 }
