@@ -1,0 +1,44 @@
+import {randomUUID} from 'node:crypto';
+import {applyOperation, createFieldUser, createUser} from '../support/accounts';
+import {createLongNamedCompany} from './support/sampleData';
+import {test} from './support/test';
+
+const INVITED_EMAIL = 'dana.kim.accounting@example.com';
+
+test('the members and settings of a company', async ({startWalk, language}) => {
+  const company = await createLongNamedCompany(language);
+  const member = await createFieldUser(company);
+  const applicant = await createUser('Luis Fernando Hernández');
+  await applicant.client.requestToJoin({joinCode: company.joinCode});
+  await applyOperation(company.admin, company, 'member.invite', {
+    membershipId: randomUUID(),
+    email: INVITED_EMAIL,
+    role: 'manager',
+  });
+  const walk = await startWalk(company.admin);
+  const {common, companySettings, members} = walk.texts;
+
+  await walk.phone.openTab(common.tabs.More);
+  await walk.openScreen(members.title, 'list', INVITED_EMAIL);
+  await walk.visitScreen(applicant.displayName, 'request');
+  await walk.visitScreen(INVITED_EMAIL, 'invitation');
+  await walk.visitScreen(members.invite.title, 'invite');
+  await walk.openScreen(member.displayName, 'member');
+  await walk.visitOverlay(members.removal.active.action, 'remove-member');
+  await walk.goBack();
+  await walk.goBack();
+
+  await walk.openScreen(companySettings.title, 'company-settings');
+  await walk.visitOverlay(
+    `${companySettings.timeZone}: {{value}}`,
+    'time-zone',
+  );
+  await walk.visitOverlay(members.joinCode.replace, 'replace-code');
+  await walk.inspectScreen('company-settings-end');
+  await walk.phone.updateDevice({photoLibraryPermission: 'denied'});
+  await walk.openScreen(
+    companySettings.logo.add,
+    'logo-denied',
+    companySettings.logo.denied,
+  );
+});
