@@ -1,13 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {formatNextStep} from './formatNextStep';
-import {DueDatePill} from '../dates/DueDatePill';
-import {Card, Row, Text} from '../ui';
 import {observeNextSteps} from '../../database/nextSteps/queries';
 import {getFormTitle} from '../../forms/labels';
 import {useLiveQuery} from '../../hooks/useLiveQuery';
 import {useLanguage} from '../../i18n';
+import {DueDatePill} from '../dates/DueDatePill';
+import {Card, Row, Text} from '../ui';
+import {formatNextStep} from './formatNextStep';
 
 interface Props {
   companyId: string;
