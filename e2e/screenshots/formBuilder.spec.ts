@@ -97,8 +97,5 @@ test('the next version of a published form', async ({startWalk, language}) => {
     templateKey: 'measure',
     definition: {...measureForm.definition, titleEn: 'Floor measure'},
   });
-  await walk.inspectScreen(
-    'editor-conflict',
-    formBuilder.conflict.combineFirst,
-  );
+  await walk.inspectScreen('editor-conflict', formBuilder.conflict.combine);
 });
