@@ -9,7 +9,7 @@ export const colors = {
   text: '#171C24',
   textSecondary: '#566070',
   textOnAccent: '#FFFFFF',
-  textOnAccentSecondary: '#F0F7FF',
+  textOnAccentSecondary: '#F7FBFF',
   page: '#F0F3F7',
   surface: '#FFFFFF',
   card: 'rgba(255, 255, 255, 0.84)',

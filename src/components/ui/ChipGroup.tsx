@@ -1,7 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../theme';
-import {Row} from './Row';
 
 interface Props {
   role: 'tablist' | 'radiogroup' | 'group';
@@ -12,13 +11,18 @@ interface Props {
 /** Chips that wrap onto further lines. */
 export function ChipGroup({role, label, children}: Props): ReactElement {
   return (
-    <Row role={role} aria-label={label} isWrapping style={styles.group}>
+    <View role={role} aria-label={label} style={styles.group}>
       {children}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   // The chips' touch areas keep the lines apart, and extend into the gaps around them.
-  group: {rowGap: 0, marginVertical: -spacing.xs},
+  group: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    marginVertical: -spacing.xs,
+  },
 });

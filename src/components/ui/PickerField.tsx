@@ -55,7 +55,7 @@ export function PickerField({
             style={styles.text}>
             {text || (placeholder ?? t('common.choose'))}
           </Text>
-          <Icon name="chevronDown" />
+          {!(text && onClear) && <Icon name="chevronDown" />}
         </Touchable>
         {text && onClear ? (
           <IconButton

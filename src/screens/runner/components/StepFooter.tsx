@@ -1,11 +1,14 @@
 import type {ComponentProps, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, IconButton, Row} from '../../../components/ui';
+import {Button, IconButton, Row, useScaledWidth} from '../../../components/ui';
 import {useServices} from '../../../services';
 import {colors} from '../../../theme';
 import type {FormStep} from '../../../types';
 import type {PageNavigation} from '../hooks/usePageNavigation';
 import type {StepPage} from '../page';
+
+/** Below this scaled width, two worded buttons do not fit beside Back. */
+const MIN_WIDTH_FOR_ADD_LABEL = 290;
 
 interface Props {
   page: StepPage;
@@ -19,6 +22,11 @@ export function StepFooter({page, pages, onAddItem}: Props): ReactElement {
   const {step, sections, missingInstanceCount} = page.stepStatus;
   const {openPreviousPage} = pages;
   const showsAddButton = Boolean(step.repeat) && sections.length > 0;
+  const hasRoomForAddLabel = useScaledWidth() >= MIN_WIDTH_FOR_ADD_LABEL;
+  const addAction = {
+    label: t('runner.repeat.addAnother'),
+    onPress: () => onAddItem(step),
+  };
 
   function getNextButtonProps(): ComponentProps<typeof Button> {
     const pageAnswers = page.section?.blockingAnswers ?? [];
@@ -77,14 +85,19 @@ export function StepFooter({page, pages, onAddItem}: Props): ReactElement {
             onPress={openPreviousPage}
           />
         ))}
-      {showsAddButton && (
-        <Button
-          isFlexible
-          variant="secondary"
-          label={t('runner.repeat.addAnother')}
-          onPress={() => onAddItem(step)}
-        />
-      )}
+      {showsAddButton &&
+        (hasRoomForAddLabel ? (
+          <Button isFlexible variant="secondary" {...addAction} />
+        ) : (
+          <Row>
+            <IconButton
+              variant="plain"
+              icon="plus"
+              color={colors.accentText}
+              {...addAction}
+            />
+          </Row>
+        ))}
       <Button isFlexible {...getNextButtonProps()} />
     </>
   );

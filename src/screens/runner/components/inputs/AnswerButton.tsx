@@ -9,6 +9,9 @@ import {
 } from '../../../../components/ui';
 import {colors, sizes, spacing, tones} from '../../../../theme';
 
+/** A generous estimate for one letter of a label, in points at the default text size. */
+export const CHARACTER_WIDTH = 9;
+
 interface Props {
   label: string;
   role: 'radio' | 'checkbox';

@@ -5,11 +5,12 @@ import {FieldFrame, type IconName, Row} from '../../../../components/ui';
 import {colors, spacing, tones} from '../../../../theme';
 import type {BinaryField} from '../../../../types';
 import {useQuestionActions} from '../../hooks/useQuestionActions';
-import {AnswerButton} from './AnswerButton';
+import {AnswerButton, CHARACTER_WIDTH} from './AnswerButton';
 import type {InputProps} from './inputProps';
 
-/** Fits an icon and the longest word of an answer at the default text size. */
+/** Keeps short answers equally wide. */
 const MIN_OPTION_WIDTH = 92;
+const ICON_AND_PADDING_WIDTH = 32;
 
 interface BinaryOption {
   value: 'pass' | 'fail' | 'yes' | 'no' | 'na';
@@ -42,6 +43,12 @@ export function BinaryInput({question, frame, field}: Props): ReactElement {
     field.allowNotApplicable || question.value === NOT_APPLICABLE.value
       ? [...OPTIONS[field.type], NOT_APPLICABLE]
       : OPTIONS[field.type];
+
+  function estimateWidth(label: string): number {
+    const textWidth = label.length * CHARACTER_WIDTH * fontScale;
+    return Math.max(MIN_OPTION_WIDTH, textWidth + ICON_AND_PADDING_WIDTH);
+  }
+
   return (
     <FieldFrame {...frame}>
       <Row
@@ -64,7 +71,7 @@ export function BinaryInput({question, frame, field}: Props): ReactElement {
               styles.option,
               value === NOT_APPLICABLE.value
                 ? styles.notApplicable
-                : {flexBasis: MIN_OPTION_WIDTH * fontScale},
+                : {flexBasis: estimateWidth(t(`runner.question.${value}`))},
             ]}
           />
         ))}

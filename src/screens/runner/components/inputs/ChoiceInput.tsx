@@ -12,15 +12,14 @@ import {useLanguage} from '../../../../i18n';
 import {colors} from '../../../../theme';
 import type {ChoiceField} from '../../../../types';
 import {useQuestionActions} from '../../hooks/useQuestionActions';
-import {AnswerButton} from './AnswerButton';
+import {AnswerButton, CHARACTER_WIDTH} from './AnswerButton';
 import {ChoicePicker} from './ChoicePicker';
 import type {InputProps} from './inputProps';
 
 /** More options than this open in a sheet with a search box. */
 const MAX_INLINE_OPTION_COUNT = 10;
-/** In points at the default text size: what two columns leave unused by text, and a wide letter. */
+/** The part of the window's width that two columns spend on margins and icons. */
 const TWO_COLUMN_PADDING = 180;
-const CHARACTER_WIDTH = 9;
 
 const MODES = {
   choice: {
