@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {NextStepCard} from '../../components/customers/NextStepCard';
 import {MissingRecordScreen} from '../../components/lists/MissingRecordScreen';
 import {Button, Screen, ScreenHeader, SectionHeader} from '../../components/ui';
 import {VisitList} from '../../components/visits/VisitList';
@@ -10,7 +11,6 @@ import {usePermission} from '../../session/hooks';
 import {useStartVisit} from '../startVisit/useStartVisit';
 import {ContactCard} from './components/ContactCard';
 import {CustomerActions} from './components/CustomerActions';
-import {NextStepCard} from '../../components/customers/NextStepCard';
 import {SiteSection} from './components/SiteSection';
 
 export function CustomerDetailScreen({
