@@ -1,4 +1,5 @@
 from itertools import permutations
+from uuid import uuid4
 
 import pytest
 from typer.testing import CliRunner
@@ -134,3 +135,13 @@ def test_follow_up_stays_closed_when_its_bad_result_is_resent_last(manager, fiel
 
     [follow_up] = pull_records(manager, "followUps").values()
     assert follow_up["state"] == "closed"
+
+
+def test_new_operation_waits_for_a_follow_up_that_the_restore_lost(manager, field_user, form):
+    visit_id = submit_visit(field_user, form)
+    close = build_follow_up_edit(visit_id, {"state": "closed"}, answer_key=f"finish:{uuid4()}")
+    start_new_epoch()
+
+    result = manager.push_operation("followUp.edit", close)
+
+    assert read_failure(result) == ("retry", "missingDependency")

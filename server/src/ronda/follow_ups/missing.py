@@ -14,6 +14,7 @@ from ronda.follow_ups.thread import record_event
 from ronda.forms.answer_keys import build_answer_key
 from ronda.forms.service import load_definition
 from ronda.sync.context import MissingDependencyError, OperationContext
+from ronda.sync.epoch import is_in_replay_period
 from ronda.visits.models import Visit
 
 _INSTANCE_TARGET_PREFIX = "instance/"
@@ -29,7 +30,8 @@ def open_missing_follow_up(
     for field_id, instance_id in _list_possible_sources(context, visit):
         if uuid5(visit.id, build_answer_key(field_id, instance_id)) == payload.follow_up_id:
             return _insert_follow_up(context, payload, field_id, instance_id)
-    if context.is_resent:
+    # Another phone may still resend the edit that added its item.
+    if is_in_replay_period(context.session, received_at=context.received_at):
         raise MissingDependencyError("follow-up", payload.follow_up_id)
     raise NotFoundError("follow-up", payload.follow_up_id)
 
