@@ -315,7 +315,11 @@ it("shows the customer's previous next step on a form that asks for one", async 
   });
   await pressFormTile(testSession);
 
-  await chooseCustomer();
+  await pressButton('Customer');
+  const [customerRow] = await screen.findAllByRole('button', {
+    name: /Oak Homes/,
+  });
+  await fireEvent.press(customerRow!);
 
   expect(await screen.findByText('Bring tile samples')).toBeVisible();
 });
