@@ -23,7 +23,8 @@ module.exports = {
   resolver: '<rootDir>/src/testing/jestResolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/src/testing/jestSetup.js'],
-  testTimeout: 60_000,
+  // With an empty cache, the first test that renders a screen also transforms React Native.
+  testTimeout: 300_000,
   transform: {'\\.mjs$': 'babel-jest'},
   transformIgnorePatterns: [`node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
 };
