@@ -1,7 +1,4 @@
-import {configure, fireEvent, screen} from '@testing-library/react-native';
-
-// Screens read a real database, which can exceed the 1 s default on a busy machine.
-configure({asyncUtilTimeout: 60_000});
+import {fireEvent, screen} from '@testing-library/react-native';
 
 export async function pressRole(role: string, name: string | RegExp) {
   await fireEvent.press(await screen.findByRole(role, {name}));

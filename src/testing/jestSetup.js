@@ -1,5 +1,6 @@
 import logger from '@nozbe/watermelondb/utils/common/logger';
 import '@shopify/flash-list/jestSetup';
+import {configure} from '@testing-library/react-native';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),
@@ -13,3 +14,5 @@ jest.mock(
 );
 
 logger.silence();
+// Tests wait on a real database, which can exceed the 1 s default on a busy machine.
+configure({asyncUtilTimeout: 60_000});
