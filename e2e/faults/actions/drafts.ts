@@ -18,6 +18,7 @@ import type {VisitContent} from '../../../src/types';
 import {ITEMS_STEP} from '../company';
 import type {Random} from '../Random';
 import type {ActionContext} from './context';
+import {trackVisitEdit} from './corrections';
 
 const RESULTS = ['pass', 'fail'] as const;
 
@@ -78,10 +79,9 @@ export async function fillDraft(context: ActionContext, draftId: string) {
 }
 
 /** Presses Submit or Save changes. */
-export async function finishDraft(
-  {expectations, phone: {session}}: ActionContext,
-  draftId: string,
-) {
+export async function finishDraft(context: ActionContext, draftId: string) {
+  const {expectations} = context;
+  const {session} = context.phone;
   await session.media.flushCaptures(draftId);
   const draft = (await session.drafts.findDraft(draftId))!;
   if (!draft.editBase) {
@@ -95,14 +95,16 @@ export async function finishDraft(
   );
   const visit = await session.database.findRow(visitsTable, draft.visitId);
   if (change && (!visit || visit.syncState === 'failed')) {
-    // The correction of a refused edit replaces it, so the earlier value is never sent.
+    // A kill can follow the correction's commit, so the replaced value is released before it.
     const {remarks} = draft.editBase.content.answers;
     expectations.savedMarkers.delete(String(remarks?.value));
   }
-  await saveEditDraft(session, draftId);
-  if (change) {
-    expectations.savedMarkers.add(String(change.value));
-  }
+  await trackVisitEdit(context, draft.visitId, async () => {
+    await saveEditDraft(session, draftId);
+    if (change) {
+      expectations.savedMarkers.add(String(change.value));
+    }
+  });
 }
 
 export async function finishOpenDrafts(context: ActionContext) {

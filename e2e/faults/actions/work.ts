@@ -18,6 +18,7 @@ import {editVisit} from '../../../src/database/visits/writes';
 import type {FileRef} from '../../../src/services';
 import {drawCustomer, drawFollowUp, drawMember, drawVisit} from './context';
 import type {Action, ActionContext} from './context';
+import {trackVisitEdit} from './corrections';
 import {fillDraft, finishDraft, finishOpenDrafts, takePhoto} from './drafts';
 
 async function chooseCustomerAndSite(context: ActionContext) {
@@ -81,9 +82,11 @@ async function attachPdf(context: ActionContext) {
     );
     const file = await phone.session.media.importPdf(pickedFile, null);
     const value = {...file, fileName, fieldId: null, instanceId: null};
-    await editVisit(phone.session, visit.id, [
-      {kind: 'attachment', key: file.id, value},
-    ]);
+    await trackVisitEdit(context, visit.id, () =>
+      editVisit(phone.session, visit.id, [
+        {kind: 'attachment', key: file.id, value},
+      ]),
+    );
   });
 }
 
@@ -91,9 +94,11 @@ async function toggleVoid(context: ActionContext) {
   const visit = await drawVisit(context);
   if (visit) {
     const value = visit.isVoid ? null : 'Duplicate';
-    await editVisit(context.phone.session, visit.id, [
-      {kind: 'header', key: 'voidReason', value},
-    ]);
+    await trackVisitEdit(context, visit.id, () =>
+      editVisit(context.phone.session, visit.id, [
+        {kind: 'header', key: 'voidReason', value},
+      ]),
+    );
   }
 }
 
