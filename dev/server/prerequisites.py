@@ -12,7 +12,7 @@ import os
 
 def check_packages() -> None:
     if importlib.util.find_spec("ronda") is None:
-        raise SystemExit("The server's packages are missing. Run: poetry -C server install")
+        raise SystemExit("The server's packages are missing. Run: (cd server && poetry install)")
 
 
 def check_pango() -> None:

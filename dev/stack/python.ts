@@ -22,7 +22,7 @@ export function getPythonExecutable(): string {
     }
     if (result.status !== 0) {
       throw new Error(
-        "The server's packages are missing. Run: poetry -C server install",
+        "The server's packages are missing. Run: (cd server && poetry install)",
       );
     }
     cachedExecutable = path.resolve(

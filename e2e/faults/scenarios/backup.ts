@@ -18,13 +18,13 @@ export async function runDocumentedCommands(
   if (!script) {
     throw new Error(`docs/backup.md has no commands under "${heading}".`);
   }
-  const commandDirectory = path.dirname(getPythonExecutable());
-  await runProgram('bash', ['-euc', script], {
+  const commandDefinition = 'ronda() { "$PYTHON" -m ronda "$@"; }';
+  await runProgram('bash', ['-euc', `${commandDefinition}\n${script}`], {
     env: {
       ...process.env,
       ...deployment.firstInstance.environment,
       BACKUP_DIRECTORY: path.join(deployment.dataDirectory, 'backup'),
-      PATH: [commandDirectory, process.env.PATH].join(path.delimiter),
+      PYTHON: getPythonExecutable(),
     },
   });
 }
