@@ -24,7 +24,7 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/src/testing/jestSetup.js'],
   // With an empty cache, the first test that renders a screen also transforms React Native.
-  testTimeout: 300_000,
+  testTimeout: 600_000,
   transform: {'\\.mjs$': 'babel-jest'},
   transformIgnorePatterns: [`node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
 };
