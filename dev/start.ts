@@ -13,8 +13,15 @@ import testLogins from './testLogins.json';
 /** The interface of the two servers that a phone needs: the API and Metro. */
 const PHONE_HOST = process.env.RONDA_DEV_HOST ?? LOOPBACK_HOST;
 
+/** The server's info records and Metro's progress bars, which would bury the addresses. */
+const ROUTINE_OUTPUT = /"level": "info"|[▓░]/;
+
 const processes = new ProcessGroup({
-  onOutputLine: console.log,
+  onOutputLine: line => {
+    if (!ROUTINE_OUTPUT.test(line)) {
+      console.log(line);
+    }
+  },
   onUnexpectedExit: name => void stopStack(`The ${name} process exited.`),
 });
 
@@ -97,8 +104,7 @@ async function startPreview(port: number, apiUrl: string): Promise<string> {
     environment: {RONDA_API_URL: apiUrl},
   });
   const url = `http://${LOOPBACK_HOST}:${port}`;
-  // Builds the bundle now, so that the first page load does not wait for it.
-  await waitForUrl(`${url}/appEntry.js`);
+  await waitForUrl(url);
   return url;
 }
 
@@ -107,6 +113,9 @@ function printSummary(urlsByName: Record<string, string>): void {
   for (const [name, url] of Object.entries(urlsByName)) {
     console.log(`  ${name.padEnd(9)}${url}`);
   }
+  console.log(
+    '\nThe preview is built on its first load, which takes a few minutes once.',
+  );
   console.log('\nTest logins:\n');
   for (const {email, password, description} of testLogins) {
     console.log(`  ${email.padEnd(24)}${password}  ${description}`);
