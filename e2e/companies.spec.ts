@@ -44,10 +44,11 @@ test('an invited user proves the mailbox and joins', async ({openPhone}) => {
   });
   const phone = await openPhone(user);
 
-  await phone.pressButton('Accept');
+  await phone.pressButton('Confirm email');
   await phone
     .getField('6-digit code')
     .fill(await waitForMailedCode(user.email));
+  await phone.pressButton('Accept');
 
   await expect(getCompanySwitcher(phone)).toHaveAccessibleName(
     /^Sample Builders, Manager/,

@@ -8,6 +8,7 @@ import {
   createUser,
   PASSWORD,
 } from '../support/accounts';
+import {waitForMailedCode} from '../support/mailbox';
 import {createLongNamedCompany, LONG_NAMES} from './support/sampleData';
 import {test} from './support/test';
 
@@ -62,13 +63,17 @@ test('the screens of a person without a company', async ({
   });
   await user.client.requestToJoin({joinCode: (await createCompany()).joinCode});
   await walk.phone.restartApp();
-  await walk.inspectScreen('welcome-invited', companies.request.waiting);
-  await walk.visitOverlay(companies.invitation.decline, 'decline-invitation');
+  await walk.inspectScreen('welcome-unverified', companies.request.waiting);
   await walk.openScreen(
-    companies.invitation.accept,
-    'accept-invitation',
+    companies.invitation.verify,
+    'verify-email',
     auth.code.title,
   );
+  await walk.phone
+    .getField(auth.code.label)
+    .fill(await waitForMailedCode(user.email));
+  await walk.inspectScreen('welcome-invited', companies.invitation.role);
+  await walk.visitOverlay(companies.invitation.decline, 'decline-invitation');
 });
 
 test('the settings of an account', async ({startWalk, language}) => {

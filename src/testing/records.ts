@@ -91,6 +91,7 @@ export function buildAccount(overrides: Partial<Account> = {}): Account {
     },
     serverTime: new Date().toISOString(),
     epoch: EPOCH,
+    hiddenInvitationCount: 0,
     templatesVersion: '1',
     ...overrides,
   };

@@ -26,7 +26,6 @@ ErrorCode = TypeAliasType(
         "passwordTooShort",
         "passwordTooLong",
         "invalidCode",
-        "emailNotVerified",
         "invalidJoinCode",
         "alreadyMember",
         "lastAdmin",

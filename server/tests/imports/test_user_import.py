@@ -102,7 +102,8 @@ def test_an_unverified_account_is_only_invited(sign_up, run_import):
 
     run_import("users", USERS)
 
-    assert [each["status"] for each in user.get_account()["memberships"]] == ["invited"]
+    account = user.get_account()
+    assert (account["memberships"], account["hiddenInvitationCount"]) == ([], 1)
 
 
 def test_an_approved_but_unverified_account_gets_no_visits(admin, sign_up, run_import):

@@ -6,9 +6,10 @@ import {Pill} from '../ui';
 /** Renders nothing without an invitation. */
 export function InvitationCountPill(): ReactElement | null {
   const {t} = useTranslation();
-  const count = useAccount().memberships.filter(
-    ({status}) => status === 'invited',
-  ).length;
+  const {memberships, hiddenInvitationCount} = useAccount();
+  const count =
+    hiddenInvitationCount +
+    memberships.filter(({status}) => status === 'invited').length;
   return count > 0 ? (
     <Pill
       tone="violet"

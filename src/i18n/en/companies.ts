@@ -46,10 +46,13 @@ export const companies = {
     declineTitle: 'Decline the invitation?',
     declineMessage:
       'To join {{company}} later, you’ll need a new invitation or its code.',
-    acceptTitle: 'Accept invitation',
+    hidden_one: 'You have an invitation',
+    hidden_other: 'You have {{count}} invitations',
+    hiddenMessage: 'Confirm your email to see who invited you.',
+    verify: 'Confirm email',
     codeMessage:
       'To be sure that it’s you, we sent a code to {{email}}. It works for 15 minutes.',
-    submit: 'Join company',
+    submit: 'Confirm',
   },
   leave: {
     action: 'Leave {{company}}',

@@ -20,7 +20,6 @@ export const errors = {
     'That password is too long. Use up to 72 characters, or fewer with accents or emoji.',
   invalidCode:
     'That code is wrong or has expired. Check it, or ask for a new one.',
-  emailNotVerified: 'Confirm your email first, with the code that we send you.',
   invalidJoinCode: 'No company has that code. Check it with your office.',
   alreadyMember: 'This person is already a member of the company.',
   lastAdmin: 'A company needs an admin. Make someone else an admin first.',

@@ -48,10 +48,13 @@ export const companies: Translation<typeof english> = {
     declineTitle: '¿Rechazar la invitación?',
     declineMessage:
       'Para unirse a {{company}} después, necesitará otra invitación o su código.',
-    acceptTitle: 'Aceptar invitación',
+    hidden_one: 'Tiene una invitación',
+    hidden_other: 'Tiene {{count}} invitaciones',
+    hiddenMessage: 'Confirme su correo para ver quién le invitó.',
+    verify: 'Confirmar correo',
     codeMessage:
       'Para confirmar que es usted, enviamos un código a {{email}}. Sirve por 15 minutos.',
-    submit: 'Unirse a la empresa',
+    submit: 'Confirmar',
   },
   leave: {
     action: 'Salir de {{company}}',

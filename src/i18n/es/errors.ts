@@ -25,7 +25,6 @@ export const errors: Translation<typeof english> = {
     'La contraseña es demasiado larga. Use hasta 72 caracteres, o menos si lleva acentos o emojis.',
   invalidCode:
     'El código no es correcto o ya venció. Revíselo o pida uno nuevo.',
-  emailNotVerified: 'Primero confirme su correo con el código que le enviamos.',
   invalidJoinCode:
     'Ninguna empresa tiene ese código. Confírmelo con su oficina.',
   alreadyMember: 'Esta persona ya es miembro de la empresa.',

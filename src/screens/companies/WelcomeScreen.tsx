@@ -15,15 +15,20 @@ import {
 } from '../../components/ui';
 import {useAccount} from '../../session/hooks';
 import {colors, sizes} from '../../theme';
-import type {MembershipSummary} from '../../types';
+import type {Account} from '../../types';
 import {DraftsWithoutHome} from '../home/components/DraftsWithoutHome';
 import {CompanyPicker} from './components/CompanyPicker';
 
-function getMessageKey(
-  memberships: MembershipSummary[],
-): 'chooseMessage' | 'pendingMessage' | 'emptyMessage' {
+function getMessageKey({
+  memberships,
+  hiddenInvitationCount,
+}: Account): 'chooseMessage' | 'pendingMessage' | 'emptyMessage' {
   const statuses = memberships.map(membership => membership.status);
-  if (statuses.includes('active') || statuses.includes('invited')) {
+  if (
+    statuses.includes('active') ||
+    statuses.includes('invited') ||
+    hiddenInvitationCount > 0
+  ) {
     return 'chooseMessage';
   }
   return statuses.includes('requested') ? 'pendingMessage' : 'emptyMessage';
@@ -32,7 +37,8 @@ function getMessageKey(
 /** The first screen of a user who has no current company. */
 export function WelcomeScreen(): ReactElement {
   const {t} = useTranslation();
-  const {user, memberships} = useAccount();
+  const account = useAccount();
+  const {user} = account;
   const [firstName = ''] = user.displayName.split(' ');
   return (
     <Screen
@@ -54,7 +60,7 @@ export function WelcomeScreen(): ReactElement {
               {t('companies.welcome', {name: firstName})}
             </Text>
             <Text color={colors.textOnAccent}>
-              {t(`companies.${getMessageKey(memberships)}`)}
+              {t(`companies.${getMessageKey(account)}`)}
             </Text>
           </Column>
         </HeroCard>

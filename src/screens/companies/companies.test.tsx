@@ -1,10 +1,6 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {fillField, pressButton, pressRole} from '../../testing/interactions';
-import {
-  buildAccount,
-  buildMembership,
-  MEMBERSHIP_ID,
-} from '../../testing/records';
+import {buildMembership, MEMBERSHIP_ID} from '../../testing/records';
 import {renderApp} from '../../testing/renderApp';
 import {
   buildErrorResponse,
@@ -19,6 +15,7 @@ import {
 import type {MembershipSummary} from '../../types';
 
 const ACCEPT_ROUTE = `POST /memberships/${MEMBERSHIP_ID}/accept`;
+const VERIFY_ROUTE = 'POST /me/confirm-verification';
 const END_ROUTE = `DELETE /memberships/${MEMBERSHIP_ID}`;
 const SECOND_MEMBERSHIP = buildMembership({
   companyId: '55555555-5555-4555-8555-555555555555',
@@ -28,10 +25,11 @@ const SECOND_MEMBERSHIP = buildMembership({
 
 async function openApp(
   memberships: MembershipSummary[],
-  isEmailVerified = true,
+  hiddenInvitationCount = 0,
 ) {
-  const user = {...buildAccount().user, isEmailVerified};
-  const phone = await createTestPhone({account: {memberships, user}});
+  const phone = await createTestPhone({
+    account: {memberships, hiddenInvitationCount},
+  });
   await phone.manager.signIn(TEST_LOGIN);
   await renderApp(phone);
   return phone.server;
@@ -131,7 +129,7 @@ describe('asking to join', () => {
 describe('an invitation', () => {
   const invitation = buildMembership({status: 'invited'});
 
-  it('needs no code from a verified address', async () => {
+  it('opens its company once accepted', async () => {
     const server = await openApp([invitation]);
     server.setRoute(ACCEPT_ROUTE, () =>
       replaceMemberships(server, [buildMembership()]),
@@ -142,24 +140,37 @@ describe('an invitation', () => {
     expect(await findCompanySwitcher()).toHaveAccessibleName(/^Acme Flooring/);
   });
 
-  it('does not resend a redeemed code when accepting is retried', async () => {
-    const server = await openApp([invitation], false);
+  async function openAppUnverified() {
+    const server = await openApp([], 1);
     server.setRoute('POST /me/request-verification', () => ({status: 204}));
-    server.setRoute('POST /me/confirm-verification', () => ({
-      data: server.account,
-    }));
-    server.setRoute(ACCEPT_ROUTE, throwNetworkError);
-    await pressButton('Accept');
+    server.setRoute(VERIFY_ROUTE, () => {
+      server.account = {...server.account, hiddenInvitationCount: 0};
+      return replaceMemberships(server, [invitation]);
+    });
+    return server;
+  }
+
+  it('shows its company once the email is confirmed', async () => {
+    await openAppUnverified();
+
+    await pressButton('Confirm email');
+    await fillField('6-digit code', '123456');
+
+    expect(await screen.findByText('Acme Flooring')).toBeOnTheScreen();
+  });
+
+  it('does not resend a redeemed code when confirming is retried', async () => {
+    const server = await openAppUnverified();
+    await pressButton('Confirm email');
+    server.setRoute('GET /me', throwNetworkError);
     await fillField('6-digit code', '123456');
     await screen.findByText(/^No connection/);
-    server.setRoute(ACCEPT_ROUTE, () =>
-      replaceMemberships(server, [buildMembership()]),
-    );
+    server.setRoute('GET /me', () => ({data: server.account}));
 
-    await pressButton('Join company');
+    await pressButton('Confirm');
 
-    expect(await findCompanySwitcher()).toBeOnTheScreen();
-    expect(server.listRequests('POST /me/confirm-verification')).toMatchObject([
+    expect(await screen.findByText('Acme Flooring')).toBeOnTheScreen();
+    expect(server.listRequests(VERIFY_ROUTE)).toMatchObject([
       {body: {code: '123456'}},
     ]);
   });

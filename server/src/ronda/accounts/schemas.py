@@ -64,6 +64,8 @@ class Account(ApiModel):
 
     user: UserRecord
     memberships: list[MembershipSummary]
+    hidden_invitation_count: int
+    """Invitations that are left out of `memberships` until the email is verified."""
     entitlement: EntitlementRecord
     server_time: AwareDatetime
     epoch: UUID

@@ -18,7 +18,7 @@ from ronda.errors import ApiError
 from ronda.forms.template_catalog import load_templates
 from ronda.members.own_memberships import (
     leave_all_companies,
-    list_membership_summaries,
+    load_own_memberships,
     mark_memberships_changed,
 )
 from ronda.rate_limits import RateLimit, count_attempt, reset_count
@@ -28,6 +28,7 @@ PASSWORD_ATTEMPT_LIMIT = RateLimit("password_attempts_per_email", 10, timedelta(
 
 
 def load_account(session: Session, *, user: User) -> Account:
+    memberships = load_own_memberships(session, user=user)
     return Account(
         user=UserRecord(
             id=user.id,
@@ -36,7 +37,8 @@ def load_account(session: Session, *, user: User) -> Account:
             language=user.language,
             is_email_verified=user.email_verified_at is not None,
         ),
-        memberships=list_membership_summaries(session, user=user),
+        memberships=memberships.summaries,
+        hidden_invitation_count=memberships.hidden_invitation_count,
         entitlement=load_entitlement_record(session, user_id=user.id),
         server_time=get_current_time(),
         epoch=get_epoch(session=session),

@@ -3,6 +3,7 @@
 from collections.abc import Iterator
 from datetime import timedelta
 from http import HTTPStatus
+from typing import NamedTuple
 from uuid import UUID, uuid4
 
 from sqlalchemy import ColumnElement, and_, bindparam, or_, select
@@ -42,6 +43,12 @@ def _build_owner_condition(
     )
 
 
+def _build_control_condition(user: User) -> ColumnElement[bool]:
+    """Anyone can sign up with any address, so only a verified one can answer its invitations."""
+    condition = _build_owner_condition(user.id, user.email)
+    return condition if user.email_verified_at else and_(condition, Membership.status != "invited")
+
+
 _SELECT_OWN_MEMBERSHIPS = (
     select(Membership, Company.name, Company.crew_sees_all_visits)
     .join(Company)
@@ -50,9 +57,20 @@ _SELECT_OWN_MEMBERSHIPS = (
 )
 
 
-def list_membership_summaries(session: Session, *, user: User) -> list[MembershipSummary]:
-    """Return one summary per company. An invitation takes the place of a request or a removal."""
-    rows = session.execute(_SELECT_OWN_MEMBERSHIPS, {"user_id": user.id, "email": user.email})
+class OwnMemberships(NamedTuple):
+    summaries: list[MembershipSummary]
+    hidden_invitation_count: int
+
+
+def load_own_memberships(session: Session, *, user: User) -> OwnMemberships:
+    """Return one summary per company. An invitation takes the place of a request or a removal.
+
+    The invitations to an unverified address are only counted.
+    """
+    rows = session.execute(_SELECT_OWN_MEMBERSHIPS, {"user_id": user.id, "email": user.email}).all()
+    visible_rows = [
+        row for row in rows if user.email_verified_at or row.Membership.status != "invited"
+    ]
     summaries_by_company = {
         membership.company_id: MembershipSummary(
             id=membership.id,
@@ -70,9 +88,9 @@ def list_membership_summaries(session: Session, *, user: User) -> list[Membershi
                 )
             ),
         )
-        for membership, company_name, crew_sees_all_visits in rows
+        for membership, company_name, crew_sees_all_visits in visible_rows
     }
-    return list(summaries_by_company.values())
+    return OwnMemberships(list(summaries_by_company.values()), len(rows) - len(visible_rows))
 
 
 def _lock_memberships(
@@ -91,7 +109,7 @@ def _lock_memberships(
 def _lock_own_membership(
     session: Session, *, user: User, membership_id: UUID
 ) -> tuple[Membership, int]:
-    conditions = (Membership.id == membership_id, _build_owner_condition(user.id, user.email))
+    conditions = (Membership.id == membership_id, _build_control_condition(user))
     locked_membership = next(_lock_memberships(session, *conditions), None)
     if locked_membership is None:
         raise NotFoundError("membership", membership_id)
@@ -136,12 +154,6 @@ def accept_invitation(session: Session, *, user: User, membership_id: UUID) -> N
         return
     if invitation.status != "invited":
         raise NotFoundError("invitation", membership_id)
-    if user.email_verified_at is None:
-        raise ApiError(
-            HTTPStatus.FORBIDDEN,
-            "emailNotVerified",
-            "Accepting an invitation requires a verified email address.",
-        )
     # A user has one row per company, so a former member or a requester gets that row back.
     membership = (
         find_membership(session, Membership.user_id == user.id, company_id=invitation.company_id)
@@ -193,9 +205,7 @@ def _close_company(session: Session, *, last_admin: Membership, change_counter: 
 
 
 def leave_all_companies(session: Session, *, user: User) -> None:
-    for membership, change_counter in _lock_memberships(
-        session, _build_owner_condition(user.id, user.email)
-    ):
+    for membership, change_counter in _lock_memberships(session, _build_control_condition(user)):
         if is_last_admin(session, membership=membership):
             _close_company(session, last_admin=membership, change_counter=change_counter)
         remove_membership(membership, change_counter=change_counter)

@@ -11,6 +11,7 @@ import {
   useSession,
 } from '../../../session/hooks';
 import {useAccountPolling} from '../useAccountPolling';
+import {HiddenInvitationCard} from './HiddenInvitationCard';
 import {InvitationCard} from './InvitationCard';
 import {JoinRequestCard} from './JoinRequestCard';
 
@@ -19,7 +20,7 @@ export function CompanyPicker(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const session = useSession();
-  const {memberships} = useAccount();
+  const {memberships, hiddenInvitationCount} = useAccount();
   const activeMemberships = useMemberships();
   const currentMembership = useCurrentMembership();
   const getRoleLabel = useRoleLabel();
@@ -59,6 +60,9 @@ export function CompanyPicker(): ReactElement {
       {requests.map(request => (
         <JoinRequestCard key={request.id} request={request} />
       ))}
+      {hiddenInvitationCount > 0 && (
+        <HiddenInvitationCard invitationCount={hiddenInvitationCount} />
+      )}
       {invitations.length > 0 && (
         <SectionHeader title={t('companies.invitation.title')} />
       )}

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useMutation} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -12,10 +11,9 @@ import {
   Row,
   useDisclosure,
 } from '../../../components/ui';
-import {useAccount, useSession} from '../../../session/hooks';
+import {useSession} from '../../../session/hooks';
 import {spacing} from '../../../theme';
 import type {MembershipSummary} from '../../../types';
-import {acceptInvitation} from '../acceptInvitation';
 import {EndMembershipDialog} from './EndMembershipDialog';
 
 interface Props {
@@ -24,19 +22,14 @@ interface Props {
 
 export function InvitationCard({invitation}: Props): ReactElement {
   const {t} = useTranslation();
-  const navigation = useNavigation();
   const session = useSession();
-  const {isEmailVerified} = useAccount().user;
   const getRoleLabel = useRoleLabel();
   const declineDialog = useDisclosure();
   const acceptance = useMutation({
     mutationFn: async () => {
-      if (isEmailVerified) {
-        await acceptInvitation(session, invitation);
-      } else {
-        await session.api.client.requestEmailVerification();
-        navigation.navigate('AcceptInvitation', {invitation});
-      }
+      await session.api.client.acceptInvitation(invitation.id);
+      await session.refreshAccount();
+      session.selectCompany(invitation.companyId);
     },
   });
 

@@ -10,18 +10,16 @@ import type {RootScreenProps} from '../../navigation/routes';
 import {useAccount, useSession} from '../../session/hooks';
 import {mailedCodeRule} from '../../validation/rules';
 import {useSubmitForm} from '../../validation/useSubmitForm';
-import {acceptInvitation} from './acceptInvitation';
 
 const schema = object({code: mailedCodeRule});
 
-export function AcceptInvitationScreen({
-  route,
-}: RootScreenProps<'AcceptInvitation'>): ReactElement {
-  const {invitation} = route.params;
+export function VerifyEmailScreen({
+  navigation,
+}: RootScreenProps<'VerifyEmail'>): ReactElement {
   const {t} = useTranslation();
   const session = useSession();
   const {email} = useAccount().user;
-  // A code works once, so a retry after a failed acceptance must not send it again.
+  // A code works once, so a retry after a failed refresh must not send it again.
   const isCodeRedeemed = useRef(false);
   const form = useSubmitForm({
     schema,
@@ -32,14 +30,14 @@ export function AcceptInvitationScreen({
         await session.api.client.confirmEmailVerification(confirmation);
         isCodeRedeemed.current = true;
       }
-      await acceptInvitation(session, invitation);
+      await session.refreshAccount();
+      navigation.goBack();
     },
   });
 
   return (
     <FormScreen
-      title={t('companies.invitation.acceptTitle')}
-      subtitle={invitation.companyName}
+      title={t('companies.invitation.verify')}
       form={form}
       submitLabel={t('companies.invitation.submit')}
       confirmsDiscard={false}>
