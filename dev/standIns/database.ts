@@ -1,5 +1,6 @@
 import LokiJSAdapter from '@nozbe/watermelondb/adapters/lokijs';
 import type {DatabaseAdapterOptions} from '../../src/services';
+import {getDeviceState} from './deviceState';
 
 const AUTOSAVE_INTERVAL_MS = 50;
 
@@ -7,12 +8,24 @@ interface Loki {
   saveDatabase(callback: (error?: Error) => void): void;
 }
 
+class PreviewAdapter extends LokiJSAdapter {
+  override batch(
+    ...[operations, callback]: Parameters<LokiJSAdapter['batch']>
+  ): void {
+    if (getDeviceState().isDatabaseFull) {
+      callback({error: new Error('database or disk is full')});
+    } else {
+      super.batch(operations, callback);
+    }
+  }
+}
+
 const adaptersByName = new Map<string, LokiJSAdapter>();
 
 export function createLokiAdapter(
   options: DatabaseAdapterOptions,
 ): LokiJSAdapter {
-  const adapter = new LokiJSAdapter({
+  const adapter = new PreviewAdapter({
     ...options,
     useWebWorker: false,
     useIncrementalIndexedDB: true,

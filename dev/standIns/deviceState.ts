@@ -15,6 +15,7 @@ const DEFAULT_STATE: DeviceState = {
   biometricResult: 'verified',
   billing: 'grant',
   isStorageFull: false,
+  isDatabaseFull: false,
   fontScale: 1,
   token: null,
   sharedItems: [],

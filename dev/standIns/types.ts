@@ -27,6 +27,8 @@ export interface DeviceState {
   biometricResult: BiometricResult;
   billing: 'grant' | 'refuse' | 'order';
   isStorageFull: boolean;
+  /** Fails every database write, as SQLite does once no page fits on the disk. */
+  isDatabaseFull: boolean;
   /** The text size setting, where 1 is the default. */
   fontScale: number;
   /** The content of the keychain. */

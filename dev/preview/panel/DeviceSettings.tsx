@@ -73,6 +73,10 @@ export function DeviceSettings({state}: Props): ReactElement {
         [false, 'Free'],
         [true, 'Full'],
       ])}
+      {renderSetting('Database', 'isDatabaseFull', [
+        [false, 'Free'],
+        [true, 'Full'],
+      ])}
       {renderSetting('Text size', 'fontScale', [
         [1, '100%'],
         [1.3, '130%'],
