@@ -10,7 +10,7 @@ INCH = 25_400_000
 
 def parse_time(text, date_order=None):
     time_zone = ZoneInfo("America/Chicago")
-    return parse_visit_time(text, time_zone=time_zone, date_order=date_order).isoformat()
+    return parse_visit_time(text, time_zone=time_zone, date_order=date_order).instant.isoformat()
 
 
 @pytest.mark.parametrize(

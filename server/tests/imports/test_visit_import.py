@@ -66,7 +66,7 @@ def test_room_rows_become_one_measure_with_lengths(admin, run_import):
     run_import("visits", MEASURES, "--form", "Measure")
 
     assert [(each["workOrder"], each["flags"]) for each in list_visits(admin)] == [
-        ("00123", ["imported"])
+        ("00123", ["imported", "dateOnly"])
     ]
     assert [(each.field.label_en, each.field.type, each.value) for each in list_answers(admin)] == [
         ("Room", "text", "Bedroom"),
@@ -85,6 +85,17 @@ def test_an_imported_measure_is_printed(admin, run_import):
 
     assert "Oak Homes" in text
     assert "12\u2032 6\u2033" in text
+
+
+@pytest.mark.parametrize(
+    ("date_text", "has_time"), [("2026-03-02", False), ("2026-03-02 12:00", True)]
+)
+def test_a_report_prints_a_time_only_if_the_file_has_one(admin, run_import, date_text, has_time):
+    run_import("visits", f"date,customer,Workers\n{date_text},Oak Homes,6")
+
+    text = read_pdf_text(download_report(admin, list_visits(admin)[0]["id"]))
+
+    assert ("March 2, 2026" in text, "Mar 2, 2026, 12:00" in text) == (True, has_time)
 
 
 def test_an_imported_measure_is_exported(admin, run_import):

@@ -14,6 +14,7 @@ import {PhotoStrip} from '../photos/PhotoGrid';
 import {PhotoProgressPill} from '../photos/PhotoProgressPill';
 import {isUnsent, SyncStatePill} from '../sync/SyncStatePill';
 import {Card, Column, Divider, IconTile, LabeledValues, Row, Text} from '../ui';
+import {isDateOnly} from './isDateOnly';
 import {VisitResultPill} from './VisitResultPill';
 
 interface Props {
@@ -32,7 +33,7 @@ function VisitCardContent({
 }: Props): ReactElement {
   const {t} = useTranslation();
   const language = useLanguage();
-  const {formatRelativeTime} = useFormatters();
+  const {formatRelativeTime, formatShortDate} = useFormatters();
   // Keeps "5 min ago" true on a screen that stays open.
   useCurrentTime();
 
@@ -57,6 +58,9 @@ function VisitCardContent({
       ? {label: t('common.workOrder'), value: visit.workOrder}
       : null,
   ].filter(detail => detail !== null);
+  const formatVisitTime = isDateOnly(visit.record)
+    ? formatShortDate
+    : formatRelativeTime;
   const hasMissingPhotos =
     listMissingPhotoIds(photos, receivedMediaIds).length > 0;
 
@@ -72,7 +76,7 @@ function VisitCardContent({
             <VisitResultPill visit={visit} evaluation={evaluation} />
           </Row>
           <Text variant="caption">
-            {joinLabels(authorName, formatRelativeTime(visit.submittedAt))}
+            {joinLabels(authorName, formatVisitTime(visit.submittedAt))}
           </Text>
         </Column>
       </Row>

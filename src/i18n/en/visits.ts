@@ -35,6 +35,7 @@ export const visits = {
     clockSkew:
       'A phone’s clock was wrong, so some times may be off. The history shows by how much.',
     imported: 'This visit was brought in from earlier records.',
+    dateOnly: 'Those records give its day, but no time.',
   },
   answers: {
     all: 'All answers',

@@ -38,6 +38,7 @@ export const visits: Translation<typeof english> = {
     clockSkew:
       'El reloj de un teléfono estaba mal, así que algunas horas pueden no ser exactas. El historial muestra la diferencia.',
     imported: 'Esta visita se trajo de registros anteriores.',
+    dateOnly: 'Esos registros indican el día, pero no la hora.',
   },
   answers: {
     all: 'Todas las respuestas',

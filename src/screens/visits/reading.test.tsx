@@ -62,6 +62,30 @@ function buildRooms(roomCount: number) {
   return {...buildContent(values), instances};
 }
 
+describe('a visit imported with only a day', () => {
+  const noon = '2020-03-02T18:00:00Z';
+  const values = {
+    flags: ['imported', 'dateOnly'],
+    startedAt: noon,
+    submittedAt: noon,
+  };
+
+  it('is listed without a time', async () => {
+    await renderApp(await createSessionWithVisit(values));
+
+    await pressRole('tab', 'Visits');
+
+    expect(await screen.findByText(/Mar 2, 2020$/)).toBeOnTheScreen();
+  });
+
+  it('has no start time in its summary', async () => {
+    await renderVisit(values);
+
+    expect(screen.getByText('Mar 2, 2020')).toBeOnTheScreen();
+    expect(screen.queryByText('Started')).not.toBeOnTheScreen();
+  });
+});
+
 describe('the Visits tab', () => {
   it('lists a voided visit, marked as voided', async () => {
     await renderApp(await createSessionWithVisit({voidReason: 'Logged twice'}));

@@ -5,7 +5,7 @@ from contextlib import suppress
 from datetime import date, datetime, time
 from functools import lru_cache
 from time import strptime
-from typing import Literal
+from typing import Literal, NamedTuple
 from zoneinfo import ZoneInfo
 
 from babel.dates import get_day_names, get_month_names
@@ -38,8 +38,13 @@ _IGNORED_WORDS = {"de", "del", "of", "st", "nd", "rd", "th"} | {
 }
 
 
+class VisitTime(NamedTuple):
+    instant: datetime
+    is_date_only: bool
+
+
 @lru_cache(maxsize=4096)
-def parse_visit_time(text: str, *, time_zone: ZoneInfo, date_order: DateOrder | None) -> datetime:
+def parse_visit_time(text: str, *, time_zone: ZoneInfo, date_order: DateOrder | None) -> VisitTime:
     """Return the instant that `text` names. Raise `ValueError` unless it has one reading."""
     time_match = _TIME.search(text)
     dates = _list_dates(text[: time_match.start()] if time_match else text, date_order)
@@ -49,10 +54,14 @@ def parse_visit_time(text: str, *, time_zone: ZoneInfo, date_order: DateOrder | 
         readings = " or ".join(sorted(map(str, dates)))
         raise ValueError(f"{text!r} is ambiguous: {readings}. Pass --date-order mdy or dmy.")
     try:
-        time_of_day = _parse_time(time_match) if time_match else _DEFAULT_TIME
+        time_of_day = _parse_time(time_match) if time_match else time.min
     except ValueError as error:
         raise ValueError(f"{text!r} has an invalid time: {error}.") from error
-    return datetime.combine(dates.pop(), time_of_day, time_of_day.tzinfo or time_zone)
+    # Spreadsheets and databases write a plain date with the time 00:00.
+    if time_of_day.replace(tzinfo=None) == time.min:
+        return VisitTime(datetime.combine(dates.pop(), _DEFAULT_TIME, time_zone), is_date_only=True)
+    instant = datetime.combine(dates.pop(), time_of_day, time_of_day.tzinfo or time_zone)
+    return VisitTime(instant, is_date_only=False)
 
 
 def _parse_time(match: re.Match[str]) -> time:
@@ -60,9 +69,7 @@ def _parse_time(match: re.Match[str]) -> time:
     if match["period"]:
         hour = hour % 12 + (12 if match["period"].lower() == "p" else 0)
     offset = (match["offset"] or "").upper().replace("UTC", "Z")
-    time_of_day = time.fromisoformat(f"{hour:02}{match['rest']}{offset}")
-    # Spreadsheets and databases write a plain date with the time 00:00.
-    return _DEFAULT_TIME if time_of_day.replace(tzinfo=None) == time.min else time_of_day
+    return time.fromisoformat(f"{hour:02}{match['rest']}{offset}")
 
 
 def _list_dates(text: str, date_order: DateOrder | None) -> set[date]:

@@ -8,7 +8,7 @@ from zoneinfo import ZoneInfo
 
 from ronda.clock import get_current_time
 from ronda.imports.customers import CUSTOMER_COLUMN_NAMES, read_site
-from ronda.imports.dates import DateOrder, parse_visit_time
+from ronda.imports.dates import DateOrder, VisitTime, parse_visit_time
 from ronda.imports.report import ImportReport
 from ronda.imports.rows import (
     Layout,
@@ -55,7 +55,7 @@ class VisitOptions:
 class VisitHeader(NamedTuple):
     form_title: str
     external_id: str
-    visited_at: datetime
+    time: VisitTime
     author: str
     customer_name: str
     site_name: str
@@ -64,7 +64,7 @@ class VisitHeader(NamedTuple):
 
     def build_key(self) -> str:
         """Identify the visit. The local time keeps the key when the company's time zone changes."""
-        local_time = self.visited_at.replace(tzinfo=None).isoformat()
+        local_time = self.time.instant.replace(tzinfo=None).isoformat()
         names = (self.form_title, self.author, self.customer_name, self.site_name)
         return "\n".join(map(fold_name, (self.external_id, local_time, self.work_order, *names)))
 
@@ -176,16 +176,18 @@ def _select_layout(table: SourceTable) -> None:
         indexes.setdefault("room", section_index)
 
 
-def _read_visit_time(row: SourceRow, options: VisitOptions) -> datetime:
+def _read_visit_time(row: SourceRow, options: VisitOptions) -> VisitTime:
     text = f"{row.require_text('date')} {row.get_text('time')}".strip()
     try:
-        instant = parse_visit_time(text, time_zone=options.time_zone, date_order=options.date_order)
+        visit_time = parse_visit_time(
+            text, time_zone=options.time_zone, date_order=options.date_order
+        )
     except ValueError as error:
         raise row.build_error("invalidValue", str(error), "date") from error
-    if not _EARLIEST_TIME <= instant <= get_current_time() + timedelta(days=1):
+    if not _EARLIEST_TIME <= visit_time.instant <= get_current_time() + timedelta(days=1):
         message = f"{text!r} is not between {_EARLIEST_TIME.year} and today."
         raise row.build_error("invalidValue", message, "date")
-    return instant
+    return visit_time
 
 
 def _read_header(row: SourceRow, options: VisitOptions) -> VisitHeader:
@@ -193,7 +195,7 @@ def _read_header(row: SourceRow, options: VisitOptions) -> VisitHeader:
     return VisitHeader(
         form_title=row.get_text("form") or row.header.sheet_name or options.form_title,
         external_id=row.get_text("visit_id"),
-        visited_at=_read_visit_time(row, options),
+        time=_read_visit_time(row, options),
         author=row.get_text("author"),
         # Every site belongs to a customer.
         customer_name=row.get_text("customer") or site_name,

@@ -88,10 +88,10 @@ class _VisitImporter:
             "customer_id": customer.id if customer else None,
             "site_id": site.id if site else None,
             "work_order": header.work_order or None,
-            "started_at": header.visited_at,
-            "submitted_at": header.visited_at,
+            "started_at": header.time.instant,
+            "submitted_at": header.time.instant,
             "received_at": get_current_time(),
-            "flags": ["imported"],
+            "flags": ["imported", "dateOnly"] if header.time.is_date_only else ["imported"],
         }
 
 

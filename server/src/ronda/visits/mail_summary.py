@@ -52,6 +52,7 @@ class VisitSummary:
     def list_facts(self, language: Language) -> list[MailFact]:
         locale = get_locale(language)
         submitted_at = self.visit.submitted_at.astimezone(ZoneInfo(self.company.time_zone))
+        has_time = "dateOnly" not in self.visit.flags
         parts_by_key: dict[str, list[str | None]] = {
             "form": [get_form_title(self.definition, language)],
             "customerId": [self.customer.name] if self.customer else [],
@@ -60,7 +61,7 @@ class VisitSummary:
             "author": [self.author.display_name],
             "submittedAt": [
                 format_long_date(submitted_at, language),
-                format_time(submitted_at, "short", locale=locale),
+                format_time(submitted_at, "short", locale=locale) if has_time else None,
             ],
         }
         return [

@@ -12,7 +12,8 @@ from ronda.visits.changes import VisitChange
 from ronda.visits.content import MAX_ANSWER_COUNT, VisitContent
 
 VisitFlag = TypeAliasType(
-    "VisitFlag", Literal["archivedForm", "incomplete", "accessEnded", "clockSkew", "imported"]
+    "VisitFlag",
+    Literal["archivedForm", "incomplete", "accessEnded", "clockSkew", "imported", "dateOnly"],
 )
 
 

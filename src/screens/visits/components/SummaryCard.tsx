@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {PhotoProgressPill} from '../../../components/photos/PhotoProgressPill';
 import {isUnsent, SyncStatePill} from '../../../components/sync/SyncStatePill';
 import {Card, LabeledValues, Pill, Row} from '../../../components/ui';
+import {isDateOnly} from '../../../components/visits/isDateOnly';
 import {VisitResultPill} from '../../../components/visits/VisitResultPill';
 import {getServerRecord} from '../../../database/syncedRecords/syncedRow';
 import {countPassResults} from '../../../forms/summary';
@@ -36,6 +37,8 @@ export function SummaryCard({view}: Props): ReactElement {
     {label: t('visits.summary.author'), value: getMemberName(visit.userId)},
     {label: t('visits.summary.date'), value: formatShortDate(record.startedAt)},
     {label: t('common.workOrder'), value: visit.workOrder ?? '—'},
+  ];
+  const times = [
     {
       label: t('visits.summary.started'),
       value: formatTime(record.startedAt),
@@ -74,7 +77,9 @@ export function SummaryCard({view}: Props): ReactElement {
           />
         )}
       </Row>
-      <LabeledValues items={facts} />
+      <LabeledValues
+        items={isDateOnly(record) ? facts : [...facts, ...times]}
+      />
       <LocationMap visit={record} site={site?.record} />
       {record.flags.map(flag => (
         <WarningLine key={flag} message={t(`visits.flags.${flag}`)} />

@@ -9,6 +9,7 @@ import {
   Row,
   Text,
 } from '../../../../components/ui';
+import {isDateOnly} from '../../../../components/visits/isDateOnly';
 import {getConflict} from '../../../../database/conflicts/conflicts';
 import {getServerRecord} from '../../../../database/syncedRecords/syncedRow';
 import type {VisitRow} from '../../../../database/visits/table';
@@ -37,7 +38,7 @@ export function RevisionCard({
   getMemberName,
 }: Props): ReactElement {
   const {t} = useTranslation();
-  const {formatDateTime} = useFormatters();
+  const {formatDateTime, formatShortDate} = useFormatters();
   const {userId} = useSession();
   const [isExpanded, setIsExpanded] = useState(false);
   const {revision: revisionNumber, editedBy, entries} = revision;
@@ -46,7 +47,10 @@ export function RevisionCard({
       ? t('visits.history.submitted')
       : t('visits.history.revision', {revision: revisionNumber});
   const isReceived = revisionNumber <= (getServerRecord(visit)?.revision ?? 0);
-  const editTime = formatDateTime(revision.editedAt);
+  const editTime =
+    revisionNumber === 1 && isDateOnly(visit.record)
+      ? formatShortDate(revision.editedAt)
+      : formatDateTime(revision.editedAt);
   const receiveTime = formatDateTime(revision.receivedAt);
   const shownEntries = entries.filter(
     (entry, index) =>
