@@ -5,14 +5,15 @@ A magnitude is a plain number, or a length, area or volume in powers of a nanome
 
 import math
 from collections.abc import Sequence
-from typing import NamedTuple
+from dataclasses import dataclass
 
 from ronda.forms.definition import CalculatedField
 
 _NOISE_DECIMAL_COUNT = 9
 
 
-class Operand(NamedTuple):
+@dataclass(slots=True)
+class Operand:
     magnitude: float | None
     has_dimension: bool
     is_constant: bool

@@ -7,7 +7,7 @@ from collections import Counter
 from dataclasses import dataclass
 from uuid import UUID
 
-from ronda.forms.answer_keys import build_answer_key
+from ronda.forms.answer_keys import build_key_suffix
 from ronda.forms.calculations import (
     Operand,
     calculate_magnitude,
@@ -23,13 +23,14 @@ from ronda.forms.definition import (
     FormStep,
     SemanticRole,
 )
-from ronda.forms.quantities import (
-    Quantity,
-    combine_operand_quantities,
-    get_field_quantities,
-    get_unit_size,
+from ronda.forms.quantities import FormUnits, Quantity, derive_form_units
+from ronda.forms.rules import (
+    NUMBER_TYPES,
+    AnswerError,
+    find_answer_error,
+    matches_rule,
+    normalize_value,
 )
-from ronda.forms.rules import AnswerError, find_answer_error, matches_rule, normalize_value
 from ronda.visits.content import AnswerValue, Attachment, RepeatInstance, VisitContent, VisitPhoto
 
 
@@ -98,54 +99,66 @@ class VisitEvaluation:
         return min(matches, key=lambda answer: answer.instance is None, default=None)
 
 
-def evaluate_visit(definition: FormDefinition, content: VisitContent) -> VisitEvaluation:
-    evaluator = _Evaluator(definition, content)
+def evaluate_visit(
+    definition: FormDefinition, content: VisitContent, units: FormUnits | None = None
+) -> VisitEvaluation:
+    """A caller with many visits of one `definition` saves time by passing its `units`."""
+    evaluator = _Evaluator(content, units or derive_form_units(definition))
     steps = [evaluator.evaluate_step(step) for step in definition.steps]
     return VisitEvaluation([step for step in steps if step], evaluator.answers)
+
+
+@dataclass(slots=True)
+class _Scope:
+    """What has been evaluated in one repeat instance, or outside repeats, by field id."""
+
+    instance: RepeatInstance | None
+    answers: dict[str, EvaluatedAnswer]
+    magnitudes: dict[str, float]
 
 
 class _Evaluator:
     """One pass in form order, so that a rule sees only the visible answers before it."""
 
-    def __init__(self, definition: FormDefinition, content: VisitContent) -> None:
+    def __init__(self, content: VisitContent, units: FormUnits) -> None:
         media: list[VisitPhoto | Attachment] = [*content.photos, *content.attachments]
         self.answers: dict[str, EvaluatedAnswer] = {}
         self._content = content
+        self._quantities, self._unit_sizes = units
         self._media_counts = Counter((item.field_id, item.instance_id) for item in media)
+        self._visit_scope = _Scope(None, {}, {})
         self._completed_answers: dict[str, list[EvaluatedAnswer]] = {}
-        self._completed_instances: dict[str, list[RepeatInstance]] = {}
-        self._quantities = get_field_quantities(definition)
-        self._magnitudes: dict[tuple[str, UUID | None], float] = {}
+        self._completed_scopes: dict[str, list[_Scope]] = {}
 
     def evaluate_step(self, step: FormStep) -> EvaluatedStep | None:
-        if not self._is_met(step.visible_when, None):
+        if step.visible_when and not self._is_met(step.visible_when, self._visit_scope):
             return None
         if step.repeat is None:
-            section = self._evaluate_section(step, None)
+            section = self._evaluate_section(step, self._visit_scope)
             return EvaluatedStep(step, [section], 0) if section.answers else None
         instances = sorted(
             (instance for instance in self._content.instances if instance.step_id == step.id),
             key=lambda instance: instance.number,
         )
-        sections = [self._evaluate_section(step, instance) for instance in instances]
-        self._completed_instances[step.id] = instances
-        for section in sections:
-            for answer in section.answers:
-                self._completed_answers.setdefault(answer.field.id, []).append(answer)
+        scopes = [_Scope(instance, {}, {}) for instance in instances]
+        sections = [self._evaluate_section(step, scope) for scope in scopes]
+        self._completed_scopes[step.id] = scopes
+        for scope in scopes:
+            for field_id, answer in scope.answers.items():
+                self._completed_answers.setdefault(field_id, []).append(answer)
         return EvaluatedStep(step, sections, max(step.repeat.min_count - len(sections), 0))
 
-    def _evaluate_section(
-        self, step: FormStep, instance: RepeatInstance | None
-    ) -> EvaluatedSection:
-        instance_id = instance.id if instance else None
+    def _evaluate_section(self, step: FormStep, scope: _Scope) -> EvaluatedSection:
+        instance, stored_answers = scope.instance, self._content.answers
+        key_suffix = build_key_suffix(instance.id if instance else None)
         section = EvaluatedSection(step, instance, [])
         for field in step.fields:
-            if field.visible_when and not self._is_met(field.visible_when, instance_id):
+            if field.visible_when and not self._is_met(field.visible_when, scope):
                 continue
-            key = build_answer_key(field.id, instance_id)
-            stored = self._content.answers.get(key)
+            key = field.id + key_suffix
+            stored = stored_answers.get(key)
             stored_value, stored_note = (stored.value, stored.note) if stored else (None, None)
-            value = self._read_value(field, instance_id, stored_value)
+            value = self._read_value(field, scope, stored_value)
             note = stored_note if stored_note and stored_note.strip() else None
             quantity = self._quantities.get(field.id)
             is_bad = field.bad_when is not None and matches_rule(field.bad_when, value)
@@ -153,69 +166,70 @@ class _Evaluator:
             answer = EvaluatedAnswer(
                 key, field, step, instance, value, note, quantity, is_bad, error
             )
-            self.answers[key] = answer
+            self.answers[key] = scope.answers[field.id] = answer
             section.answers.append(answer)
         return section
 
-    def _is_met(self, condition: Condition | None, instance_id: UUID | None) -> bool:
-        if condition is None:
-            return True
+    def _is_met(self, condition: Condition, scope: _Scope) -> bool:
         field_id = condition.field_id
-        source = self.answers.get(field_id) or self.answers.get(
-            build_answer_key(field_id, instance_id)
+        if source := self._visit_scope.answers.get(field_id) or scope.answers.get(field_id):
+            return matches_rule(condition.rule, source.value)
+        sources = self._completed_answers.get(field_id)
+        return sources is not None and any(
+            matches_rule(condition.rule, answer.value) for answer in sources
         )
-        sources = [source] if source else self._completed_answers.get(field_id, [])
-        return any(matches_rule(condition.rule, answer.value) for answer in sources)
 
     def _read_value(
-        self, field: FormField, instance_id: UUID | None, stored_value: AnswerValue
+        self, field: FormField, scope: _Scope, stored_value: AnswerValue
     ) -> AnswerValue:
         if field.type == "calculated":
-            return self._calculate_value(field, instance_id)
+            return self._calculate_value(field, scope)
         if field.type in ("photos", "attachment"):
-            return self._media_counts[field.id, instance_id] or None
+            instance_id = scope.instance.id if scope.instance else None
+            return self._media_counts.get((field.id, instance_id))
+        if stored_value is None:
+            return None
         value = normalize_value(field, stored_value)
-        if isinstance(value, int | float):
-            self._magnitudes[field.id, instance_id] = float(value)
+        if isinstance(value, NUMBER_TYPES):
+            scope.magnitudes[field.id] = float(value)
         return value
 
-    def _calculate_value(self, field: CalculatedField, instance_id: UUID | None) -> float | None:
-        unit_size = get_unit_size(combine_operand_quantities(field.calculation, self._quantities))
-        magnitude = self._apply_operator(field, instance_id, unit_size)
+    def _calculate_value(self, field: CalculatedField, scope: _Scope) -> float | None:
+        unit_size = self._unit_sizes[field.id]
+        magnitude = self._apply_operator(field, scope, unit_size)
         if magnitude is None or not is_displayable(magnitude / unit_size):
             return None
         subtract_when = field.calculation.subtract_when
-        if subtract_when and self._is_met(subtract_when, instance_id):
+        if subtract_when and self._is_met(subtract_when, scope):
             magnitude = -magnitude
         quantity = self._quantities.get(field.id)
-        self._magnitudes[field.id, instance_id] = magnitude if quantity else magnitude / unit_size
+        scope.magnitudes[field.id] = magnitude if quantity else magnitude / unit_size
         if quantity and quantity.dimension == 1:
             return round_half_up(magnitude, 0)
         return remove_float_noise(magnitude / unit_size)
 
     def _apply_operator(
-        self, field: CalculatedField, instance_id: UUID | None, unit_size: float
+        self, field: CalculatedField, scope: _Scope, unit_size: float
     ) -> float | None:
         calculation = field.calculation
-        instance_ids = [instance_id]
+        source_scopes = [scope]
         if calculation.operator in ("repeatSum", "repeatCount"):
-            instance_ids = [
-                instance.id
-                for instance in self._completed_instances.get(calculation.step_id or "", [])
-                if self._is_met(calculation.where, instance.id)
+            source_scopes = [
+                source_scope
+                for source_scope in self._completed_scopes.get(calculation.step_id or "", [])
+                if calculation.where is None or self._is_met(calculation.where, source_scope)
             ]
         if calculation.operator == "repeatCount":
-            return len(instance_ids) * unit_size
+            return len(source_scopes) * unit_size
         operands = [
-            self._read_operand(operand, source_instance_id)
-            for source_instance_id in instance_ids
+            self._read_operand(operand, source_scope)
+            for source_scope in source_scopes
             for operand in calculation.operands
         ]
         return calculate_magnitude(field, operands, unit_size)
 
-    def _read_operand(self, operand: str | float, instance_id: UUID | None) -> Operand:
+    def _read_operand(self, operand: str | float, scope: _Scope) -> Operand:
         if not isinstance(operand, str):
             return Operand(operand, has_dimension=False, is_constant=True)
-        magnitudes = self._magnitudes
-        magnitude = magnitudes.get((operand, None), magnitudes.get((operand, instance_id)))
+        magnitude = self._visit_scope.magnitudes.get(operand, scope.magnitudes.get(operand))
         return Operand(magnitude, has_dimension=operand in self._quantities, is_constant=False)

@@ -22,12 +22,21 @@ class Quantity(NamedTuple):
     unit: LengthUnit
 
 
-def get_unit_size(quantity: Quantity | None) -> float:
+class FormUnits(NamedTuple):
+    """By field id."""
+
+    quantities: dict[str, Quantity]
+    """Of the fields that hold a length, area or volume."""
+    unit_sizes: dict[str, float]
+    """Of the calculated fields: the unit in which each is computed, in powers of a nanometer."""
+
+
+def _get_unit_size(quantity: Quantity | None) -> float:
     """Return one displayed unit of `quantity` in powers of a nanometer; 1 for a plain number."""
     return float(NANOMETERS_PER_UNIT[quantity.unit] ** quantity.dimension) if quantity else 1.0
 
 
-def combine_operand_quantities(
+def _combine_operand_quantities(
     calculation: Calculation, quantities: Mapping[str, Quantity]
 ) -> Quantity | None:
     """Return the quantity in which `calculation` is computed; None for plain numbers."""
@@ -44,18 +53,18 @@ def combine_operand_quantities(
     return Quantity(dimension, "ft" if operands[0].unit in ("ft", "in") else "m")
 
 
-def get_field_quantities(definition: FormDefinition) -> dict[str, Quantity]:
-    """Return the quantity of each field that holds a length, area or volume, by field id."""
-    quantities: dict[str, Quantity] = {}
+def derive_form_units(definition: FormDefinition) -> FormUnits:
+    units = FormUnits({}, {})
     for step in definition.steps:
         for field in step.fields:
             if field.type == "measure":
-                quantities[field.id] = Quantity(1, field.unit)
-            elif field.type == "calculated" and not _has_plain_result(field):
-                quantity = combine_operand_quantities(field.calculation, quantities)
-                if quantity:
-                    quantities[field.id] = quantity
-    return quantities
+                units.quantities[field.id] = Quantity(1, field.unit)
+            elif field.type == "calculated":
+                quantity = _combine_operand_quantities(field.calculation, units.quantities)
+                units.unit_sizes[field.id] = _get_unit_size(quantity)
+                if quantity and not _has_plain_result(field):
+                    units.quantities[field.id] = quantity
+    return units
 
 
 def _has_plain_result(field: CalculatedField) -> bool:

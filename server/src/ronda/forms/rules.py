@@ -10,6 +10,9 @@ from ronda.visits.content import AnswerValue
 
 AnswerError = Literal["required", "belowMin", "aboveMax", "notInteger"]
 
+# Writing `int | float` in an `isinstance` call would build the union on every call.
+NUMBER_TYPES = (int, float)
+
 _DATE_PATTERN = re.compile(r"\d{4}-\d\d-\d\d", re.ASCII)
 _TIME_PATTERN = re.compile(r"([01]\d|2[0-3]):[0-5]\d", re.ASCII)
 
@@ -20,7 +23,7 @@ def normalize_value(field: FormField, value: AnswerValue) -> AnswerValue:
         return [option.id for option in field.options if option.id in value] or None
     if isinstance(value, str):
         return value if _is_valid_text(field, value) else None
-    if isinstance(value, int | float) and field.type in ("number", "measure"):
+    if isinstance(value, NUMBER_TYPES) and field.type in ("number", "measure"):
         return value if is_displayable(value) else None
     return None
 
@@ -30,8 +33,8 @@ def matches_rule(rule: Rule, value: AnswerValue) -> bool:
     if rule.op == "equals":
         return rule.value in items
     if rule.op == "oneOf":
-        return any(item in rule.values for item in items)
-    if not isinstance(value, int | float):
+        return not set(items).isdisjoint(rule.values)
+    if not isinstance(value, NUMBER_TYPES):
         return False
     if rule.op == "notBetween":
         return value < rule.min or value > rule.max
@@ -44,7 +47,7 @@ def find_answer_error(field: FormField, value: AnswerValue) -> AnswerError | Non
     """Return why the normalized `value` blocks Submit, if it does."""
     if value is None:
         return "required" if field.required and field.type != "calculated" else None
-    if field.type != "number" or not isinstance(value, int | float):
+    if field.type != "number" or not isinstance(value, NUMBER_TYPES):
         return None
     if field.min is not None and value < field.min:
         return "belowMin"
