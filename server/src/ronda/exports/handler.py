@@ -1,19 +1,21 @@
 """The job that produces a workbook."""
 
+import os
+from collections.abc import Iterator
 from tempfile import TemporaryFile
 from typing import IO
 from zoneinfo import ZoneInfo
-
-from openpyxl import Workbook
 
 from ronda.accounts.models import User
 from ronda.clock import get_current_time
 from ronda.companies.models import Company
 from ronda.database import open_transaction
+from ronda.exports.layout import ExportLayout
 from ronda.exports.queries import build_visit_condition, count_visits_by_version, stream_visits
 from ronda.exports.schemas import ExportRequest
+from ronda.exports.sheets import Row
 from ronda.exports.texts import EXPORT_TEXTS
-from ronda.exports.workbook import ExportWriter
+from ronda.exports.writer_process import write_workbook_in_subprocess
 from ronda.jobs.context import JobContext, build_file_name
 from ronda.jobs.schemas import WORKBOOK_MEDIA_TYPE
 from ronda.mail.content import MailContent
@@ -36,7 +38,7 @@ def generate_export(context: JobContext) -> None:
     )
     with TemporaryFile() as output:
         visit_count = _write_workbook(context, request, time_zone, output)
-        is_attachable = output.tell() <= MAX_MAILED_BYTES
+        is_attachable = output.seek(0, os.SEEK_END) <= MAX_MAILED_BYTES
         output.seek(0)
         attachment = context.store_file(output, file_name=file_name, media_type=WORKBOOK_MEDIA_TYPE)
 
@@ -55,22 +57,19 @@ def _write_workbook(
 ) -> int:
     """Write the matching visits to `output` and return their count."""
     condition = build_visit_condition(context.access, request.filter)
-    workbook = Workbook(write_only=True)
     with open_transaction() as session:
         # One snapshot, so that no visit arrives on a form version that has no columns.
         session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
         visit_counts = count_visits_by_version(session, condition)
         visit_count = sum(visit_counts.values())
-        writer = ExportWriter(
-            workbook, visit_counts, language=request.language, time_zone=time_zone
-        )
-        try:
+        layout = ExportLayout(visit_counts, language=request.language, time_zone=time_zone)
+
+        def build_row_batches() -> Iterator[list[Row]]:
             for index, row in enumerate(stream_visits(session, context.access, condition)):
                 context.report_progress(index / visit_count)
-                writer.append_visit(*row)
-        finally:
-            # Only saving makes openpyxl remove its temporary files.
-            workbook.save(output)
+                yield layout.build_rows(*row)
+
+        write_workbook_in_subprocess(layout.tables, build_row_batches(), output)
     return visit_count
 
 

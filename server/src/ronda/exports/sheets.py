@@ -1,9 +1,9 @@
 """Writes rows to a write-only workbook, within Excel's rules for sheet names and text."""
 
 import re
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from itertools import count
-from typing import Any, NamedTuple
+from typing import IO, Any, NamedTuple
 
 from openpyxl import Workbook
 from openpyxl.cell import Cell, WriteOnlyCell
@@ -33,6 +33,23 @@ class Column(NamedTuple):
     """In characters."""
 
 
+class Table(NamedTuple):
+    title: str
+    columns: Sequence[Column]
+
+
+# The index of a table, and a value for each of its columns.
+Row = tuple[int, Sequence[object]]
+
+
+def write_workbook(tables: Sequence[Table], rows: Iterable[Row], output: IO[bytes]) -> None:
+    workbook = Workbook(write_only=True)
+    writers = [_SheetWriter(workbook, table) for table in tables]
+    for table_index, values in rows:
+        writers[table_index].append_row(values)
+    workbook.save(output)
+
+
 def _truncate_title(title: str, max_length: int) -> str:
     """Excel counts UTF-16 code units, and allows no apostrophe at either end."""
     return title.encode("utf-16-le")[: 2 * max_length].decode("utf-16-le", "ignore").strip("' ")
@@ -46,13 +63,12 @@ def _choose_title(workbook: Workbook, title: str) -> str:
     return next(candidate for candidate in titles if candidate.casefold() not in used_titles)
 
 
-class SheetWriter:
+class _SheetWriter:
     """A table with a frozen, filterable header. It continues on a new sheet when one is full."""
 
-    def __init__(self, workbook: Workbook, title: str, columns: Sequence[Column]) -> None:
+    def __init__(self, workbook: Workbook, table: Table) -> None:
         self._workbook = workbook
-        self._title = title
-        self._columns = columns
+        self._title, self._columns = table
         self._start_sheet()
 
     def append_row(self, values: Sequence[object]) -> None:

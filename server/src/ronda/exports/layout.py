@@ -1,17 +1,15 @@
-"""The sheets of an export: visits, one per form, one per repeating step, and follow-ups."""
+"""The tables of an export: visits, one per form, one per repeating step, and follow-ups."""
 
 from collections import defaultdict
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable, Iterator, Sequence
 from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from openpyxl import Workbook
-
 from ronda.exports.answer_columns import AnswerColumns, convert_date
 from ronda.exports.queries import FollowUpRow, VisitRow
-from ronda.exports.sheets import Column, SheetWriter
+from ronda.exports.sheets import Column, Row, Table
 from ronda.exports.texts import EXPORT_TEXTS
 from ronda.forms.answer_keys import build_answer_key
 from ronda.forms.definition import FormDefinition
@@ -19,7 +17,7 @@ from ronda.forms.evaluation import EvaluatedSection, VisitEvaluation, evaluate_v
 from ronda.forms.formatting import format_answer, format_instance_title
 from ronda.forms.labels import get_form_title, get_label
 from ronda.forms.models import FormVersion
-from ronda.forms.quantities import get_field_quantities
+from ronda.forms.quantities import FormUnits, derive_form_units
 from ronda.schemas import Language
 from ronda.visits.content import VisitContent
 
@@ -67,42 +65,40 @@ class _Version(NamedTuple):
     number: int
     title: str
     definition: FormDefinition
+    units: FormUnits
     labels: dict[str, str]
     """By field id."""
 
 
-class _AnswerSheet(NamedTuple):
+class _AnswerTable(NamedTuple):
+    table_index: int
     answer_columns: AnswerColumns
-    writer: SheetWriter
 
 
-class ExportWriter:
+class ExportLayout:
+    """Defines an export's `tables`, and turns each visit into rows of them."""
+
     def __init__(
-        self,
-        workbook: Workbook,
-        versions: Iterable[FormVersion],
-        *,
-        language: Language,
-        time_zone: ZoneInfo,
+        self, versions: Iterable[FormVersion], *, language: Language, time_zone: ZoneInfo
     ) -> None:
-        """Create the sheets for `versions`, which are ordered newest first."""
-        self._workbook = workbook
+        """`versions` are those that the visits use, newest first."""
+        self.tables: list[Table] = []
         self._language = language
         self._time_zone = time_zone
         self._versions = {version.id: self._parse_version(version) for version in versions}
         titles = {version.form_id: version.title for version in reversed(self._versions.values())}
 
-        self._visits = self._create_fixed_sheet("visits", _VISIT_COLUMNS)
-        self._sheets_by_form_id = {
-            form_id: self._create_form_sheets(form_id, title)
+        self._visits_index = self._add_fixed_table("visits", _VISIT_COLUMNS)
+        self._answer_tables_by_form_id = {
+            form_id: self._add_form_tables(form_id, title)
             for form_id, title in sorted(titles.items(), key=lambda item: item[1])
         }
-        self._follow_ups = self._create_fixed_sheet("followUps", _FOLLOW_UP_COLUMNS)
+        self._follow_ups_index = self._add_fixed_table("followUps", _FOLLOW_UP_COLUMNS)
 
-    def append_visit(self, visit: VisitRow, follow_ups: Sequence[FollowUpRow]) -> None:
+    def build_rows(self, visit: VisitRow, follow_ups: Sequence[FollowUpRow]) -> list[Row]:
         version = self._versions[visit.form_version_id]
         content = VisitContent.model_validate_json(visit.content_json)
-        evaluation = evaluate_visit(version.definition, content)
+        evaluation = evaluate_visit(version.definition, content, version.units)
         subject = (
             self._convert_time(visit.submitted_at),
             visit.author_name,
@@ -124,35 +120,29 @@ class ExportWriter:
             visit.revision,
             version.number,
         )
-        self._visits.append_row([*subject, *cells, visit.id])
-        self._append_answers(visit, subject, self._sheets_by_form_id[version.form_id], evaluation)
+        rows: list[Row] = [(self._visits_index, cells), *self._build_answer_rows(visit, evaluation)]
         if follow_ups:
-            for row in self._build_follow_up_rows(version, evaluation, follow_ups):
-                self._follow_ups.append_row([*subject, *row, visit.id])
+            rows += self._build_follow_up_rows(version, evaluation, follow_ups)
+        return [(table_index, [*subject, *values, visit.id]) for table_index, values in rows]
 
-    def _append_answers(
-        self,
-        visit: VisitRow,
-        subject: Sequence[object],
-        sheets: dict[str | None, _AnswerSheet],
-        evaluation: VisitEvaluation,
-    ) -> None:
+    def _build_answer_rows(self, visit: VisitRow, evaluation: VisitEvaluation) -> Iterator[Row]:
+        version_id = visit.form_version_id
+        tables = self._answer_tables_by_form_id[self._versions[version_id].form_id]
         plain_answers = []
         for step in evaluation.steps:
             for section in step.sections:
                 if section.instance is None:
                     plain_answers += section.answers
                     continue
-                columns, writer = sheets[step.step.id]
-                cells = columns.build_cells(visit.form_version_id, section.answers)
-                writer.append_row([*subject, section.instance.number, *cells, visit.id])
-        columns, writer = sheets[None]
-        cells = columns.build_cells(visit.form_version_id, plain_answers)
-        writer.append_row([*subject, *cells, visit.id])
+                table_index, columns = tables[step.step.id]
+                cells = columns.build_cells(version_id, section.answers)
+                yield table_index, [section.instance.number, *cells]
+        table_index, columns = tables[None]
+        yield table_index, columns.build_cells(version_id, plain_answers)
 
     def _build_follow_up_rows(
         self, version: _Version, evaluation: VisitEvaluation, follow_ups: Sequence[FollowUpRow]
-    ) -> list[Sequence[object]]:
+    ) -> list[Row]:
         """Return rows in form order. A follow-up whose answer is now hidden comes last."""
         sections = {
             section.instance.id: section
@@ -181,7 +171,7 @@ class ExportWriter:
                 follow_up.thread,
             )
         ordered_rows = [rows.pop(key) for key in evaluation.answers if key in rows]
-        return [*ordered_rows, *rows.values()]
+        return [(self._follow_ups_index, row) for row in (*ordered_rows, *rows.values())]
 
     def _convert_time(self, value: datetime) -> datetime:
         """Excel has no time zones, so a cell holds the company's local time."""
@@ -192,41 +182,44 @@ class ExportWriter:
         fields = (field for step in definition.steps for field in step.fields)
         labels = {field.id: get_label(field, self._language) for field in fields}
         title = get_form_title(definition, self._language)
-        return _Version(version.form_id, version.version, title, definition, labels)
+        units = derive_form_units(definition)
+        return _Version(version.form_id, version.version, title, definition, units, labels)
 
-    def _create_form_sheets(self, form_id: UUID, title: str) -> dict[str | None, _AnswerSheet]:
-        """Return the sheets by the id of their repeating step, and the form's own under None."""
+    def _add_form_tables(self, form_id: UUID, title: str) -> dict[str | None, _AnswerTable]:
+        """Return the tables by the id of their repeating step, and the form's own under None."""
         titles: dict[str | None, str] = {None: title}
-        tables: dict[str | None, AnswerColumns] = defaultdict(lambda: AnswerColumns(self._language))
+        answer_columns = defaultdict[str | None, AnswerColumns](
+            lambda: AnswerColumns(self._language)
+        )
         for version_id, version in self._versions.items():
             if version.form_id != form_id:
                 continue
-            quantities = get_field_quantities(version.definition)
             for step in version.definition.steps:
                 step_id = step.id if step.repeat else None
                 titles.setdefault(step_id, f"{get_label(step, self._language)} - {title}")
-                tables[step_id].add_step(version_id, step, quantities)
+                answer_columns[step_id].add_step(version_id, step, version.units.quantities)
 
-        sheets = {}
-        for step_id, sheet_title in titles.items():
+        tables = {}
+        for step_id, table_title in titles.items():
             columns = [
                 *self._translate_columns({"number": 8} if step_id else {}),
-                *tables[step_id].columns,
+                *answer_columns[step_id].columns,
                 *self._translate_columns({"notes": 44}),
             ]
-            sheets[step_id] = _AnswerSheet(
-                tables[step_id], self._create_sheet(sheet_title, columns)
-            )
-        return sheets
+            table_index = self._add_table(table_title, columns)
+            tables[step_id] = _AnswerTable(table_index, answer_columns[step_id])
+        return tables
 
-    def _create_fixed_sheet(self, title_key: str, widths: dict[str, int]) -> SheetWriter:
+    def _add_fixed_table(self, title_key: str, widths: dict[str, int]) -> int:
         title = EXPORT_TEXTS.translate_text(title_key, self._language)
-        return self._create_sheet(title, self._translate_columns(widths))
+        return self._add_table(title, self._translate_columns(widths))
 
-    def _create_sheet(self, title: str, columns: list[Column]) -> SheetWriter:
+    def _add_table(self, title: str, columns: list[Column]) -> int:
+        """Return the new table's index."""
         subject_columns = self._translate_columns(_SUBJECT_COLUMNS)
         all_columns = [*subject_columns, *columns, *self._translate_columns(_ID_COLUMN)]
-        return SheetWriter(self._workbook, title, all_columns)
+        self.tables.append(Table(title, all_columns))
+        return len(self.tables) - 1
 
     def _translate_columns(self, widths: dict[str, int]) -> list[Column]:
         return [
