@@ -5,6 +5,8 @@ import type {WalkOptions} from './support/test';
 export default defineConfig<WalkOptions>({
   ...baseConfig,
   testDir: '.',
+  // The walks are also accessibility tests. The captures of documents run only here.
+  testMatch: ['*.spec.ts', '*.capture.ts'],
   timeout: 480_000,
   // A walk sets the language of its sample login, so two languages cannot run at once.
   workers: 1,

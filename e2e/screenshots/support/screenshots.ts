@@ -4,7 +4,7 @@ import {PROJECT_DIRECTORY} from '../../../dev/stack/processes';
 import type {Phone} from '../../support/Phone';
 import {waitForStableScreen} from './stableScreen';
 
-const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'screenshots');
+export const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'screenshots');
 
 /** The walk continues on the last display. The first is tall, to show more of the enlarged text. */
 const DISPLAYS = [
