@@ -33,6 +33,16 @@ it('returns no photos after Cancel', async () => {
   });
 });
 
+it('asks for no more photos than the Android picker allows', async () => {
+  jest.mocked(launchImageLibrary).mockResolvedValue({didCancel: true});
+
+  await nativePhotoLibrary.pickPhotos(1000);
+
+  expect(launchImageLibrary).toHaveBeenLastCalledWith(
+    expect.objectContaining({selectionLimit: 100}),
+  );
+});
+
 it.each([
   ['permission', 'denied'],
   ['camera_unavailable', 'missing'],

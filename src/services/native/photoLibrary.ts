@@ -13,6 +13,9 @@ import type {
 } from '../photoLibrary';
 import {moveIntoApp} from './files';
 
+/** Android's picker crashes the app on a limit above `MediaStore.getPickImagesMaxLimit()`. */
+const MAX_SELECTION_COUNT = 100;
+
 const FAILURES_BY_CODE: Record<ErrorCode, PhotoPickerFailure> = {
   permission: 'denied',
   camera_unavailable: 'missing',
@@ -40,7 +43,7 @@ export const nativePhotoLibrary: PhotoLibrary = {
     // Any size, quality or format option re-encodes the file without its time and position.
     const response = await launchImageLibrary({
       mediaType: 'photo',
-      selectionLimit: maxCount,
+      selectionLimit: Math.min(maxCount, MAX_SELECTION_COUNT),
       assetRepresentationMode: 'current',
     });
     return toPickerResult(response);
