@@ -3,7 +3,15 @@ import {useTranslation} from 'react-i18next';
 import {ActivityIndicator} from 'react-native';
 import {UnsentChangesError} from '../../sync/reports/fetchReports';
 import {colors} from '../../theme';
-import {Banner, Column, ErrorBanner, ProgressBar, Row, Text} from '../ui';
+import {
+  Banner,
+  Column,
+  ErrorBanner,
+  ProgressBar,
+  Row,
+  Text,
+  useAnnouncement,
+} from '../ui';
 import type {FileJob} from './useFileJob';
 
 interface Props {
@@ -15,6 +23,7 @@ interface Props {
 /** A job's progress, or the reason that it failed. */
 export function JobFeedback({job, label}: Props): ReactElement {
   const {t} = useTranslation();
+  useAnnouncement(job.progress === null ? undefined : label);
   if (job.error instanceof UnsentChangesError) {
     return (
       <Banner tone="amber" icon="cloudUpload" message={t('reports.unsent')} />
@@ -28,7 +37,7 @@ export function JobFeedback({job, label}: Props): ReactElement {
       <Row>
         <ActivityIndicator aria-hidden color={colors.accent} />
         <Column isFlexible>
-          <Text aria-live="polite">{label}</Text>
+          <Text>{label}</Text>
         </Column>
         {job.progress > 0 && (
           <Text variant="caption">{`${Math.round(job.progress * 100)}%`}</Text>

@@ -43,6 +43,7 @@ export function CodeField({
         <TextInput
           ref={ref}
           aria-label={frameProps.label}
+          accessibilityHint={frameProps.error}
           value={value}
           onChangeText={text =>
             onChangeText(text.replace(/\D/g, '').slice(0, digitCount))

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getErrorKey} from '../../i18n';
+import {useAnnouncement} from './announcements';
 import {EmptyState} from './EmptyState';
 
 interface Props {
@@ -12,12 +13,14 @@ export function ErrorState({error, onRetry}: Props): ReactElement {
   const {t} = useTranslation();
   const errorKey = getErrorKey(error);
   const isOffline = errorKey === 'noConnection';
+  const message = t(`errors.${errorKey}`);
+  useAnnouncement(message);
   return (
     <EmptyState
       icon={isOffline ? 'cloudOff' : 'triangleAlert'}
       tone={isOffline ? 'amber' : 'red'}
       title={t(isOffline ? 'common.noSignal' : 'common.list.errorTitle')}
-      message={t(`errors.${errorKey}`)}
+      message={message}
       action={onRetry && {label: t('common.retry'), onPress: onRetry}}
     />
   );

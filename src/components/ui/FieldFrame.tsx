@@ -1,9 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {colors} from '../../theme';
-import {Icon} from './Icon';
+import {FieldError} from './FieldError';
 import {RequiredMark} from './RequiredMark';
-import {Row} from './Row';
 import {Text} from './Text';
 
 export interface FieldFrameProps {
@@ -37,19 +35,7 @@ export function FieldFrame({
         </Text>
       )}
       {children}
-      {error ? (
-        <Row
-          accessible
-          role="alert"
-          aria-live="polite"
-          gap="xs"
-          align="flex-start">
-          <Icon name="circleAlert" size={17} color={colors.danger} />
-          <Text variant="caption" color={colors.danger}>
-            {error}
-          </Text>
-        </Row>
-      ) : null}
+      {error ? <FieldError label={label} error={error} /> : null}
       {hint && !error ? <Text variant="caption">{hint}</Text> : null}
     </View>
   );

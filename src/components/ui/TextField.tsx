@@ -62,6 +62,7 @@ export function TextField({
         {icon && <Icon name={icon} />}
         <TextInput
           aria-label={label}
+          accessibilityHint={error}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.accent}
           // The default label of the button above an iOS number pad is always English.

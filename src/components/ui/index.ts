@@ -1,4 +1,5 @@
 export * from './Accordion';
+export * from './announcements';
 export * from './Avatar';
 export * from './Banner';
 export * from './BottomSheet';

@@ -1,7 +1,7 @@
 import {useCallback} from 'react';
-import {AccessibilityInfo} from 'react-native';
 import Toast from 'react-native-toast-message';
 import {useErrorMessage} from '../../i18n';
+import {announceMessage} from './announcements';
 
 const DURATION_MS = 4000;
 const UNDO_DURATION_MS = 8000;
@@ -36,7 +36,7 @@ function presentToast(toast: TimedToast): void {
 }
 
 export function showToast(options: ToastOptions): void {
-  AccessibilityInfo.announceForAccessibility(options.message);
+  announceMessage(options.message);
   const durationMs = options.onUndo ? UNDO_DURATION_MS : DURATION_MS;
   presentToast({options, expiresAt: Date.now() + durationMs});
 }

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../theme';
-import {Button} from '../ui';
+import {Button, useAnnouncement} from '../ui';
 
 interface Props {
   count: number;
@@ -12,14 +12,11 @@ interface Props {
 /** Floats over the top of a list. */
 export function NewVisitsButton({count, onPress}: Props): ReactElement {
   const {t} = useTranslation();
+  const label = t('visitList.newVisits', {count});
+  useAnnouncement(label);
   return (
-    <View aria-live="polite" style={styles.container}>
-      <Button
-        isCompact
-        icon="arrowUp"
-        label={t('visitList.newVisits', {count})}
-        onPress={onPress}
-      />
+    <View style={styles.container}>
+      <Button isCompact icon="arrowUp" label={label} onPress={onPress} />
     </View>
   );
 }

@@ -1,7 +1,13 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
-import {Button, Column, Icon, Text} from '../../../components/ui';
+import {
+  Button,
+  Column,
+  Icon,
+  Text,
+  useAnnouncement,
+} from '../../../components/ui';
 import type {Action} from '../../../components/ui';
 import {useServices} from '../../../services';
 import type {CameraFailure} from '../../../services/camera';
@@ -25,6 +31,8 @@ export function CameraUnavailable({
 }: Props): ReactElement {
   const {t} = useTranslation();
   const {links} = useServices();
+  const title = t(`camera.unavailable.${reason}.title`);
+  useAnnouncement(title);
   const retry = {label: t('common.retry'), onPress: onRetry};
   const library = {label: t('camera.library'), onPress: onPickPhotos};
   const systemCamera = {
@@ -51,7 +59,7 @@ export function CameraUnavailable({
           variant="section"
           align="center"
           color={mediaColors.text}>
-          {t(`camera.unavailable.${reason}.title`)}
+          {title}
         </Text>
         <Text align="center" color={mediaColors.textSecondary}>
           {t(`camera.unavailable.${reason}.message`)}

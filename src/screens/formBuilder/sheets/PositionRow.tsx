@@ -1,6 +1,12 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Column, IconButton, Row, Text} from '../../../components/ui';
+import {
+  announceMessage,
+  Column,
+  IconButton,
+  Row,
+  Text,
+} from '../../../components/ui';
 
 interface Props {
   subject: 'step' | 'field';
@@ -17,27 +23,35 @@ export function PositionRow({
   onMove,
 }: Props): ReactElement {
   const {t} = useTranslation();
+
+  function describePosition(positionIndex: number): string {
+    return t(`formBuilder.${subject}.position`, {
+      number: positionIndex + 1,
+      total: siblingCount,
+    });
+  }
+
+  function moveElement(newIndex: number): void {
+    onMove(newIndex);
+    announceMessage(describePosition(newIndex));
+  }
+
   return (
     <Row>
       <Column isFlexible>
-        <Text variant="card" aria-live="polite">
-          {t(`formBuilder.${subject}.position`, {
-            number: index + 1,
-            total: siblingCount,
-          })}
-        </Text>
+        <Text variant="card">{describePosition(index)}</Text>
       </Column>
       <IconButton
         icon="arrowUp"
         label={t('formBuilder.editor.moveUp')}
         isDisabled={index <= 0}
-        onPress={() => onMove(index - 1)}
+        onPress={() => moveElement(index - 1)}
       />
       <IconButton
         icon="arrowDown"
         label={t('formBuilder.editor.moveDown')}
         isDisabled={index >= siblingCount - 1}
-        onPress={() => onMove(index + 1)}
+        onPress={() => moveElement(index + 1)}
       />
     </Row>
   );

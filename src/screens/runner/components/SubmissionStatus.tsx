@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {SessionExpiredBanner} from '../../../components/account/SessionExpiredBanner';
 import {PhotoProgressPill} from '../../../components/photos/PhotoProgressPill';
 import {
@@ -12,6 +11,7 @@ import {
   IconTile,
   Pill,
   Row,
+  useAnnouncement,
 } from '../../../components/ui';
 import type {VisitListItem} from '../../../database/visits/queries';
 import {getFormTitle, joinLabels} from '../../../forms/labels';
@@ -39,21 +39,21 @@ export function SubmissionStatus({item}: Props): ReactElement {
   const isOtherCompany = useCurrentMembership()?.companyId !== visit.companyId;
   const state = visit.syncState === 'synced' ? 'sent' : visit.syncState;
   const {icon, tone, label} = STATES[state];
+  const title = t(`runner.submitted.${state}Title`);
+  useAnnouncement(title);
   const failureAction = {
     label: t('runner.submitted.seeWhy'),
     onPress: () => navigation.navigate('SyncStatus'),
   };
   return (
     <>
-      <View aria-live="polite">
-        <EmptyState
-          icon={icon}
-          tone={tone}
-          title={t(`runner.submitted.${state}Title`)}
-          message={t(`runner.submitted.${state}Message`)}
-          action={state === 'failed' ? failureAction : undefined}
-        />
-      </View>
+      <EmptyState
+        icon={icon}
+        tone={tone}
+        title={title}
+        message={t(`runner.submitted.${state}Message`)}
+        action={state === 'failed' ? failureAction : undefined}
+      />
       {state === 'waiting' && <SessionExpiredBanner />}
       <Card>
         <Row gap="md">

@@ -1,6 +1,13 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Column, HeroCard, Icon, Row, Text} from '../../../components/ui';
+import {
+  Column,
+  HeroCard,
+  Icon,
+  Row,
+  Text,
+  useAnnouncement,
+} from '../../../components/ui';
 import {colors} from '../../../theme';
 import type {Subscription} from '../useSubscription';
 
@@ -12,9 +19,10 @@ interface Props {
 
 export function StatusCard({subscription}: Props): ReactElement {
   const {t} = useTranslation();
+  useAnnouncement(subscription.title);
   return (
     <HeroCard>
-      <Column gap="xs" aria-live="polite">
+      <Column gap="xs">
         <Text role="heading" variant="page" color={colors.textOnAccent}>
           {subscription.title}
         </Text>

@@ -6,6 +6,7 @@ import {
   Column,
   Row,
   Text,
+  useAnnouncement,
 } from '../../../../components/ui';
 import {radii, spacing, tones} from '../../../../theme';
 
@@ -15,11 +16,10 @@ interface Props {
 }
 
 export function SuggestionPanel({prompt, actions}: Props): ReactElement {
+  useAnnouncement(prompt);
   return (
     <Column gap="sm" style={styles.panel}>
-      <Text aria-live="polite" color={tones.amber.text}>
-        {prompt}
-      </Text>
+      <Text color={tones.amber.text}>{prompt}</Text>
       <Row isWrapping>
         {actions.map((action, index) => (
           <Button key={index} {...action} variant="secondary" isCompact />

@@ -45,7 +45,7 @@ export function AnswerDetails({question, isLabelHidden}: Props): ReactElement {
         <QuestionPhotos question={question} />
       )}
       {isBad && (
-        <Row gap="xs" aria-live="polite">
+        <Row gap="xs">
           <Icon name="flag" size={15} color={colors.danger} />
           <Text variant="caption" color={colors.danger}>
             {t('runner.question.followUp')}
