@@ -38,7 +38,7 @@ export function Chip({
       haptic="selection"
       onPress={() => onPress()}
       style={[styles.touchArea, isDisabled && surfaces.disabled]}>
-      <Row style={[styles.chip, isSelected && styles.selected]}>
+      <Row style={[styles.chip, isSelected && surfaces.selected]}>
         {icon && <Icon name={icon} size={16} color={color} />}
         <Text variant="chip" color={color}>
           {label}
@@ -67,9 +67,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colors.card,
     boxShadow: shadows.control,
-  },
-  selected: {
-    backgroundColor: colors.accentSoft,
-    borderColor: colors.accentBorder,
   },
 });
