@@ -25,6 +25,18 @@ const biometricsStandIn: Biometrics = {
   verifyOwner: async () => getDeviceState().biometricResult,
 };
 
+/**
+ * A browser's idle callbacks wait for a frame's end, and Safari has none. A message
+ * runs after pending input and rendering, and is not throttled in a hidden tab.
+ */
+function waitForIdle(): Promise<void> {
+  return new Promise(resolve => {
+    const {port1, port2} = new MessageChannel();
+    port1.onmessage = () => resolve();
+    port2.postMessage(null);
+  });
+}
+
 export function createStandInServices(apiUrl: string): Services {
   return {
     appLifecycle: {
@@ -54,6 +66,7 @@ export function createStandInServices(apiUrl: string): Services {
     },
     location: locationStandIn,
     photoLibrary: photoLibraryStandIn,
+    scheduler: {waitForIdle},
     share: shareStandIn,
     splash: {hide: async () => document.getElementById('splash')?.remove()},
     createBilling: createFakeBilling,

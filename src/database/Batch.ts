@@ -67,23 +67,24 @@ export class Batch {
   }
 
   async buildOperations(): Promise<BatchOperation[]> {
-    const operations: BatchOperation[] = [];
+    const operationsByTable: BatchOperation[][] = [];
     for (const [table, rows] of this.rowsByTable) {
       const {name} = table.schema;
       const putIds = this.getPutIds(table);
       const existingIds = new Set(
         await this.database.fetchIds(table, Q.where('id', Q.oneOf(putIds))),
       );
-      for (const [id, row] of rows) {
-        if (row) {
+      operationsByTable.push(
+        await this.database.timeSlicer.mapItems(rows, ([id, row]) => {
+          if (!row) {
+            return ['destroyPermanently', name, id];
+          }
           const type = existingIds.has(id) ? 'update' : 'create';
-          operations.push([type, name, table.encodeRow(row)]);
-        } else {
-          operations.push(['destroyPermanently', name, id]);
-        }
-      }
+          return [type, name, table.encodeRow(row)];
+        }),
+      );
     }
-    return operations;
+    return operationsByTable.flat();
   }
 
   private getRows(table: Table<BaseRow>): Map<string, BaseRow | null> {

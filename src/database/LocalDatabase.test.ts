@@ -20,12 +20,10 @@ async function createDatabase() {
     version: migrations.maxVersion,
     tables: [table.schema],
   });
+  const {createDatabaseAdapter, scheduler} = createTestServices();
   const database = new LocalDatabase(
-    createTestServices().createDatabaseAdapter({
-      dbName: 'test',
-      schema,
-      migrations,
-    }),
+    createDatabaseAdapter({dbName: 'test', schema, migrations}),
+    scheduler,
   );
   await database.writeBatch(batch => {
     batch.putRow(table, FIRST_ROW);

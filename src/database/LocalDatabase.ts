@@ -12,10 +12,12 @@ import {
   throttleTime,
 } from 'rxjs';
 import type {Observable} from 'rxjs';
+import type {Scheduler} from '../services/system';
 import {Batch} from './Batch';
 import {isSameResult} from './isSameResult';
 import {refetchOnChange} from './refetchOnChange';
 import type {BaseRow, Table} from './table';
+import {TimeSlicer} from './TimeSlicer';
 
 function reuseUnchangedRows<Row extends BaseRow>(
   previousRows: Row[],
@@ -35,12 +37,16 @@ function reuseUnchangedRows<Row extends BaseRow>(
  * life of the process and keeps its mutations when a batch fails.
  */
 export class LocalDatabase {
+  readonly timeSlicer: TimeSlicer;
   private readonly watermelon: Database;
   private readonly changedTableNames = new Subject<Set<string>>();
   /** WatermelonDB's own queue advances on a timer, which can pause in the background. */
   private readonly runExclusively = pLimit(1);
+  /** Refetches take turns, so that the thread can yield between any two. */
+  private readonly runRefetch = pLimit(1);
 
-  constructor(adapter: DatabaseAdapter) {
+  constructor(adapter: DatabaseAdapter, scheduler: Scheduler) {
+    this.timeSlicer = new TimeSlicer(scheduler);
     const modelClasses = Object.keys(adapter.schema.tables).map(
       name =>
         class extends Model {
@@ -99,6 +105,11 @@ export class LocalDatabase {
     return this.buildQuery(table, clauses).fetchCount();
   }
 
+  /** Emits after each commit, before any query is fetched again. */
+  observeCommits(): Observable<unknown> {
+    return this.changedTableNames.asObservable();
+  }
+
   /**
    * Emits the result of `fetchResult` now, and whenever a write to `tables` changes it.
    * With `minIntervalMs`, a run of writes causes at most one fetch per interval.
@@ -114,7 +125,12 @@ export class LocalDatabase {
         ? throttleTime(minIntervalMs, asyncScheduler, {trailing: true})
         : identity,
     );
-    return refetchOnChange(changes, fetchResult).pipe(
+    const refetchResult = (): Promise<Result> =>
+      this.runRefetch(async () => {
+        await this.timeSlicer.yieldIfExpired();
+        return fetchResult();
+      });
+    return refetchOnChange(changes, fetchResult, refetchResult).pipe(
       distinctUntilChanged<Result>(isSameResult),
     );
   }

@@ -6,7 +6,7 @@ import {settingsTable} from './settings';
 
 /** Opens the database of `userId`, and resolves once it answers a query. */
 export function openDatabase(
-  services: Pick<Services, 'createDatabaseAdapter'>,
+  services: Pick<Services, 'createDatabaseAdapter' | 'scheduler'>,
   userId: string,
 ): Promise<LocalDatabase> {
   return new Promise((resolve, reject) => {
@@ -17,6 +17,7 @@ export function openDatabase(
         migrations,
         onSetUpError: reject,
       }),
+      services.scheduler,
     );
     database.countRows(settingsTable).then(() => resolve(database), reject);
   });

@@ -30,6 +30,14 @@ export interface BackgroundFetch {
   subscribe(task: () => Promise<void>): Unsubscribe;
 }
 
+export interface Scheduler {
+  /**
+   * Resolves once the JavaScript thread has handled its pending input and rendering.
+   * Unlike a timer, it also resolves while the app is in the background.
+   */
+  waitForIdle(): Promise<void>;
+}
+
 export interface Locale {
   /** Returns the separator on the phone's decimal keypad. */
   getDecimalSeparator(): string;

@@ -19,6 +19,7 @@ import type {
   Haptics,
   Links,
   Locale,
+  Scheduler,
   Splash,
 } from './system';
 
@@ -48,6 +49,7 @@ export interface Services {
   locale: Locale;
   location: Location;
   photoLibrary: PhotoLibrary;
+  scheduler: Scheduler;
   share: Share;
   splash: Splash;
   /** `httpClient` carries the server's address and the user's token. */

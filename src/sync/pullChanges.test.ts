@@ -26,6 +26,8 @@ import {
 import {createSessionWithForm} from '../testing/visits';
 import {waitUntil} from '../testing/waitUntil';
 
+afterEach(() => jest.useRealTimers());
+
 it('follows the cursor through every page of a long first pull', async () => {
   const {session, server, syncNow} = await createTestSession();
   const cursors = Array.from({length: 12}, (_, index) => `page-${index}`);
@@ -181,6 +183,24 @@ describe('a reset', () => {
       expect(await database.fetchIds(visitsTable)).toEqual([unsentId]);
     },
   );
+
+  it('completes while timers are paused, as they are in Android’s background', async () => {
+    const {database, formVersion, receiveChanges, server, services} =
+      await createSessionWithForm();
+    await receiveChanges({
+      visits: Array.from({length: 450}, () => buildVisit(formVersion)),
+    });
+    server.addPages({isReset: true});
+    jest.useFakeTimers({
+      doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+    });
+    services.device.setAppStatus('background');
+    services.device.setOnline(true);
+
+    await services.device.runBackgroundFetch();
+
+    expect(await database.countRows(visitsTable)).toBe(0);
+  });
 
   it('applies an unsent edit again when its record returns', async () => {
     const customer = buildCustomer();

@@ -148,6 +148,8 @@ export class SimulatedPhone {
         setToken: storeItem,
         clearToken: () => storeItem(null),
       },
+      // A real yield would make a seed's order of events depend on the machine's speed.
+      scheduler: {waitForIdle: async () => {}},
       createBilling: createServerBilling,
       createDatabaseAdapter: options =>
         this.database.openAdapter(options, commitBatch =>

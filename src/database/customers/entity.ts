@@ -50,8 +50,8 @@ export const customerEntity: SyncedEntity<CustomerRecord, CustomerRow> = {
   table: customersTable,
   selectRecords: pulled => pulled.customers,
   applyOperation: applyCustomerOperation,
-  addColumns: rows =>
-    rows.map(row => ({
+  addColumns: (rows, {database}) =>
+    database.timeSlicer.mapItems(rows, row => ({
       ...row,
       mergedIntoId: row.record.mergedIntoId,
       searchText: buildSearchText(row.record.name, row.record.contactName),
@@ -63,8 +63,8 @@ export const siteEntity: SyncedEntity<SiteRecord, SiteRow> = {
   table: sitesTable,
   selectRecords: pulled => pulled.sites,
   applyOperation: applySiteOperation,
-  addColumns: rows =>
-    rows.map(row => ({
+  addColumns: (rows, {database}) =>
+    database.timeSlicer.mapItems(rows, row => ({
       ...row,
       customerId: row.record.customerId,
       mergedIntoId: row.record.mergedIntoId,

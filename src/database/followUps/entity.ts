@@ -134,7 +134,7 @@ export const followUpEntity: SyncedEntity<FollowUpRecord, FollowUpRow> = {
       visitsTable,
       rows.map(({record}) => record.visitId),
     );
-    return rows.map(row => {
+    return batch.database.timeSlicer.mapItems(rows, row => {
       const {visitId, instanceId, state, assigneeId, dueDate, createdAt} =
         row.record;
       const visit = visits.get(visitId);

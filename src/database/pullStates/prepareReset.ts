@@ -41,8 +41,7 @@ export async function prepareReset(
 ): Promise<void> {
   for (const table of [followUpsTable, visitsTable]) {
     while (await deleteChunk(database, table, companyId)) {
-      // The phone's SQLite adapter is synchronous, so this lets touches through.
-      await new Promise<void>(resolve => setTimeout(resolve, 0));
+      await database.timeSlicer.yieldIfExpired();
     }
   }
 }

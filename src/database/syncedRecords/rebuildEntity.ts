@@ -113,8 +113,11 @@ export async function rebuildEntity(
 
   const storedRows = await database.fetchRowsById(entity.table, [...ids]);
   const rootIds = [...ids].map(id => {
+    if (!entity.getRootId) {
+      return id;
+    }
     const record = serverRecords.get(id) ?? storedRows.get(id)?.record;
-    return (record && entity.getRootId?.(record)) ?? id;
+    return record ? entity.getRootId(record) : id;
   });
   const opsByRecordId = await fetchOpsByRecordId(
     database,

@@ -87,7 +87,7 @@ export const visitEntity: SyncedEntity<VisitRecord, VisitRow> = {
       versionIds,
       batch,
     );
-    return rows.map(row =>
+    return batch.database.timeSlicer.mapItems(rows, row =>
       addVisitColumns(row, definitions.get(row.record.formVersionId)),
     );
   },

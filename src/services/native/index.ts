@@ -23,6 +23,7 @@ import {
   nativeAppSwitcher,
   nativeHaptics,
   nativeLocale,
+  nativeScheduler,
   nativeSplash,
 } from './system';
 
@@ -45,6 +46,7 @@ export const nativeServices: Services = {
   locale: nativeLocale,
   location: nativeLocation,
   photoLibrary: nativePhotoLibrary,
+  scheduler: nativeScheduler,
   share: nativeShare,
   splash: nativeSplash,
   createBilling: createServerBilling,

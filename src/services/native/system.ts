@@ -14,9 +14,13 @@ import type {
   HapticEffect,
   Haptics,
   Locale,
+  Scheduler,
   Splash,
 } from '../system';
 import {NativeAppSwitcher} from './specs/NativeAppSwitcher';
+
+/** React Native provides this global, but its types omit it. */
+declare function requestIdleCallback(callback: () => void): unknown;
 
 const HAPTIC_TYPES: Record<HapticEffect, HapticFeedbackTypes> = {
   selection: HapticFeedbackTypes.selection,
@@ -52,6 +56,12 @@ export const nativeLocale: Locale = {
   getDecimalSeparator: () => getNumberFormatSettings().decimalSeparator,
   getLanguageCodes: () => getLocales().map(locale => locale.languageCode),
   getTimeZone,
+};
+
+/** Idle callbacks run on the runtime's own task queue, which Android does not pause. */
+export const nativeScheduler: Scheduler = {
+  waitForIdle: () =>
+    new Promise(resolve => requestIdleCallback(() => resolve())),
 };
 
 export const nativeSplash: Splash = {

@@ -127,6 +127,8 @@ export function createTestServices({
       })),
     },
     photoLibrary: createTestPhotoLibrary(),
+    // Without real yields, the order of events does not depend on the machine's speed.
+    scheduler: {waitForIdle: async () => {}},
     createBilling: () => billing,
     createDatabaseAdapter,
     DateTimePicker: TestDateTimePicker,
