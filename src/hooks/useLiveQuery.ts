@@ -1,8 +1,10 @@
+import {NavigationContext} from '@react-navigation/native';
 import {replaceEqualDeep} from '@tanstack/react-query';
-import {useMemo, useState} from 'react';
+import {use, useMemo, useState} from 'react';
 import type {Observable} from 'rxjs';
 import type {LocalDatabase} from '../database/LocalDatabase';
 import {useSession} from '../session/hooks';
+import {pauseWhileHidden} from './pauseWhileHidden';
 import {useObservable} from './useObservable';
 import {useRetainedValue} from './useRetainedValue';
 
@@ -23,19 +25,23 @@ function useStableArgs<Args extends unknown[]>(args: Args): Args {
 
 /**
  * Returns the current result of a module-level query, or undefined while it loads.
- * `args` must be plain JSON values; they are compared by value.
+ * `args` must be plain JSON values; they are compared by value. A hidden screen
+ * keeps its last result until it is focused again.
  */
 export function useLiveQuery<Args extends unknown[], Result>(
   observeQuery: LiveQuery<Args, Result>,
   ...args: Args
 ): Result | undefined {
   const {database} = useSession();
+  const navigation = use(NavigationContext);
   const stableArgs = useStableArgs(args);
   return useObservable(
-    useMemo(
-      () => observeQuery(database, ...stableArgs),
-      [observeQuery, database, stableArgs],
-    ),
+    useMemo(() => {
+      const results = observeQuery(database, ...stableArgs);
+      return navigation
+        ? pauseWhileHidden(results, database.observeCommits(), navigation)
+        : results;
+    }, [observeQuery, database, navigation, stableArgs]),
   );
 }
 

@@ -1,7 +1,7 @@
-import {useIsFocused, useNavigation} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {combineLatest, EMPTY, type Observable} from 'rxjs';
+import {combineLatest, type Observable} from 'rxjs';
 import {observeUnseenConflicts} from '../../database/conflicts/queries';
 import {markConflictsSeen} from '../../database/conflicts/writes';
 import type {LocalDatabase} from '../../database/LocalDatabase';
@@ -9,7 +9,7 @@ import {observeUnsavedEdits} from '../../database/visits/editQueries';
 import type {VisitListItem} from '../../database/visits/queries';
 import {getFormTitle, joinLabels} from '../../forms/labels';
 import {useExclusiveAction} from '../../hooks/useExclusiveAction';
-import {useRetainedLiveQuery} from '../../hooks/useLiveQuery';
+import {useLiveQuery} from '../../hooks/useLiveQuery';
 import {useLanguage} from '../../i18n';
 import {useSession} from '../../session/hooks';
 import {Banner} from '../ui';
@@ -20,18 +20,14 @@ interface Props {
   visitId?: string;
 }
 
-/** A screen under the runner must not query again on each keystroke. */
 function observeNotices(
   database: LocalDatabase,
   userId: string,
-  isFocused: boolean,
 ): Observable<{conflicts: VisitListItem[]; unsavedEdits: VisitListItem[]}> {
-  return isFocused
-    ? combineLatest({
-        conflicts: observeUnseenConflicts(database, userId),
-        unsavedEdits: observeUnsavedEdits(database),
-      })
-    : EMPTY;
+  return combineLatest({
+    conflicts: observeUnseenConflicts(database, userId),
+    unsavedEdits: observeUnsavedEdits(database),
+  });
 }
 
 /** Tells the user of a change that lost a conflict, and of an edit that was left unsaved. */
@@ -41,11 +37,7 @@ export function EditNotices({visitId}: Props): ReactElement {
   const navigation = useNavigation();
   const session = useSession();
   const openEditor = useEditVisit();
-  const notices = useRetainedLiveQuery(
-    observeNotices,
-    session.userId,
-    useIsFocused(),
-  );
+  const notices = useLiveQuery(observeNotices, session.userId);
   const openHistory = useExclusiveAction(async ({visit}: VisitListItem) => {
     navigation.navigate('VisitDetail', {visitId: visit.id, tab: 'history'});
     await markConflictsSeen(session, visit.record);

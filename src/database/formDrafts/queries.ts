@@ -1,5 +1,5 @@
 import {Q} from '@nozbe/watermelondb';
-import {NEVER, type Observable} from 'rxjs';
+import type {Observable} from 'rxjs';
 import {listDefinitionChanges} from '../../forms/editing/changes';
 import type {ErrorCode, FormRecord, FormVersionRecord} from '../../types';
 import {formsTable, formVersionsTable} from '../forms/table';
@@ -142,14 +142,11 @@ export async function findWorkingCopy(
   };
 }
 
-/** Emits a working copy of each form and draft. A null `companyId` pauses the query. */
+/** Emits a working copy of each form and draft. */
 export function observeWorkingCopies(
   database: LocalDatabase,
-  companyId: string | null,
+  companyId: string,
 ): Observable<WorkingCopy[]> {
-  if (companyId === null) {
-    return NEVER;
-  }
   const inCompany = Q.where('companyId', companyId);
   return database.observeResult(
     [...PUBLICATION_TABLES, formDraftsTable],

@@ -1,4 +1,3 @@
-import {useIsFocused} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
 import {
   Button,
@@ -13,7 +12,7 @@ import {
   type WorkingCopy,
 } from '../../database/formDrafts/queries';
 import {getFormTitle} from '../../forms/labels';
-import {useRetainedLiveQuery} from '../../hooks/useLiveQuery';
+import {useLiveQuery} from '../../hooks/useLiveQuery';
 import type {RootScreenProps} from '../../navigation/routes';
 import {useCurrentCompanyId, useMembership} from '../../session/hooks';
 import type {Language} from '../../types';
@@ -53,11 +52,7 @@ export function FormsScreen({
 }: RootScreenProps<'Forms'>): ReactElement {
   const {t, language} = useWording();
   const companyId = useCurrentCompanyId();
-  // Below the editor, the list would reload with every keystroke.
-  const workingCopies = useRetainedLiveQuery(
-    observeWorkingCopies,
-    useIsFocused() ? companyId : null,
-  );
+  const workingCopies = useLiveQuery(observeWorkingCopies, companyId);
   const menu = useDisclosure();
   const [menuForm, setMenuForm] = useState<WorkingCopy>();
   const openGallery = (): void => navigation.navigate('TemplateGallery');

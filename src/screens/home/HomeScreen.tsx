@@ -7,6 +7,8 @@ import {RowSection} from '../../components/lists/RowSection';
 import {SearchButton} from '../../components/search/SearchButton';
 import {Screen, ScreenScrollView} from '../../components/ui';
 import {EditNotices} from '../../components/visits/EditNotices';
+import {observeVisitDrafts} from '../../database/drafts/queries';
+import {useLiveQuery} from '../../hooks/useLiveQuery';
 import {useSyncRefresh} from '../../hooks/useSyncRefresh';
 import {useSubscription} from '../subscription/useSubscription';
 import {DraftCard} from './components/DraftCard';
@@ -16,13 +18,12 @@ import {FormGrid} from './components/FormGrid';
 import {Greeting} from './components/Greeting';
 import {SubscriptionNotice} from './components/SubscriptionNotice';
 import {UnsentWork} from './components/UnsentWork';
-import {useVisitDrafts} from './useVisitDrafts';
 
 export function HomeScreen(): ReactElement {
   const {t} = useTranslation();
   const refreshProps = useSyncRefresh();
   const subscription = useSubscription();
-  const [latestDraft, ...otherDrafts] = useVisitDrafts();
+  const [latestDraft, ...otherDrafts] = useLiveQuery(observeVisitDrafts) ?? [];
   const notice = <SubscriptionNotice subscription={subscription} />;
 
   return (
