@@ -1,5 +1,7 @@
 from uuid import uuid4, uuid5
 
+import pytest
+
 from ronda.clock import get_current_time
 from tests.support.clients import read_error, read_json
 from tests.support.jobs import (
@@ -9,6 +11,7 @@ from tests.support.jobs import (
     build_step,
     download_file,
     post_company_request,
+    read_file_name,
     read_pdf_images,
     read_pdf_text,
 )
@@ -46,6 +49,40 @@ def test_report_has_only_the_selected_items_and_their_photos(manager, field_user
 
     assert "Paint drip" in read_pdf_text(pdf)
     assert "Loose tile" not in read_pdf_text(pdf)
+    assert len(read_pdf_images(pdf)) == 1
+
+
+@pytest.mark.parametrize(
+    ("trades", "is_named"), [(["Paint", "Paint"], True), (["Paint", "Tile"], False)]
+)
+def test_file_name_has_the_choice_that_all_items_share(admin, field_user, trades, is_named):
+    options = [{"id": name, "en": name, "es": ""} for name in ("Paint", "Tile")]
+    finish = build_field("finish", "passFail", badWhen={"op": "equals", "value": "fail"})
+    step = build_step(
+        "items", build_field("trade", "choice", options=options), finish, is_repeating=True
+    )
+    form = publish_form(admin, definition=build_definition(step))
+    items = [build_instance(1), build_instance(2)]
+    keys = [f"finish:{item['id']}" for item in items]
+    values = dict.fromkeys(keys, "fail")
+    values |= {f"trade:{item['id']}": trade for item, trade in zip(items, trades, strict=True)}
+    visit_id = submit_visit(field_user, form, content=build_content(values, instances=items))
+
+    file_name = read_file_name(admin, request_follow_ups(admin, visit_id, *keys))
+
+    assert (" - Paint - " in file_name) == is_named
+
+
+def test_text_longer_than_a_page_is_whole_beside_its_photo(field_user, form):
+    words = [f"word{index}" for index in range(150)]
+    photo = describe_photo(create_image(), fieldId="rails")
+    content = build_content({"rails": "fail"}, {"rails": "\n".join(words)}, photos=[photo])
+    visit_id = submit_visit(field_user, form, content=content)
+    read_json(upload_media(field_user, photo["id"], create_image()))
+
+    pdf = download_file(field_user, request_follow_ups(field_user, visit_id, "rails"))
+
+    assert set(words) <= set(read_pdf_text(pdf).split())
     assert len(read_pdf_images(pdf)) == 1
 
 

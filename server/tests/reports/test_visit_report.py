@@ -1,3 +1,4 @@
+import re
 from io import BytesIO
 from uuid import uuid4
 
@@ -12,9 +13,11 @@ from ronda.media.storage import write_object
 from ronda.reports.rendering import ResourceFetcher
 from tests.support.clients import read_error, read_json
 from tests.support.jobs import (
-    download_file,
+    build_definition,
+    build_field,
+    build_step,
     download_report,
-    get_job_url,
+    read_file_name,
     read_pdf_images,
     read_pdf_text,
     request_report,
@@ -127,6 +130,35 @@ def test_repeat_is_a_table_with_totals(admin, field_user):
     assert "Total 170 sq ft" in text
 
 
+def test_totals_precede_the_details_of_the_items(admin, field_user):
+    room = {"id": uuid4(), "stepId": "rooms", "number": 1}
+    lengths = {
+        f"{key}:{room['id']}": NANOMETERS_PER_UNIT["m"] for key in ("roomLength", "roomWidth")
+    }
+    notes = {f"roomLength:{room['id']}": "To the closet wall"}
+    content = build_content({"trades": ["flooring"], **lengths}, notes, instances=[room])
+    visit_id = submit_visit(field_user, publish_template(admin, "measure"), content=content)
+
+    text = read_pdf_text(download_report(field_user, visit_id))
+
+    assert text.index("Total floor area") < text.index("To the closet wall")
+
+
+def test_items_of_one_room_are_together(admin, field_user):
+    room_field = build_field("room", "text", semanticRole="instanceTitle")
+    step = build_step("items", room_field, build_field("defect", "text"), is_repeating=True)
+    form = publish_form(admin, definition=build_definition(step))
+    items = [build_instance(number) for number in (1, 2, 3)]
+    values = {}
+    for item, room in zip(items, ("Kitchen", "Hall", "kitchen"), strict=True):
+        values |= {f"room:{item['id']}": room, f"defect:{item['id']}": f"Defect{item['number']}"}
+    visit_id = submit_visit(field_user, form, content=build_content(values, instances=items))
+
+    text = read_pdf_text(download_report(field_user, visit_id))
+
+    assert re.findall(r"Defect\d", text) == ["Defect1", "Defect3", "Defect2"]
+
+
 def test_item_longer_than_a_page_loses_no_text(field_user, form):
     items = [build_instance(1), build_instance(2)]
     words = [f"word{index}" for index in range(150)]
@@ -236,12 +268,10 @@ def test_file_name_has_the_form_site_and_local_day(field_user, form):
     visit_id = submit_visit(
         field_user, form, customerId=customer_id, siteId=site_id, submittedAt="2026-03-03T01:45:00Z"
     )
-    response = request_report(field_user, visit_id)
-    download_file(field_user, response)
 
-    job = read_json(field_user.get(get_job_url(field_user, response)))
+    file_name = read_file_name(field_user, request_report(field_user, visit_id))
 
-    assert job["fileName"] == "Site check - Peña lot 4 5 - 2026-03-02.pdf"
+    assert file_name == "Site check - Peña lot 4 5 - 2026-03-02.pdf"
 
 
 def test_only_those_who_see_the_visit_get_its_report(

@@ -61,6 +61,12 @@ def download_file(client, response):
     return client.get(f"{get_job_url(client, response)}/file").raise_for_status().content
 
 
+def read_file_name(client, response):
+    """Run the job that `response` describes, and return the name of its file."""
+    run_due_jobs()
+    return read_json(client.get(get_job_url(client, response)))["fileName"]
+
+
 def download_report(client, visit_id, **options):
     return download_file(client, request_report(client, visit_id, **options))
 

@@ -15,6 +15,7 @@ from ronda.companies.models import Company
 from ronda.follow_ups.models import FollowUp, FollowUpNote
 from ronda.forms.answer_keys import build_answer_key
 from ronda.forms.evaluation import EvaluatedAnswer, EvaluatedSection
+from ronda.forms.formatting import format_answer
 from ronda.jobs.context import JobContext, build_file_name
 from ronda.jobs.schemas import PDF_MEDIA_TYPE
 from ronda.media.schemas import Photo
@@ -24,6 +25,7 @@ from ronda.reports.rendering import render_pdf
 from ronda.reports.schemas import ReportOptions
 from ronda.reports.texts import REPORT_TEXTS
 from ronda.reports.visit_report import find_subject
+from ronda.schemas import Language
 from ronda.visits.mail_summary import VisitSummary, load_visit_summary
 
 
@@ -64,6 +66,7 @@ def store_follow_up_report(
         photo_keys |= _find_photo_keys(session, item)
     subjects = {group.subject for group in groups}
     subject = subjects.pop() if len(subjects) == 1 else None
+    shared_choice = _find_shared_choice(items, language)
     title = REPORT_TEXTS.translate_text("followUps", language)
     company = session.get_one(Company, context.access.company_id)
     today = get_current_time().astimezone(ZoneInfo(company.time_zone)).date()
@@ -75,13 +78,30 @@ def store_follow_up_report(
         variables={
             "title": title,
             "subject": subject,
+            "shared_choice": shared_choice,
             "today": today,
             "item_count_text": REPORT_TEXTS.translate_count("itemCount", language, len(items)),
             "groups": groups,
         },
     )
-    file_name = build_file_name(title, subject, today.isoformat(), extension="pdf")
+    file_name = build_file_name(title, subject, shared_choice, today.isoformat(), extension="pdf")
     context.store_file(pdf, file_name=file_name, media_type=PDF_MEDIA_TYPE)
+
+
+def _find_shared_choice(items: list[FollowUpItem], language: Language) -> str | None:
+    """Return the first choice that all `items` have, such as their trade, to name the report."""
+    choices_by_item = [
+        [
+            format_answer(answer, language)
+            for answer in item.related_answers
+            if answer.field.type == "choice" and answer.value and not answer.field.semantic_role
+        ]
+        for item in items
+    ]
+    for choice in choices_by_item[0] if items else []:
+        if all(choice in choices for choices in choices_by_item):
+            return choice
+    return None
 
 
 def _load_groups(

@@ -20,6 +20,7 @@ from ronda.jobs.context import JobContext
 from ronda.media.service import find_logo_key
 from ronda.reports.images import load_logo, load_photos
 from ronda.reports.markup import ShapeGeometry
+from ronda.reports.photo_layout import PhotoLayout
 from ronda.reports.texts import REPORT_TEXTS
 from ronda.schemas import Language
 from ronda.texts import format_long_date, get_locale
@@ -113,6 +114,7 @@ def render_pdf(
         company=company,
         has_logo="logo" in resources,
         images=images,
+        photo_layout=PhotoLayout(images),
     )
     stylesheet, font_configuration = _load_stylesheet()
     document = HTML(string=html, url_fetcher=ResourceFetcher(resources))

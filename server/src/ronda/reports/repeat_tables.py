@@ -25,6 +25,8 @@ class TableRow:
     cells: list[EvaluatedAnswer | None]
     details: list[EvaluatedAnswer]
     """The answers that have no column, or that have a note or photos."""
+    sole_photo_answer: EvaluatedAnswer | None
+    """The photo question that has all of the row's photos, if it needs no line of its own."""
 
 
 @dataclass(frozen=True, slots=True)
@@ -62,15 +64,13 @@ def build_repeat_table(
     # A checklist is not split between columns and details.
     if any(field not in columns for field in checks):
         columns = [field for field in columns if field not in checks]
-    return RepeatTable(
-        columns=columns,
-        rows=[_build_row(section, columns, content) for section in step.sections],
-        totals={
-            field.id: _sum_answers(answers_by_field_id[field.id])
-            for field in columns
-            if field.id in summed_ids
-        },
-    )
+    totals = {
+        field.id: _sum_answers(answers_by_field_id[field.id])
+        for field in columns
+        if field.id in summed_ids
+    }
+    sections = step.sections if totals else _group_by_title(step.sections)
+    return RepeatTable(columns, [_build_row(each, columns, content) for each in sections], totals)
 
 
 def _find_summed_field_ids(evaluation: VisitEvaluation) -> set[str]:
@@ -118,7 +118,31 @@ def _build_row(
         or content.photos_by_key[answer.key]
         or (answer.field.id not in column_ids and answer.field.semantic_role != "instanceTitle")
     ]
-    return TableRow(section, [answers.get(field_id) for field_id in column_ids], details)
+    cells = [answers.get(field_id) for field_id in column_ids]
+    return TableRow(section, cells, details, _find_sole_photo_answer(details, content))
+
+
+def _find_sole_photo_answer(
+    details: list[EvaluatedAnswer], content: PublicContent
+) -> EvaluatedAnswer | None:
+    answers = [answer for answer in details if content.photos_by_key[answer.key]]
+    if len(answers) != 1 or len(details) == 1:
+        return None
+    (answer,) = answers
+    return answer if answer.field.type == "photos" and not answer.note else None
+
+
+def _group_by_title(sections: list[EvaluatedSection]) -> list[EvaluatedSection]:
+    """Bring together the items with one title, such as a room, where the first of them stands."""
+    groups: dict[str | int, list[EvaluatedSection]] = defaultdict(list)
+    for index, section in enumerate(sections):
+        titles = (
+            str(answer.value).strip().casefold()
+            for answer in section.answers
+            if answer.field.semantic_role == "instanceTitle" and answer.value is not None
+        )
+        groups[next(titles, index)].append(section)
+    return [section for group in groups.values() for section in group]
 
 
 def _sum_answers(answers: list[EvaluatedAnswer]) -> EvaluatedAnswer:

@@ -16,6 +16,7 @@ REPORT_TEXTS = TextCatalog(
         "checksPassed": ("Checks passed", "Puntos que cumplen"),
         "noteLabel": ("Note", "Nota"),
         "total": ("Total", "Total"),
+        "details": ("Details", "Detalles"),
         "attachedFiles": ("Files kept with this visit", "Archivos guardados con esta visita"),
         "photoMissing": ("Photo not available", "Foto no disponible"),
         "fromLibrary": ("From the gallery", "De la galería"),

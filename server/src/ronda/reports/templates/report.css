@@ -205,22 +205,35 @@ header > div {
   break-inside: avoid;
 }
 
+.columns {
+  display: table;
+  width: 100%;
+  table-layout: fixed;
+  break-inside: avoid;
+}
+.columns > div {
+  display: table-cell;
+  vertical-align: top;
+}
+.sidebar {
+  padding-left: 18pt;
+}
+.sidebar .photos {
+  margin-right: -6pt;
+  text-align: right;
+}
 .photos {
-  margin-top: 6pt;
-  white-space: nowrap;
+  orphans: 1;
+  widows: 1;
 }
 figure {
   position: relative;
   display: inline-block;
-  width: 160pt;
-  margin: 0;
+  margin: 6pt 6pt 0 0;
   vertical-align: top;
-  white-space: normal;
+  text-align: left;
   font-size: 7.5pt;
   color: #566070;
-}
-figure + figure {
-  margin-left: 8pt;
 }
 figure img,
 .missing-photo {
