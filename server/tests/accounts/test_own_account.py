@@ -1,6 +1,7 @@
 from uuid import uuid4
 
 from tests.support.clients import PASSWORD, read_error, read_json
+from tests.support.records import set_role
 
 
 def change_password(client, current_password):
@@ -94,8 +95,7 @@ def test_last_admin_of_a_company_with_members_cannot_delete_the_account(admin, v
 
 
 def test_admin_can_delete_the_account_after_naming_another(admin, viewer):
-    payload = {"membershipId": viewer.membership_id, "role": "admin", "hasFieldRole": False}
-    admin.apply_operation("member.setRole", payload)
+    set_role(admin, viewer, "admin")
 
     assert delete_account(admin).status_code == 204
 

@@ -10,16 +10,10 @@ from ronda.forms.quantities import NANOMETERS_PER_UNIT
 from ronda.forms.template_catalog import load_template
 from ronda.jobs.execution import run_due_jobs
 from tests.support.clients import read_error
-from tests.support.jobs import (
-    build_definition,
-    build_field,
-    build_step,
-    download_file,
-    request_export,
-)
+from tests.support.definitions import DEFINITION, build_definition, build_field, build_step
+from tests.support.jobs import download_file, request_export
 from tests.support.mailbox import get_text
 from tests.support.records import (
-    DEFINITION,
     build_change,
     build_content,
     build_instance,

@@ -112,7 +112,7 @@ def test_lists_unusable_rows_by_number():
     assert list_skipped_lines(preview) == [(5, "extraCells"), (6, "noQuestion"), (7, "tooLong")]
 
 
-def test_passes_over_a_cover_sheet():
+def test_skips_a_cover_sheet():
     preview = read_table(build_workbook({"Cover": [["Exported on Monday"]], "Site": ROWS}))
 
     assert preview.table.sheet_index == 1

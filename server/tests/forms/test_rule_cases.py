@@ -2,7 +2,7 @@
 
 import json
 from pathlib import Path
-from uuid import UUID, uuid4
+from uuid import UUID
 
 import pytest
 
@@ -11,6 +11,7 @@ from ronda.forms.definition import FormDefinition
 from ronda.forms.evaluation import evaluate_visit
 from ronda.forms.formatting import format_answer, format_instance_title
 from ronda.visits.content import VisitContent
+from tests.support.media import describe_photo
 
 CASES_PATH = Path(__file__).parents[3] / "src/forms/testing/ruleCases.json"
 CASES = [
@@ -34,21 +35,7 @@ def build_case_key(answer):
 
 def build_photo(key):
     field_id, instance_id = parse_case_key(key)
-    return {
-        "id": uuid4(),
-        "fieldId": field_id,
-        "instanceId": instance_id,
-        "sha256": "0" * 64,
-        "sizeBytes": 1,
-        "width": 1,
-        "height": 1,
-        "takenAt": "2027-01-08T15:00:00Z",
-        "lat": None,
-        "lng": None,
-        "source": "camera",
-        "caption": "",
-        "markup": [],
-    }
+    return describe_photo(b"jpeg", fieldId=field_id, instanceId=instance_id)
 
 
 def evaluate_case(steps, case):

@@ -2,7 +2,7 @@
 
 import pytest
 
-from tests.support.jobs import build_definition, build_field, build_step
+from tests.support.definitions import build_definition, build_field, build_step
 from tests.support.media import describe_photo
 from tests.support.payloads import build_payloads
 from tests.support.records import (

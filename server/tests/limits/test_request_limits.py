@@ -10,7 +10,8 @@ from pydantic_core import to_json
 
 from ronda.clock import get_current_time
 from tests.support.clients import read_error, read_json
-from tests.support.jobs import REPORT_OPTIONS, build_definition, post_company_request
+from tests.support.definitions import build_definition
+from tests.support.jobs import REPORT_OPTIONS, post_company_request
 from tests.support.media import upload_media
 from tests.support.payloads import build_payloads
 from tests.support.records import build_content, build_customer_payload, read_failure

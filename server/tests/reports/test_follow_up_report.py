@@ -4,11 +4,9 @@ import pytest
 
 from ronda.clock import get_current_time
 from tests.support.clients import read_error, read_json
+from tests.support.definitions import build_definition, build_field, build_step
 from tests.support.jobs import (
     REPORT_OPTIONS,
-    build_definition,
-    build_field,
-    build_step,
     download_file,
     post_company_request,
     read_file_name,

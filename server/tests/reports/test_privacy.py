@@ -1,12 +1,6 @@
 from tests.support.clients import read_json
-from tests.support.jobs import (
-    build_definition,
-    build_field,
-    build_step,
-    download_report,
-    read_pdf_images,
-    read_pdf_text,
-)
+from tests.support.definitions import build_definition, build_field, build_step
+from tests.support.jobs import download_report, read_pdf_images, read_pdf_text
 from tests.support.media import create_image, describe_attachment, describe_photo, upload_media
 from tests.support.records import build_content, build_instance, publish_form, submit_visit
 

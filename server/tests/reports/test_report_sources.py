@@ -1,14 +1,7 @@
 """A report reads the visit's own form version and photos, and changes neither."""
 
-from tests.support.jobs import (
-    build_definition,
-    build_field,
-    build_step,
-    download_report,
-    read_pdf_images,
-    read_pdf_text,
-    submit_photo_visit,
-)
+from tests.support.definitions import build_definition, build_field, build_step
+from tests.support.jobs import download_report, read_pdf_images, read_pdf_text, submit_photo_visit
 from tests.support.media import create_image
 from tests.support.records import publish_form, submit_visit
 from tests.support.replica import pull_visit

@@ -8,23 +8,9 @@ from pypdf import PdfReader
 from ronda.jobs.execution import run_due_jobs
 from tests.support.clients import read_json
 from tests.support.media import describe_photo, upload_media
-from tests.support.records import DEFINITION, build_content, submit_visit
+from tests.support.records import build_content, submit_visit
 
 REPORT_OPTIONS = {"language": "en", "includesNotes": True}
-
-
-def build_field(field_id, field_type, **properties):
-    """Return a field whose label is its id."""
-    return {"id": field_id, "type": field_type, "labelEn": field_id, "labelEs": ""} | properties
-
-
-def build_step(step_id, *fields, is_repeating=False):
-    repeat = {"itemLabelEn": "Item", "itemLabelEs": ""} if is_repeating else None
-    return {"id": step_id, "labelEn": step_id, "labelEs": "", "fields": fields, "repeat": repeat}
-
-
-def build_definition(*steps, **overrides):
-    return DEFINITION | {"steps": steps} | overrides
 
 
 def submit_photo_visit(client, form, files, **photo_overrides):

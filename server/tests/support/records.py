@@ -5,51 +5,7 @@ from typing import NamedTuple
 from uuid import UUID, uuid4, uuid5
 
 from ronda.clock import get_current_time
-
-
-def _build_field(field_id, field_type, label_en, label_es, **properties):
-    return {
-        "id": field_id,
-        "type": field_type,
-        "labelEn": label_en,
-        "labelEs": label_es,
-    } | properties
-
-
-_BAD_WHEN_FAILED = {"op": "equals", "value": "fail"}
-_CHECKS_STEP = {
-    "id": "checks",
-    "labelEn": "Checks",
-    "labelEs": "Revisión",
-    "fields": [
-        _build_field(
-            "rails", "passFail", "Guardrails", "Barandas", required=True, badWhen=_BAD_WHEN_FAILED
-        ),
-        _build_field("ladders", "passFail", "Ladders", "Escaleras", badWhen=_BAD_WHEN_FAILED),
-        _build_field("remarks", "note", "Remarks", "Comentarios"),
-    ],
-}
-_ITEMS_STEP = {
-    "id": "items",
-    "labelEn": "Items",
-    "labelEs": "Pendientes",
-    "repeat": {"itemLabelEn": "Item", "itemLabelEs": "Pendiente"},
-    "fields": [
-        _build_field("room", "text", "Room", "Cuarto", semanticRole="instanceTitle"),
-        _build_field("defect", "text", "Defect", "Defecto"),
-        _build_field("finish", "passFail", "Finish", "Acabado", badWhen=_BAD_WHEN_FAILED),
-        _build_field("due", "date", "Due date", "Fecha límite", semanticRole="dueDate"),
-    ],
-}
-DEFINITION = {
-    "titleEn": "Site check",
-    "titleEs": "Revisión de obra",
-    "icon": "hardHat",
-    "tone": "amber",
-    "customerRequirement": "optional",
-    "allowPassRemaining": False,
-    "steps": [_CHECKS_STEP, _ITEMS_STEP],
-}
+from tests.support.definitions import DEFINITION
 
 
 class PublishedForm(NamedTuple):

@@ -1,7 +1,8 @@
 from functools import partial
 
 from tests.support.concurrency import run_concurrently
-from tests.support.records import DEFINITION, build_publish_payload, publish_form, read_failure
+from tests.support.definitions import DEFINITION
+from tests.support.records import build_publish_payload, publish_form, read_failure
 from tests.support.replica import create_replica, pull_records
 
 
