@@ -5,15 +5,20 @@ import {
 import {type ReactElement, useContext} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {Row, surfaces} from '../components/ui';
+import {Row, surfaces, useScaledWidth} from '../components/ui';
 import {spacing} from '../theme';
 import {TabButton} from './TabButton';
 import {TABS} from './tabs';
+
+/** Fits the longest label, in either language. */
+const MIN_EQUAL_TAB_WIDTH = 72;
 
 /** Lies over the screens, whose content scrolls behind its rounded corners. */
 export function TabBar({state, navigation}: BottomTabBarProps): ReactElement {
   const insets = useSafeAreaInsets();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  const hasEqualTabs =
+    useScaledWidth() / state.routes.length >= MIN_EQUAL_TAB_WIDTH;
 
   function openTab({key, name}: {key: string; name: string}): void {
     const event = navigation.emit({
@@ -29,7 +34,7 @@ export function TabBar({state, navigation}: BottomTabBarProps): ReactElement {
   return (
     <View
       onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
-      style={[surfaces.bar, styles.bar]}>
+      style={[surfaces.bar, styles.bar, hasEqualTabs && styles.padded]}>
       <Row
         role="tablist"
         gap="none"
@@ -41,6 +46,7 @@ export function TabBar({state, navigation}: BottomTabBarProps): ReactElement {
               <TabButton
                 key={route.key}
                 tab={tab}
+                hasEqualWidth={hasEqualTabs}
                 isSelected={index === state.index}
                 onPress={() => openTab(route)}
               />
@@ -60,4 +66,5 @@ const styles = StyleSheet.create({
     bottom: 0,
     paddingTop: 10,
   },
+  padded: {paddingHorizontal: spacing.xs},
 });

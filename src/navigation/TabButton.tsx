@@ -10,11 +10,18 @@ const MAX_LABEL_SCALE = 1.1;
 
 interface Props {
   tab: TabDefinition;
+  /** Otherwise a long label takes room from short ones. */
+  hasEqualWidth: boolean;
   isSelected: boolean;
   onPress: () => void;
 }
 
-export function TabButton({tab, isSelected, onPress}: Props): ReactElement {
+export function TabButton({
+  tab,
+  hasEqualWidth,
+  isSelected,
+  onPress,
+}: Props): ReactElement {
   const {t} = useTranslation();
   const label = t(`common.tabs.${tab.name}`);
   const color = isSelected ? colors.accentText : colors.textSecondary;
@@ -26,7 +33,7 @@ export function TabButton({tab, isSelected, onPress}: Props): ReactElement {
       accessibilityLargeContentTitle={label}
       haptic="selection"
       onPress={onPress}
-      style={styles.button}>
+      style={[styles.button, hasEqualWidth && styles.equalWidth]}>
       <View style={styles.iconArea}>
         {isSelected && <View style={styles.indicator} />}
         <Icon name={tab.icon} size={22} color={color} />
@@ -44,7 +51,6 @@ export function TabButton({tab, isSelected, onPress}: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // The width starts from the label's, so a long label takes room from short ones.
   button: {
     flexGrow: 1,
     minWidth: sizes.touch,
@@ -52,6 +58,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xxs,
   },
+  equalWidth: {flexBasis: 0},
   iconArea: {
     alignSelf: 'stretch',
     height: 32,

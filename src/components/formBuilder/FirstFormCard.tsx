@@ -4,7 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {observeFirstFormStage} from '../../database/formDrafts/queries';
 import {useLiveQuery} from '../../hooks/useLiveQuery';
 import {useCurrentCompanyId, usePermission} from '../../session/hooks';
-import {Button, Card, Column, IconTile, Row, Text} from '../ui';
+import {FormIntro} from '../form/FormIntro';
+import {Button, Card} from '../ui';
 
 /** Leads an admin to the form builder until the company has a published form. */
 export function FirstFormCard(): ReactElement | null {
@@ -17,15 +18,11 @@ export function FirstFormCard(): ReactElement | null {
   }
   return (
     <Card>
-      <Row gap="md" align="flex-start">
-        <IconTile icon="layoutTemplate" />
-        <Column gap="xxs" isFlexible>
-          <Text role="heading" variant="card">
-            {t('formBuilder.forms.firstFormTitle')}
-          </Text>
-          <Text variant="caption">{t('formBuilder.forms.emptyMessage')}</Text>
-        </Column>
-      </Row>
+      <FormIntro
+        icon="layoutTemplate"
+        title={t('formBuilder.forms.firstFormTitle')}
+        message={t('formBuilder.forms.emptyMessage')}
+      />
       {stage === 'draft' ? (
         <Button
           label={t('formBuilder.forms.finishDraft')}

@@ -1,5 +1,11 @@
 import type {ReactElement} from 'react';
-import {Chip, type Option, SelectSheet, useDisclosure} from '../ui';
+import {
+  Chip,
+  type IconName,
+  type Option,
+  SelectSheet,
+  useDisclosure,
+} from '../ui';
 
 interface Props<Value> {
   /** The chip's text while `value` is undefined. */
@@ -8,6 +14,8 @@ interface Props<Value> {
   title?: string;
   /** The option that clears the filter. */
   anyLabel: string;
+  /** Aligns that option with others that have an icon or an avatar. */
+  anyIcon?: IconName;
   options: Option<Value>[];
   value: Value | undefined;
   onChange: (value: Value | undefined) => void;
@@ -17,6 +25,7 @@ export function FilterChip<Value>({
   label,
   title = label,
   anyLabel,
+  anyIcon,
   options,
   value,
   onChange,
@@ -35,7 +44,10 @@ export function FilterChip<Value>({
         isVisible={sheet.isVisible}
         onClose={sheet.close}
         title={title}
-        options={[{value: undefined, label: anyLabel}, ...options]}
+        options={[
+          {value: undefined, label: anyLabel, icon: anyIcon, tone: 'gray'},
+          ...options,
+        ]}
         value={value}
         onSelect={onChange}
       />

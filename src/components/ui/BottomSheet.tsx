@@ -56,7 +56,9 @@ export function BottomSheet({
         isVisible={isVisible}
         onClose={onClose}
         header={header ?? titleRow}>
-        <SheetScrollView key={contentKey}>{children}</SheetScrollView>
+        <SheetScrollView key={contentKey} hasFooter={Boolean(footer)}>
+          {children}
+        </SheetScrollView>
         {footer ? (
           <Row align="stretch" style={styles.footer}>
             {footer}
@@ -68,10 +70,13 @@ export function BottomSheet({
 }
 
 const styles = StyleSheet.create({
-  titleRow: {marginRight: -spacing.md, paddingVertical: spacing.xs},
+  titleRow: {
+    marginRight: -spacing.md,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
   footer: {
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.md,
+    paddingVertical: spacing.md,
   },
 });

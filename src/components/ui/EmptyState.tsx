@@ -39,7 +39,11 @@ export function EmptyState({
           </Text>
         ) : null}
       </Column>
-      {action && <Button {...action} />}
+      {action && (
+        <View style={styles.action}>
+          <Button {...action} />
+        </View>
+      )}
     </Column>
   );
 }
@@ -48,4 +52,5 @@ const styles = StyleSheet.create({
   container: {paddingHorizontal: spacing.lg, paddingVertical: spacing.xxxl},
   iconFrame: {padding: spacing.sm, borderRadius: radii.sheet},
   text: {width: '100%', maxWidth: 310},
+  action: {width: '100%', maxWidth: 260},
 });

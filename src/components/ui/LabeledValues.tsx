@@ -5,7 +5,7 @@ import {Row} from './Row';
 import {Text} from './Text';
 
 /** A longer value takes a line of its own instead of a tall, narrow column. */
-const MAX_COLUMN_VALUE_LENGTH = 30;
+const MAX_COLUMN_VALUE_LENGTH = 22;
 
 interface Props {
   items: readonly {label: string; value: string}[];

@@ -1,6 +1,7 @@
 import {Fragment, type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {Avatar} from './Avatar';
 import {Divider} from './Divider';
 import type {Option} from './option';
 import {OptionRow} from './OptionRow';
@@ -55,6 +56,9 @@ export function OptionList<Value>({
             <OptionRow
               title={option.label}
               subtitle={option.description}
+              left={
+                option.hasAvatar && <Avatar name={option.label} size={42} />
+              }
               icon={option.icon}
               tone={option.tone}
               isMultiple={isMultiple}

@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {sizes} from '../../theme';
+import {sizes, spacing} from '../../theme';
 import type {Tone} from '../../types';
 import {Column} from './Column';
 import type {IconName} from './Icon';
@@ -46,7 +46,7 @@ export function RowContent({
         </Text>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
         {badge ? (
-          <Row gap="xs" isWrapping>
+          <Row gap="xs" isWrapping style={styles.badge}>
             {badge}
           </Row>
         ) : null}
@@ -58,4 +58,5 @@ export function RowContent({
 
 const styles = StyleSheet.create({
   row: {minHeight: sizes.input, paddingVertical: 10},
+  badge: {marginTop: spacing.xxs},
 });

@@ -8,6 +8,7 @@ import {StyleSheet, View} from 'react-native';
 import {KeyboardStickyView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, spacing} from '../../theme';
+import {useReportFooterHeight} from './footerHeights';
 import {PageBackground} from './PageBackground';
 import {Row} from './Row';
 import {surfaces} from './surfaces';
@@ -26,7 +27,9 @@ interface Props {
 export function Screen({header, footer, children}: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
-  const [footerHeight, setFooterHeight] = useState(0);
+  const [measuredHeight, setMeasuredHeight] = useState(0);
+  const footerHeight = footer ? measuredHeight : 0;
+  useReportFooterHeight(footerHeight);
   return (
     <View style={styles.screen}>
       <PageBackground />
@@ -40,7 +43,7 @@ export function Screen({header, footer, children}: Props): ReactElement {
           },
         ]}>
         {header}
-        <FooterHeightContext value={footer ? footerHeight : 0}>
+        <FooterHeightContext value={footerHeight}>
           {children}
         </FooterHeightContext>
       </View>
@@ -50,7 +53,7 @@ export function Screen({header, footer, children}: Props): ReactElement {
             <Row
               align="stretch"
               onLayout={event =>
-                setFooterHeight(event.nativeEvent.layout.height)
+                setMeasuredHeight(event.nativeEvent.layout.height)
               }
               style={styles.footer}>
               {footer}

@@ -7,6 +7,10 @@ import {Row} from './Row';
 import {surfaces} from './surfaces';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+import {useScaledWidth} from './useScaledWidth';
+
+/** Below this scaled width, a long label takes room from short ones. */
+const MIN_WIDTH_FOR_EQUAL_SEGMENTS = 380;
 
 interface Props<Value> extends ChoiceProps<Value> {
   isDisabled?: boolean;
@@ -19,6 +23,7 @@ export function SegmentedControl<Value>({
   onChange,
   isDisabled = false,
 }: Props<Value>): ReactElement {
+  const hasEqualSegments = useScaledWidth() >= MIN_WIDTH_FOR_EQUAL_SEGMENTS;
   return (
     <Row
       role="radiogroup"
@@ -40,6 +45,7 @@ export function SegmentedControl<Value>({
             style={[
               surfaces.input,
               styles.segment,
+              hasEqualSegments && styles.equalSegment,
               isSelected && surfaces.selected,
             ]}>
             {option.icon && <Icon name={option.icon} size={18} color={color} />}
@@ -61,4 +67,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,
   },
+  equalSegment: {flexBasis: 0},
 });

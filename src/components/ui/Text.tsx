@@ -1,6 +1,7 @@
 import {memo, type ReactElement} from 'react';
 import {Text as NativeText, StyleSheet, type TextProps} from 'react-native';
 import {type TextVariant, textVariants} from '../../theme';
+import {addEmailBreaks} from './lineBreaks';
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -13,8 +14,11 @@ function TextContent({
   color,
   align,
   style,
+  children,
   ...textProps
 }: Props): ReactElement {
+  // Copied text must not gain invisible characters.
+  const isBreakable = typeof children === 'string' && !textProps.selectable;
   return (
     <NativeText
       {...textProps}
@@ -24,8 +28,9 @@ function TextContent({
         color !== undefined && {color},
         align !== undefined && {textAlign: align},
         style,
-      ]}
-    />
+      ]}>
+      {isBreakable ? addEmailBreaks(children) : children}
+    </NativeText>
   );
 }
 

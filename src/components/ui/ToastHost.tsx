@@ -5,19 +5,30 @@ import {useKeyboardState} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfig} from 'react-native-toast-message';
 import {colors, radii, shadows, sizes, spacing} from '../../theme';
+import {useTopFooterHeight} from './footerHeights';
 import {Icon} from './Icon';
 import {Row} from './Row';
 import {Text} from './Text';
 import {type ToastOptions, transferVisibleToast} from './toast';
 import {Touchable} from './Touchable';
 
-/** Keeps a toast above the tab bar and the bottom bar. */
-const BOTTOM_OFFSET = 88;
+/** Clears the tab bar, or a sheet's row of buttons. */
+const MIN_BAR_HEIGHT = 78;
 const TONE_ICONS = {
   success: 'circleCheck',
   error: 'circleAlert',
   info: 'info',
 } as const;
+
+/** The library's `bottomOffset` is fixed when a toast opens, and its `avoidKeyboard` is for iOS only. */
+function useBottomMargin(): number {
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState(({isVisible, height}) =>
+    isVisible ? height : 0,
+  );
+  const barHeight = Math.max(useTopFooterHeight(), MIN_BAR_HEIGHT);
+  return Math.max(insets.bottom, keyboardHeight) + barHeight + spacing.md;
+}
 
 function ToastMessage({
   message,
@@ -25,8 +36,11 @@ function ToastMessage({
   onUndo,
 }: ToastOptions): ReactElement {
   const {t} = useTranslation();
+  const marginBottom = useBottomMargin();
   return (
-    <Row gap="none" style={[styles.toast, tone === 'error' && styles.error]}>
+    <Row
+      gap="none"
+      style={[styles.toast, tone === 'error' && styles.error, {marginBottom}]}>
       <Row
         accessible
         role={tone === 'error' ? 'alert' : 'status'}
@@ -57,11 +71,6 @@ const TOAST_CONFIG: ToastConfig = {
 
 /** Shows toasts. The app has one, and so has each modal, which would cover the app's. */
 export function ToastHost(): ReactElement {
-  const insets = useSafeAreaInsets();
-  // The library's `avoidKeyboard` works only on iOS, and ignores the bottom bar.
-  const keyboardHeight = useKeyboardState(({isVisible, height}) =>
-    isVisible ? height : 0,
-  );
   useEffect(() => transferVisibleToast, []);
   return (
     <Toast
@@ -69,7 +78,7 @@ export function ToastHost(): ReactElement {
       type="message"
       position="bottom"
       avoidKeyboard={false}
-      bottomOffset={Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET}
+      bottomOffset={0}
       swipeable={false}
     />
   );

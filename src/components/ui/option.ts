@@ -7,6 +7,8 @@ export interface Option<Value> {
   description?: string;
   icon?: IconName;
   tone?: Tone;
+  /** Shows the initials of `label` instead of an icon. */
+  hasAvatar?: boolean;
 }
 
 /** The props of a control that picks one of several options. */

@@ -1,4 +1,4 @@
-import {fireEvent, render, screen} from '@testing-library/react-native';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {AxiosError} from 'axios';
 import type {ComponentProps, ReactElement} from 'react';
 import {Keyboard} from 'react-native';
@@ -12,6 +12,7 @@ import {
   List,
   MenuSheet,
   MultiSelectSheet,
+  Screen,
   ScreenErrorBoundary,
   SelectField,
   showToast,
@@ -170,6 +171,39 @@ describe('sheets', () => {
 
     expect(onUndo).toHaveBeenCalledTimes(1);
     expect(screen.queryByText('Changed')).toBeNull();
+  });
+});
+
+describe('text', () => {
+  const EMAIL = 'dana.kim.accounting@example.com';
+
+  it('lets a long email address wrap between its parts', async () => {
+    await renderPart(<Text>{`Sent to ${EMAIL}`}</Text>);
+
+    expect(
+      screen.getByText(
+        'Sent to dana.\u200bkim.\u200baccounting\u200b@example.com',
+      ),
+    ).toBeOnTheScreen();
+  });
+
+  it('leaves an address that can be copied unchanged', async () => {
+    await renderPart(<Text selectable>{EMAIL}</Text>);
+
+    expect(screen.getByText(EMAIL)).toBeOnTheScreen();
+  });
+});
+
+describe('toasts', () => {
+  it('rises above a bottom bar that grows', async () => {
+    await renderPart(<Screen footer={<Text>30 answers left</Text>} />);
+    await act(() => showToast({message: 'Saved'}));
+
+    await fireEvent(screen.getByText('30 answers left').parent!, 'layout', {
+      nativeEvent: {layout: {height: 200}},
+    });
+
+    expect(screen.getByRole('status').parent).toHaveStyle({marginBottom: 212});
   });
 });
 

@@ -30,6 +30,7 @@ export function FormFilterChip({formId, onChange}: Props): ReactElement {
     <FilterChip
       label={t('filters.form')}
       anyLabel={t('filters.anyForm')}
+      anyIcon="layoutGrid"
       options={options}
       value={formId}
       onChange={onChange}

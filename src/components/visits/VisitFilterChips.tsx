@@ -25,9 +25,11 @@ export function VisitFilterChips({filters}: Props): ReactElement {
         <FilterChip
           label={t('filters.crew')}
           anyLabel={t('filters.anyCrew')}
+          anyIcon="users"
           options={authors.map(({userId, displayName, status}) => ({
             value: userId,
             label: displayName,
+            hasAvatar: true,
             description:
               status === 'removed' ? t('filters.formerMember') : undefined,
           }))}

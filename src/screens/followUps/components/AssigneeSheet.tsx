@@ -32,6 +32,7 @@ export function AssigneeSheet({
     .map(member => ({
       value: member.userId,
       label: member.displayName,
+      hasAvatar: true,
       description: getRoleLabel(member),
     }));
 
@@ -39,7 +40,10 @@ export function AssigneeSheet({
     <SelectSheet
       {...sheetProps}
       title={t('followUps.assignTo')}
-      options={[...memberOptions, {value: null, label: t('followUps.nobody')}]}
+      options={[
+        ...memberOptions,
+        {value: null, label: t('followUps.nobody'), icon: 'ban', tone: 'gray'},
+      ]}
       value={assigneeId}
     />
   );

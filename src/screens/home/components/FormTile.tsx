@@ -45,5 +45,10 @@ export function FormTile({
 
 const styles = StyleSheet.create({
   tile: {flexGrow: 1, padding: spacing.md},
-  fullWidth: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  fullWidth: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
 });

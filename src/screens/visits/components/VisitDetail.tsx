@@ -118,6 +118,7 @@ export function VisitDetail({view, tab, onSelectTab}: Props): ReactElement {
             <VisitNotices visit={visit} actions={actions} />
             <SummaryCard view={view} />
             <ChipTabs
+              isStretched
               label={t('visits.tabs.label')}
               options={[
                 buildTabOption('answers'),
