@@ -29,7 +29,12 @@ import {
   getUnitSize,
   type QuantitiesByFieldId,
 } from './quantities';
-import {findAnswerError, matchesRule, normalizeValue} from './rules';
+import {
+  findAnswerError,
+  isBadValue,
+  matchesRule,
+  normalizeValue,
+} from './rules';
 
 /**
  * Applies the rules of `definition` to `content`. The server has the same rules
@@ -123,7 +128,7 @@ class Evaluator {
         value,
         note: note?.trim() ? note : null,
         quantity: this.quantities.get(field.id) ?? null,
-        isBad: field.badWhen ? matchesRule(field.badWhen, value) : false,
+        isBad: isBadValue(field, value),
         error: findAnswerError(field, value),
       };
       this.answers.set(key, answer);

@@ -50,6 +50,10 @@ export function matchesRule(rule: Rule, value: AnswerValue): boolean {
   }
 }
 
+export function isBadValue(field: FormField, value: AnswerValue): boolean {
+  return field.badWhen ? matchesRule(field.badWhen, value) : false;
+}
+
 /** Returns why the normalized `value` blocks Submit, if it does. */
 export function findAnswerError(
   field: FormField,

@@ -110,6 +110,8 @@ export function usePageNavigation(
   function openReview(): void {
     leavePage();
     setMode('reviewing');
+    // An empty change renders the latest draft, so that Review never precedes a pending transition.
+    saveChange(() => ({}));
   }
 
   function findBackAction(): (() => void) | null {

@@ -44,6 +44,16 @@ export function useRunnerExit({
     leaveRunner(navigation);
   }
 
+  async function closeUnlessEdited(): Promise<void> {
+    // `draft` lacks a change whose transition has not rendered yet.
+    const latestDraft = await session.drafts.findDraft(draft.id);
+    if (latestDraft && hasEditChanges(latestDraft)) {
+      discardDialog.open();
+    } else {
+      discardAndClose();
+    }
+  }
+
   function closeRunner(): void {
     if (isFinishing) {
       return;
@@ -53,10 +63,8 @@ export function useRunnerExit({
         showToast({message: t('runner.status.notSavedMessage'), tone: 'error'});
       }
       leaveRunner(navigation);
-    } else if (hasEditChanges(draft)) {
-      discardDialog.open();
     } else {
-      discardAndClose();
+      closeUnlessEdited().catch(showError);
     }
   }
 

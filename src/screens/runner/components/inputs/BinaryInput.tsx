@@ -2,8 +2,10 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {FieldFrame, type IconName, Row} from '../../../../components/ui';
+import {isBadValue} from '../../../../forms/rules';
 import {colors, spacing, tones} from '../../../../theme';
 import type {BinaryField} from '../../../../types';
+import {useOptimisticInput} from '../../hooks/useOptimisticInput';
 import {useQuestionActions} from '../../hooks/useQuestionActions';
 import {AnswerButton, CHARACTER_WIDTH} from './AnswerButton';
 import type {InputProps} from './inputProps';
@@ -38,9 +40,13 @@ interface Props extends InputProps {
 export function BinaryInput({question, frame, field}: Props): ReactElement {
   const {t} = useTranslation();
   const {selectValue} = useQuestionActions();
+  const [selectedValue, changeSelection] = useOptimisticInput(
+    question.value,
+    value => selectValue(question, value),
+  );
   const {fontScale} = useWindowDimensions();
   const options =
-    field.allowNotApplicable || question.value === NOT_APPLICABLE.value
+    field.allowNotApplicable || selectedValue === NOT_APPLICABLE.value
       ? [...OPTIONS[field.type], NOT_APPLICABLE]
       : OPTIONS[field.type];
 
@@ -62,10 +68,10 @@ export function BinaryInput({question, frame, field}: Props): ReactElement {
             role="radio"
             label={t(`runner.question.${value}`)}
             icon={icon}
-            color={question.isBad ? colors.fail : color}
-            isSelected={question.value === value}
+            color={isBadValue(field, value) ? colors.fail : color}
+            isSelected={selectedValue === value}
             onPress={() =>
-              selectValue(question, question.value === value ? null : value)
+              changeSelection(selectedValue === value ? null : value)
             }
             style={[
               styles.option,

@@ -7,10 +7,11 @@ import {
   useScaledWidth,
 } from '../../../../components/ui';
 import {getOptionLabel} from '../../../../forms/labels';
-import {matchesRule} from '../../../../forms/rules';
+import {isBadValue} from '../../../../forms/rules';
 import {useLanguage} from '../../../../i18n';
 import {colors} from '../../../../theme';
 import type {ChoiceField} from '../../../../types';
+import {useOptimisticInput} from '../../hooks/useOptimisticInput';
 import {useQuestionActions} from '../../hooks/useQuestionActions';
 import {AnswerButton, CHARACTER_WIDTH} from './AnswerButton';
 import {ChoicePicker} from './ChoicePicker';
@@ -53,7 +54,11 @@ export function ChoiceInput({question, frame, field}: Props): ReactElement {
   const language = useLanguage();
   const {selectValue} = useQuestionActions();
   const {role, groupRole, icon, selectedIcon} = MODES[field.type];
-  const selectedIds = [question.value ?? []].flat().map(String);
+  const [selectedValue, changeSelection] = useOptimisticInput(
+    question.value,
+    value => selectValue(question, value),
+  );
+  const selectedIds = [selectedValue ?? []].flat().map(String);
   const options = field.options.map(option => ({
     value: option.id,
     label: getOptionLabel(option, language),
@@ -65,9 +70,9 @@ export function ChoiceInput({question, frame, field}: Props): ReactElement {
 
   function toggleOption(optionId: string): void {
     if (field.type === 'choice') {
-      selectValue(question, selectedIds.includes(optionId) ? null : optionId);
+      changeSelection(selectedIds.includes(optionId) ? null : optionId);
     } else {
-      selectValue(question, toggleValue(selectedIds, optionId));
+      changeSelection(toggleValue(selectedIds, optionId));
     }
   }
 
@@ -94,11 +99,7 @@ export function ChoiceInput({question, frame, field}: Props): ReactElement {
             role={role}
             label={label}
             icon={selectedIds.includes(value) ? selectedIcon : icon}
-            color={
-              field.badWhen && matchesRule(field.badWhen, value)
-                ? colors.fail
-                : colors.accent
-            }
+            color={isBadValue(field, value) ? colors.fail : colors.accent}
             isSelected={selectedIds.includes(value)}
             onPress={() => toggleOption(value)}
             style={hasTwoColumns ? styles.halfWidth : styles.fullWidth}

@@ -12,6 +12,7 @@ import {useLanguage} from '../../../../i18n';
 import {useServices} from '../../../../services';
 import type {NumberField} from '../../../../types';
 import {changeValue} from '../../draftChanges';
+import {useOptimisticInput} from '../../hooks/useOptimisticInput';
 import {useRunnerActions} from '../../RunnerContext';
 import {CandidateButtons} from './CandidateButtons';
 import type {InputProps} from './inputProps';
@@ -52,10 +53,11 @@ export function NumberInput({question, frame, field}: Props): ReactElement {
       )
     : frame.error;
   // Without grouping, so that erasing the last digit of 48,210 cannot leave 48.21.
-  const displayedText =
+  const savedText =
     typeof value === 'number' && !(isTyping && typedText)
       ? formatNumber(value).replace(/,/g, '')
       : typedText;
+  const [displayedText, changeText] = useOptimisticInput(savedText, saveText);
 
   return (
     <>
@@ -67,7 +69,7 @@ export function NumberInput({question, frame, field}: Props): ReactElement {
         returnKeyType="done"
         autoCorrect={false}
         value={displayedText}
-        onChangeText={saveText}
+        onChangeText={changeText}
         onFocus={() => setFocus(null)}
         onBlur={() => setIsTyping(false)}
       />

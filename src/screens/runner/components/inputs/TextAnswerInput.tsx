@@ -2,12 +2,17 @@ import type {ReactElement} from 'react';
 import {TextField} from '../../../../components/ui';
 import {MAX_ANSWER_TEXT_LENGTH} from '../../../../forms/content';
 import {changeValue} from '../../draftChanges';
+import {useOptimisticInput} from '../../hooks/useOptimisticInput';
 import {useRunnerActions} from '../../RunnerContext';
 import type {InputProps} from './inputProps';
 
 export function TextAnswerInput({question, frame}: InputProps): ReactElement {
   const {saveChange, setFocus} = useRunnerActions();
   const isMultiline = question.field.type === 'note';
+  const [text, changeText] = useOptimisticInput(
+    question.typedText ?? '',
+    nextText => saveChange(changeValue(question.key, nextText)),
+  );
   return (
     <TextField
       {...frame}
@@ -15,8 +20,8 @@ export function TextAnswerInput({question, frame}: InputProps): ReactElement {
       scrollEnabled={!isMultiline}
       returnKeyType={isMultiline ? 'default' : 'done'}
       maxLength={MAX_ANSWER_TEXT_LENGTH}
-      value={question.typedText ?? ''}
-      onChangeText={text => saveChange(changeValue(question.key, text))}
+      value={text}
+      onChangeText={changeText}
       onFocus={() => setFocus(null)}
     />
   );
