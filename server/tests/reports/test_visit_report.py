@@ -130,18 +130,20 @@ def test_repeat_is_a_table_with_totals(admin, field_user):
     assert "Total 170 sq ft" in text
 
 
-def test_totals_precede_the_details_of_the_items(admin, field_user):
+def test_totals_precede_the_photos_of_the_items(admin, field_user):
     room = {"id": uuid4(), "stepId": "rooms", "number": 1}
     lengths = {
         f"{key}:{room['id']}": NANOMETERS_PER_UNIT["m"] for key in ("roomLength", "roomWidth")
     }
-    notes = {f"roomLength:{room['id']}": "To the closet wall"}
-    content = build_content({"trades": ["flooring"], **lengths}, notes, instances=[room])
+    photo = describe_photo(
+        create_image(), fieldId="roomLength", instanceId=room["id"], caption="Closet wall"
+    )
+    content = build_content({"trades": ["flooring"], **lengths}, instances=[room], photos=[photo])
     visit_id = submit_visit(field_user, publish_template(admin, "measure"), content=content)
 
     text = read_pdf_text(download_report(field_user, visit_id))
 
-    assert text.index("Total floor area") < text.index("To the closet wall")
+    assert text.index("Total floor area") < text.index("Closet wall")
 
 
 def test_items_of_one_room_are_together(admin, field_user):

@@ -35,6 +35,8 @@ class RepeatTable:
     rows: list[TableRow]
     totals: dict[str, EvaluatedAnswer]
     """By the field id of a column."""
+    has_appendix: bool
+    """Whether the details go to the report's end, since their photos would delay the figures."""
 
     def get_width_percent(self, field: FormField) -> float:
         widths = {column.id: _RELATIVE_WIDTHS.get(column.type, 1) for column in self.columns}
@@ -70,7 +72,9 @@ def build_repeat_table(
         if field.id in summed_ids
     }
     sections = step.sections if totals else _group_by_title(step.sections)
-    return RepeatTable(columns, [_build_row(each, columns, content) for each in sections], totals)
+    rows = [_build_row(section, columns, content) for section in sections]
+    has_photos = any(content.photos_by_key[answer.key] for row in rows for answer in row.details)
+    return RepeatTable(columns, rows, totals, has_appendix=bool(totals) and has_photos)
 
 
 def _find_summed_field_ids(evaluation: VisitEvaluation) -> set[str]:

@@ -174,6 +174,13 @@ header > div {
   padding: 5pt 0;
   border-bottom: 0.5pt solid #dde2ea;
 }
+/* A step leaves no single answer at the end or the start of a page. */
+section > h2 + .answer:not(:last-child) {
+  break-after: avoid;
+}
+section > .answer:last-child {
+  break-before: avoid;
+}
 .line {
   display: flow-root;
   break-inside: avoid;
