@@ -70,13 +70,24 @@ def test_first_pull_brings_visits_newest_first(admin, field_user, form):
     pages = Replica(admin).pull_all_pages()
 
     assert list_visit_ids(pages) == visit_ids
-    assert [page["isBackfilling"] for page in pages] == [True, True, False]
+    assert [page["isBackfilling"] for page in pages] == [False, True, False]
+
+
+def test_newest_visits_precede_the_follow_ups(admin, field_user, form):
+    visit_ids = submit_visits(field_user, form, 60)
+    bad_visit_id = submit_bad_visit(field_user, form)
+
+    first_page, second_page = Replica(admin).pull_all_pages()
+
+    assert list_visit_ids([first_page]) == [bad_visit_id, *visit_ids[:49]]
+    assert (len(first_page["followUps"]), len(second_page["followUps"])) == (0, 1)
 
 
 def test_new_changes_do_not_wait_behind_the_backfill(admin, field_user, form):
-    oldest_id = submit_visits(field_user, form, 120)[-1]
+    oldest_id = submit_visits(field_user, form, 170)[-1]
     replica = Replica(admin)
     replica.pull_page()
+    assert replica.pull_page()["isBackfilling"]
     new_id = submit_visit(field_user, form)
     edit_visit(field_user, oldest_id, build_change("header", "workOrder", "WO-1"))
 

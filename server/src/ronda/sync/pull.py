@@ -15,7 +15,7 @@ from ronda.permissions import CompanyAccess
 from ronda.sync.cursor import MAX_UUID, Backfill, Cursor, Sweep, decode_cursor, encode_cursor
 from ronda.sync.epoch import CURRENT_EPOCH
 from ronda.sync.schemas import ChangePage
-from ronda.sync.sources import Source, build_pull_sources
+from ronda.sync.sources import PullSources, Source, build_pull_sources
 from ronda.visits.models import Visit
 
 PAGE_BYTE_BUDGET = 512 * 1024
@@ -89,7 +89,7 @@ def read_change_page(connection: Connection, *, access: CompanyAccess, encoded_c
     page = _PageBuilder(connection, access)
     open_follow_up_count = None
     if cursor.delivered_counter < change_counter:
-        _advance_sweep(page, cursor, sources.sweep, change_counter)
+        _advance_sweep(page, cursor, sources, change_counter)
         if "viewFollowUps" not in permissions:
             open_follow_up_count = connection.scalar(_COUNT_OPEN_FOLLOW_UPS, company)
     if cursor.backfill is not None and not page.is_full:
@@ -109,21 +109,27 @@ def read_change_page(connection: Connection, *, access: CompanyAccess, encoded_c
 
 
 def _advance_sweep(
-    page: _PageBuilder, cursor: Cursor, sources: list[Source], change_counter: int
+    page: _PageBuilder, cursor: Cursor, sources: PullSources, change_counter: int
 ) -> None:
     """Fill `page` and update `cursor`. A row that changes mid-sweep moves into the next sweep."""
     sweep = cursor.sweep or Sweep(
         target_counter=change_counter, last_counter=cursor.delivered_counter
     )
-    for source in sources[sweep.source_index :]:
+    for source in sources.sweep[sweep.source_index :]:
         if cursor.delivered_counter > 0 or source.is_in_first_sweep:
             last_position = page.add_records(source, sweep.model_dump())
             if last_position is not None and page.is_full:
                 sweep.last_counter, sweep.last_id = last_position
                 cursor.sweep = sweep
                 return
+        elif source.page_key == "visits" and cursor.backfill is not None:
+            # The newest visits fill the first screen, so they precede years of follow-ups.
+            cursor.backfill = _advance_backfill(page, cursor.backfill, sources.backfill)
         sweep.source_index += 1
         sweep.last_counter, sweep.last_id = cursor.delivered_counter, MAX_UUID
+        if page.is_full:
+            cursor.sweep = sweep
+            return
     cursor.delivered_counter = sweep.target_counter
     cursor.sweep = None
 
