@@ -1,6 +1,10 @@
 import {observeCustomers} from '../database/customers/queries';
 import {buildCustomer, COMPANY_ID} from '../testing/records';
-import {buildErrorResponse, PUSH_ROUTE} from '../testing/testServer';
+import {
+  buildErrorResponse,
+  PULL_ROUTE,
+  PUSH_ROUTE,
+} from '../testing/testServer';
 import {createSessionWithForm} from '../testing/visits';
 import {waitUntil} from '../testing/waitUntil';
 
@@ -93,6 +97,46 @@ it('pulls when the event stream reports a new counter', async () => {
   });
 
   server.counters.next(7);
+
+  const customers = await waitUntil(
+    observeCustomers(database, COMPANY_ID),
+    rows => rows.length > 0,
+  );
+  expect(customers).toMatchObject([{record: {name: 'New'}}]);
+});
+
+it('does not interrupt a first pull for a counter that the pull delivers', async () => {
+  const {session, server, syncNow} = await createSessionWithForm({
+    records: {hasMore: true},
+  });
+  server.addPages({changeCounter: 7, hasMore: true}, {changeCounter: 7});
+  server.setRoute(PULL_ROUTE, request => {
+    server.resetRoute(PULL_ROUTE);
+    server.counters.next(7);
+    return server.respondByDefault(request);
+  });
+
+  await syncNow();
+  await waitUntil(session.sync.status, status => !status.isSyncing);
+
+  expect(server.listRequests('GET /me')).toHaveLength(1);
+});
+
+it('pulls again for a counter that the last page of a first pull lacks', async () => {
+  const {database, server, syncNow} = await createSessionWithForm({
+    records: {hasMore: true},
+  });
+  server.addPages(
+    {changeCounter: 6},
+    {changeCounter: 7, customers: [buildCustomer({name: 'New'})]},
+  );
+  server.setRoute(PULL_ROUTE, request => {
+    server.resetRoute(PULL_ROUTE);
+    server.counters.next(7);
+    return server.respondByDefault(request);
+  });
+
+  await syncNow();
 
   const customers = await waitUntil(
     observeCustomers(database, COMPANY_ID),

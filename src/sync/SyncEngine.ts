@@ -10,6 +10,7 @@ import {
 } from 'rxjs';
 import {getErrorCode} from '../api/errors';
 import {pullStatesTable} from '../database/pullStates/table';
+import type {PullState} from '../database/pullStates/table';
 import {saveSetting} from '../database/settings';
 import {isSameJson} from '../database/syncedRecords/edits';
 import {observeQueueCounts} from '../database/syncOps/queries';
@@ -231,11 +232,13 @@ export class SyncEngine {
     if (!wasLive && this.status.value.errorCode === 'noConnection') {
       return this.runNow();
     }
-    const pullState = await this.context.database.findRow(
-      pullStatesTable,
-      companyId,
-    );
-    if (counter !== pullState?.changeCounter) {
+    const findPullState = (): Promise<PullState | null> =>
+      this.context.database.findRow(pullStatesTable, companyId);
+    // The next page of an unfinished pull brings the change, and a new cycle would delay it.
+    if ((await findPullState())?.hasMore ?? true) {
+      await this.lastCycle;
+    }
+    if (counter !== (await findPullState())?.changeCounter) {
       await this.queueCycle();
     }
   }
