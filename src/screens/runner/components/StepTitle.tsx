@@ -5,6 +5,9 @@ import {Icon, Row, Text, Touchable} from '../../../components/ui';
 import {joinLabels} from '../../../forms/labels';
 import {colors, sizes} from '../../../theme';
 
+/** A title of at most this length cannot wrap, so it leaves its unused width to the actions. */
+const MAX_SHORT_TITLE_LENGTH = 12;
+
 interface Props {
   caption: string;
   title: string;
@@ -26,7 +29,10 @@ export function StepTitle({
       <Touchable
         aria-label={joinLabels(caption, title, t('runner.overview.title'))}
         onPress={() => onPress()}
-        style={styles.title}>
+        style={[
+          styles.title,
+          title.length > MAX_SHORT_TITLE_LENGTH && styles.longTitle,
+        ]}>
         <Row gap="xs">
           <Text variant="caption" color={colors.accentText}>
             {caption}
@@ -43,5 +49,6 @@ export function StepTitle({
 }
 
 const styles = StyleSheet.create({
-  title: {flexGrow: 1, flexBasis: 180, minHeight: sizes.touch},
+  title: {flexGrow: 1, flexShrink: 1, minHeight: sizes.touch},
+  longTitle: {flexBasis: 180},
 });
