@@ -1,4 +1,13 @@
+import {buildForm} from '../src/forms/testing/buildForm';
+import {
+  createCompany,
+  createFieldUser,
+  publishForm,
+  type User,
+} from './support/accounts';
 import {continueDraft, startVisit} from './support/home';
+import type {Phone} from './support/Phone';
+import {Runner} from './support/Runner';
 import {
   openOfflineHome,
   startOfflineVisit,
@@ -159,4 +168,47 @@ test('a 14-room measure adds up as it is keyed in', async ({openPhone}) => {
 
   await expect(phone.getText('1973.1 sq ft')).toBeVisible();
   await expect(runner.getQuestion('Cartons of tile')).toContainText('85');
+});
+
+test.describe('a step of 300 questions', () => {
+  const definition = buildForm([
+    {
+      id: 'Checks',
+      fields: Array.from({length: 300}, (_, index) => ({
+        id: `check${index}`,
+        // Notes are taller than the height that is assumed for an unmounted card.
+        type: index % 2 === 0 ? 'note' : 'passFail',
+        required: index === 251,
+      })),
+    },
+  ]);
+
+  async function openLongStep(openPhone: (user: User) => Promise<Phone>) {
+    const company = await createCompany();
+    await publishForm(company, definition);
+    const phone = await openPhone(await createFieldUser(company));
+    await startVisit(phone, definition.titleEn);
+    return {phone, runner: new Runner(phone)};
+  }
+
+  test('scrolls to a missing answer near its end', async ({openPhone}) => {
+    const {phone, runner} = await openLongStep(openPhone);
+
+    await phone.pressButton('1 answer left');
+
+    await expect(
+      runner.getQuestion('check251').getByRole('alert'),
+    ).toBeInViewport();
+    await expect(runner.getQuestion('check253')).toBeInViewport();
+  });
+
+  test('keeps the focus in an input that scrolls away', async ({openPhone}) => {
+    const {phone, runner} = await openLongStep(openPhone);
+    await phone.getField('check0').pressSequentially('Loose');
+
+    await runner.scrollToQuestion('check60');
+
+    await expect(runner.getQuestion('check1')).not.toBeAttached();
+    await expect(phone.getField('check0')).toBeFocused();
+  });
 });

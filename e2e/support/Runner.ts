@@ -13,6 +13,8 @@ import type {Phone} from './Phone';
 
 type BinaryValue = 'pass' | 'fail' | 'yes' | 'no' | 'na';
 
+const MOUNT_TIMEOUT_MS = 200;
+
 /** The actions of a user in the open runner. */
 export class Runner {
   readonly texts: typeof en | typeof es;
@@ -26,6 +28,24 @@ export class Runner {
 
   getQuestion(label: string): Locator {
     return this.phone.getRole('group', label);
+  }
+
+  /** Pages through the step, since a long one mounts only the questions near the viewport. */
+  async scrollToQuestion(label: string): Promise<void> {
+    const question = this.getQuestion(label);
+    const list = this.phone.page.getByTestId('question-list');
+    await expect(async () => {
+      if (!(await question.isVisible())) {
+        await list.evaluate(element => {
+          const {scrollTop, clientHeight, scrollHeight} = element;
+          const nextTop = scrollTop + clientHeight;
+          element.scrollTop = nextTop + 1 < scrollHeight ? nextTop : 0;
+        });
+      }
+      await question.evaluate(element => element.scrollIntoView(), null, {
+        timeout: MOUNT_TIMEOUT_MS,
+      });
+    }).toPass({intervals: [0]});
   }
 
   async chooseAnswer(label: string, answer: string): Promise<void> {

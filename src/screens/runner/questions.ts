@@ -5,13 +5,19 @@ import type {
   EvaluatedSection,
 } from '../../forms/evaluationTypes';
 import {listFields} from '../../forms/fields';
-import type {Attachment, FormDefinition, VisitPhoto} from '../../types';
+import type {
+  Attachment,
+  FormDefinition,
+  FormStep,
+  VisitPhoto,
+} from '../../types';
 import type {SectionStatus} from './progress';
 
-/** The one question that has the user's attention. Each new object scrolls it into view. */
+/** The one question that has the user's attention. Its card stays mounted. */
 export interface QuestionFocus {
   key: string;
-  target: 'question' | 'keypad' | 'note';
+  /** Each new object with `question` or `keypad` scrolls the question into view. */
+  target: 'question' | 'keypad' | 'input' | 'note';
   showsError?: boolean;
 }
 
@@ -31,6 +37,8 @@ export interface Question extends EvaluatedAnswer {
   /** A calculated field's sum over all instances, if the form adds it up. */
   total: RepeatTotal | null;
   isBlocking: boolean;
+  /** The note and the photos are open although they are empty. */
+  asksForDetails: boolean;
   focus: QuestionFocus | null;
 }
 
@@ -47,6 +55,7 @@ export function buildQuestions(
   const instanceId = section.instance?.id ?? null;
   const photos = content.photos.filter(item => item.instanceId === instanceId);
   const totals = sumInstanceValues(definition, siblingSections);
+  const hasOwnDetails = isFindingStep(section.step);
   return section.answers.map(answer => {
     const {key, field} = answer;
     const stored = content.answers[key];
@@ -61,6 +70,7 @@ export function buildQuestions(
       ),
       total: totals.get(field.id) ?? null,
       isBlocking: section.blockingAnswers.includes(answer),
+      asksForDetails: answer.isBad && !hasOwnDetails,
       focus: focus?.key === key ? focus : null,
     };
   });
@@ -119,6 +129,20 @@ export function areQuestionsEqual(
           : shallowEqual(question[name], second[index]?.[name]),
       ),
     )
+  );
+}
+
+/**
+ * True for a repeat such as a punch list, whose items start with a required photo and have
+ * one result. A second camera tile under that result would be taken for the required one.
+ */
+function isFindingStep({repeat, fields}: FormStep): boolean {
+  const [first] = fields;
+  return (
+    Boolean(repeat) &&
+    first?.type === 'photos' &&
+    Boolean(first.required) &&
+    fields.filter(field => field.badWhen).length === 1
   );
 }
 

@@ -1,9 +1,16 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import punchList from '../../../server/src/ronda/forms/templates/punchList.json';
 import {MAX_INSTANCE_COUNT} from '../../forms/instances';
 import {buildForm, ROOM_REPEAT} from '../../forms/testing/buildForm';
 import {pressButton, pressRole} from '../../testing/interactions';
 import {buildContent} from '../../testing/records';
-import {getInput, pressAction, renderRunner} from './testing/renderRunner';
+import type {FormDefinition} from '../../types';
+import {
+  chooseAnswer,
+  getInput,
+  pressAction,
+  renderRunner,
+} from './testing/renderRunner';
 
 const definition = buildForm([
   {id: 'Job', fields: [{id: 'Crew', type: 'text'}]},
@@ -161,4 +168,38 @@ it('refuses an item past the limit', async () => {
     await screen.findByText(/A visit holds up to 1000 items/),
   ).toBeOnTheScreen();
   expect(screen.getByRole('button', {name: 'All 1000'})).toBeVisible();
+});
+
+describe('a punch list', () => {
+  function renderItems(locations: string[]) {
+    const instances = locations.map((_, index) => ({
+      id: String(index + 1),
+      stepId: 'items',
+      number: index + 1,
+    }));
+    const values = Object.fromEntries(
+      locations.map((name, index) => [`itemLocation:${index + 1}`, name]),
+    );
+    return renderRunner(punchList as FormDefinition, {
+      stepId: 'items',
+      instanceId: '1',
+      content: {...buildContent({itemsFound: 'yes', ...values}), instances},
+    });
+  }
+
+  it('numbers the items that share a name', async () => {
+    await renderItems(['Kitchen', 'Kitchen', 'Hall']);
+
+    expect(screen.getByRole('tab', {name: '2 · Kitchen'})).toBeVisible();
+    expect(screen.getByRole('tab', {name: 'Hall'})).toBeVisible();
+  });
+
+  it('offers no second camera tile under an open item', async () => {
+    await renderItems(['Kitchen']);
+
+    await chooseAnswer('Item status', 'Open');
+
+    expect(screen.getByText('Goes to the follow-up list')).toBeVisible();
+    expect(screen.getAllByRole('button', {name: 'Add photos'})).toHaveLength(1);
+  });
 });

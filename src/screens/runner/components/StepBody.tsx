@@ -8,8 +8,7 @@ import type {InstanceActions} from '../hooks/useInstanceActions';
 import type {StepPage} from '../page';
 import {groupQuestions, type Question} from '../questions';
 import {PassRemainingButton} from './PassRemainingButton';
-import {QuestionGroupCard} from './questions/QuestionGroupCard';
-import {QuestionScrollView} from './questions/QuestionScrollView';
+import {QuestionList} from './questions/QuestionList';
 import {InstanceChips} from './repeats/InstanceChips';
 import {InstanceList} from './repeats/InstanceList';
 import {InstanceMenu} from './repeats/InstanceMenu';
@@ -72,26 +71,28 @@ export function StepBody({
           onOpen={onOpenInstance}
         />
       )}
-      <QuestionScrollView>
-        <StepTitle
-          caption={instance ? joinLabels(position, stepLabel) : position}
-          title={instance ? formatInstanceNumber(section, language) : stepLabel}
-          onPress={onOpenOverview}>
-          {draft.definition.allowPassRemaining && (
-            <PassRemainingButton questions={questions} />
-          )}
-          {instance && (
-            <InstanceMenu
-              step={step}
-              instance={instance}
-              actions={instanceActions}
-            />
-          )}
-        </StepTitle>
-        {groupQuestions(questions).map(group => (
-          <QuestionGroupCard key={group[0].key} questions={group} />
-        ))}
-      </QuestionScrollView>
+      <QuestionList
+        groups={groupQuestions(questions)}
+        header={
+          <StepTitle
+            caption={instance ? joinLabels(position, stepLabel) : position}
+            title={
+              instance ? formatInstanceNumber(section, language) : stepLabel
+            }
+            onPress={onOpenOverview}>
+            {draft.definition.allowPassRemaining && (
+              <PassRemainingButton questions={questions} />
+            )}
+            {instance && (
+              <InstanceMenu
+                step={step}
+                instance={instance}
+                actions={instanceActions}
+              />
+            )}
+          </StepTitle>
+        }
+      />
     </>
   );
 }

@@ -13,6 +13,7 @@ import {renderApp} from '../../../testing/renderApp';
 import type {TestSession} from '../../../testing/testSession';
 import {createSessionWithForm} from '../../../testing/visits';
 import type {FormDefinition} from '../../../types';
+import {CARD_GAP, ESTIMATED_CARD_HEIGHT} from '../hooks/useCardWindow';
 
 export const REQUIRED_CHECK = {
   type: 'passFail',
@@ -72,6 +73,14 @@ export function chooseAnswer(label: string, answer: string) {
 
 export function getInput(label: string) {
   return screen.getAllByLabelText(label).at(-1)!;
+}
+
+/** Scrolls to the card at `index` of a step whose cards have the estimated height. */
+export function scrollToCard(index: number) {
+  const y = index * (ESTIMATED_CARD_HEIGHT + CARD_GAP);
+  return fireEvent.scroll(screen.getByTestId('question-list'), {
+    nativeEvent: {contentOffset: {y}},
+  });
 }
 
 export function pressSystemBack() {

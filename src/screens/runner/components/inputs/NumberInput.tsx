@@ -70,7 +70,7 @@ export function NumberInput({question, frame, field}: Props): ReactElement {
         autoCorrect={false}
         value={displayedText}
         onChangeText={changeText}
-        onFocus={() => setFocus(null)}
+        onFocus={() => setFocus({key, target: 'input'})}
         onBlur={() => setIsTyping(false)}
       />
       {unreadResult?.status === 'ambiguous' && (

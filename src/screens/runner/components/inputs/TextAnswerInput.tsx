@@ -22,7 +22,7 @@ export function TextAnswerInput({question, frame}: InputProps): ReactElement {
       maxLength={MAX_ANSWER_TEXT_LENGTH}
       value={text}
       onChangeText={changeText}
-      onFocus={() => setFocus(null)}
+      onFocus={() => setFocus({key: question.key, target: 'input'})}
     />
   );
 }

@@ -12,16 +12,16 @@ interface Props {
   isLabelHidden?: boolean;
 }
 
-/** An answer's note and photos. A bad answer opens both. */
+/** An answer's note and photos. A bad answer also says where it goes. */
 export function AnswerDetails({question, isLabelHidden}: Props): ReactElement {
   const {t} = useTranslation();
-  const {field, isBad, noteText, photos, focus} = question;
+  const {field, isBad, asksForDetails, noteText, photos, focus} = question;
   return (
     <>
-      {(isBad || focus?.target === 'note' || noteText !== '') && (
+      {(asksForDetails || focus?.target === 'note' || noteText !== '') && (
         <NoteInput question={question} isLabelHidden={isLabelHidden} />
       )}
-      {field.type !== 'photos' && (isBad || photos.length > 0) && (
+      {field.type !== 'photos' && (asksForDetails || photos.length > 0) && (
         <QuestionPhotos question={question} />
       )}
       {isBad && (

@@ -3,10 +3,10 @@ import {StyleSheet, View} from 'react-native';
 import {getHelpText, getLabel} from '../../../../forms/labels';
 import {useLanguage} from '../../../../i18n';
 import {spacing} from '../../../../theme';
+import {useScrollOnFocus} from '../../hooks/useScrollOnFocus';
 import type {Question} from '../../questions';
 import {FieldInput} from '../inputs/FieldInput';
 import {QuestionHints} from './QuestionHints';
-import {useScrollOnFocus} from './QuestionScrollView';
 
 /** A longer label would wrap in half of a card. */
 const MAX_HALF_WIDTH_LABEL_LENGTH = 18;

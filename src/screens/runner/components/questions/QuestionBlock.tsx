@@ -4,12 +4,12 @@ import {Column, RequiredMark, Row, Text} from '../../../../components/ui';
 import {getLabel} from '../../../../forms/labels';
 import {useLanguage} from '../../../../i18n';
 import {spacing} from '../../../../theme';
+import {useScrollOnFocus} from '../../hooks/useScrollOnFocus';
 import type {Question} from '../../questions';
 import {FieldInput} from '../inputs/FieldInput';
 import {AnswerDetails} from './AnswerDetails';
 import {DetailButtons} from './DetailButtons';
 import {QuestionHints} from './QuestionHints';
-import {useScrollOnFocus} from './QuestionScrollView';
 
 interface Props {
   question: Question;
@@ -27,7 +27,7 @@ export function QuestionBlock({question}: Props): ReactElement {
             {label}
             {field.required && <RequiredMark />}
           </Text>
-          {!question.isBad && (
+          {!question.asksForDetails && (
             <Row gap="none" style={styles.buttons}>
               <DetailButtons question={question} />
             </Row>

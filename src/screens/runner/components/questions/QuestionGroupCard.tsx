@@ -13,12 +13,15 @@ import {QuestionBlock} from './QuestionBlock';
 
 interface Props {
   questions: QuestionGroup;
+  /** Takes the first question's key. It must be the same function in each render. */
+  onMeasured: (key: string, height: number) => void;
 }
 
-function GroupCard({questions}: Props): ReactElement {
+function GroupCard({questions, onMeasured}: Props): ReactElement {
   const [first] = questions;
   return (
     <Card
+      onLayout={event => onMeasured(first.key, event.nativeEvent.layout.height)}
       isAlert={questions.some(question => question.isBad)}
       style={questions.some(isHighlighted) && styles.highlighted}>
       {isMeasurement(first) ? (

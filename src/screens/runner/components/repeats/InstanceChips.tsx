@@ -7,7 +7,7 @@ import {
   View,
 } from 'react-native';
 import {Chip, Row} from '../../../../components/ui';
-import {getLabel} from '../../../../forms/labels';
+import {getLabel, joinLabels} from '../../../../forms/labels';
 import {formatInstanceNumber, getInstanceName} from '../../../../forms/summary';
 import {useLanguage} from '../../../../i18n';
 import {sizes, spacing} from '../../../../theme';
@@ -68,7 +68,9 @@ export function InstanceChips({
             <View key={id} onLayout={isOpen ? scrollToChip : undefined}>
               <Chip
                 role="tab"
-                label={getChipLabel(section, language)}
+                label={truncateLabel(
+                  getChipTitle(section, nearbySections, language),
+                )}
                 icon={
                   !isOpen && section.blockingAnswers.length === 0
                     ? 'check'
@@ -85,10 +87,23 @@ export function InstanceChips({
   );
 }
 
-function getChipLabel(section: SectionStatus, language: Language): string {
-  const label =
-    getInstanceName(section, language) ??
-    formatInstanceNumber(section, language);
+/** A name that a neighbor shares, such as a carried-over room, follows the instance's number. */
+function getChipTitle(
+  section: SectionStatus,
+  neighbors: SectionStatus[],
+  language: Language,
+): string {
+  const name = getInstanceName(section, language);
+  if (name === null) {
+    return formatInstanceNumber(section, language);
+  }
+  const isShared = neighbors.some(
+    other => other !== section && getInstanceName(other, language) === name,
+  );
+  return isShared ? joinLabels(String(section.instance?.number), name) : name;
+}
+
+function truncateLabel(label: string): string {
   const characters = Array.from(label);
   return characters.length > MAX_NAME_LENGTH
     ? `${characters.slice(0, MAX_NAME_LENGTH).join('').trimEnd()}…`
