@@ -2,7 +2,7 @@ import {firstValueFrom} from 'rxjs';
 import {customersTable} from '../database/customers/table';
 import {editCustomer} from '../database/customers/writes';
 import {followUpsTable} from '../database/followUps/table';
-import {observePullState} from '../database/pullStates/queries';
+import {pullStatesTable} from '../database/pullStates/table';
 import {observeTemplates} from '../database/templates/queries';
 import {visitsTable} from '../database/visits/table';
 import {editVisit} from '../database/visits/writes';
@@ -37,7 +37,7 @@ it('follows the cursor through every page of a long first pull', async () => {
 
   await syncNow();
   await waitUntil(
-    observePullState(session.database, COMPANY_ID),
+    session.database.observeRow(pullStatesTable, COMPANY_ID),
     state => state.cursor === 'end',
   );
 
@@ -76,7 +76,7 @@ it('keeps the old cursor when a page cannot be stored', async () => {
   ).rejects.toThrow('full');
 
   expect(
-    await firstValueFrom(observePullState(session.database, COMPANY_ID)),
+    await session.database.findRow(pullStatesTable, COMPANY_ID),
   ).toMatchObject({cursor: 'old'});
 });
 

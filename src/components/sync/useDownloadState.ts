@@ -1,4 +1,4 @@
-import {observePullState} from '../../database/pullStates/queries';
+import {observePullProgress} from '../../database/pullStates/queries';
 import {useLiveQuery} from '../../hooks/useLiveQuery';
 import {useSyncStatus} from '../../session/hooks';
 
@@ -10,15 +10,15 @@ export function useDownloadState(
   companyId: string,
   records: 'forms' | 'customers' | 'visits',
 ): DownloadState {
-  const pullState = useLiveQuery(observePullState, companyId);
+  const progress = useLiveQuery(observePullProgress, companyId);
   const {isOnline, isSessionExpired, errorCode} = useSyncStatus();
 
-  if (pullState === undefined) {
+  if (progress === undefined) {
     return 'loading';
   }
   if (
-    pullState &&
-    (!pullState.hasMore || (pullState.isBackfilling && records !== 'visits'))
+    progress &&
+    (!progress.hasMore || (progress.isBackfilling && records !== 'visits'))
   ) {
     return 'complete';
   }
