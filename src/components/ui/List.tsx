@@ -10,6 +10,7 @@ import {spacing} from '../../theme';
 import {EmptyState, type EmptyStateProps} from './EmptyState';
 import {ErrorState} from './ErrorState';
 import {KeyboardScrollView} from './KeyboardScrollView';
+import {ListCell} from './ListCell';
 import {ListSkeleton} from './ListSkeleton';
 import {useContentPadding} from './useContentPadding';
 
@@ -76,6 +77,7 @@ export function List<Item>({
       data={items}
       renderScrollComponent={KeyboardScrollView}
       contentContainerStyle={contentPadding}
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={ItemGap}
       ListHeaderComponent={
         header ? <View style={styles.header}>{header}</View> : null

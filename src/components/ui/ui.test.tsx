@@ -1,6 +1,6 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {AxiosError} from 'axios';
-import type {ComponentProps, ReactElement} from 'react';
+import {type ComponentProps, type ReactElement, useState} from 'react';
 import {Keyboard} from 'react-native';
 import {ServicesContext} from '../../services';
 import {fillField, pressButton, pressRole} from '../../testing/interactions';
@@ -75,6 +75,27 @@ describe('List', () => {
     expect(
       screen.getByRole('progressbar', {name: 'Loading'}),
     ).toBeOnTheScreen();
+  });
+
+  it('ignores the late layout event of a removed row', async () => {
+    function ShrinkingList() {
+      const [items, setItems] = useState(['Oak Homes', 'Peña Group']);
+      return (
+        <List
+          items={items}
+          header={<Button label="Remove" onPress={() => setItems([])} />}
+          renderItem={({item}) => <Text>{item}</Text>}
+        />
+      );
+    }
+    await renderPart(<ShrinkingList />);
+    const {onLayout} = screen.getByText('Peña Group').parent!.props;
+
+    await pressButton('Remove');
+
+    expect(() =>
+      onLayout({nativeEvent: {layout: {width: 358, height: 64}}}),
+    ).not.toThrow();
   });
 
   it.each([
