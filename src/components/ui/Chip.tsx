@@ -13,6 +13,8 @@ interface Props extends Action {
   isSelected?: boolean;
   isDisabled?: boolean;
   hasDropdown?: boolean;
+  /** Shows only `icon`. Screen readers still get `label`. */
+  isLabelHidden?: boolean;
   right?: ReactNode;
 }
 
@@ -24,12 +26,14 @@ export function Chip({
   isSelected = false,
   isDisabled = false,
   hasDropdown = false,
+  isLabelHidden = false,
   right,
 }: Props): ReactElement {
   const color = isSelected ? colors.accentText : colors.text;
   return (
     <Touchable
       role={role}
+      aria-label={isLabelHidden ? label : undefined}
       aria-checked={
         role === 'radio' || role === 'checkbox' ? isSelected : undefined
       }
@@ -40,9 +44,11 @@ export function Chip({
       style={[styles.touchArea, isDisabled && surfaces.disabled]}>
       <Row style={[styles.chip, isSelected && surfaces.selected]}>
         {icon && <Icon name={icon} size={16} color={color} />}
-        <Text variant="chip" color={color}>
-          {label}
-        </Text>
+        {!isLabelHidden && (
+          <Text variant="chip" color={color}>
+            {label}
+          </Text>
+        )}
         {right}
         {hasDropdown && <Icon name="chevronDown" size={16} color={color} />}
       </Row>

@@ -6,14 +6,20 @@ import {EmptyState} from './EmptyState';
 
 interface Props {
   error: unknown;
+  /** Replaces the general message for `error`. */
+  customMessage?: string;
   onRetry?: () => void;
 }
 
-export function ErrorState({error, onRetry}: Props): ReactElement {
+export function ErrorState({
+  error,
+  customMessage,
+  onRetry,
+}: Props): ReactElement {
   const {t} = useTranslation();
   const errorKey = getErrorKey(error);
   const isOffline = errorKey === 'noConnection';
-  const message = t(`errors.${errorKey}`);
+  const message = customMessage ?? t(`errors.${errorKey}`);
   useAnnouncement(message);
   return (
     <EmptyState

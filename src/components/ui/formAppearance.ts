@@ -2,6 +2,7 @@ import {tones} from '../../theme';
 import type {FormIcon, Tone} from '../../types';
 
 export const FORM_ICONS: FormIcon[] = [
+  'clipboardList',
   'badgeCheck',
   'listChecks',
   'hardHat',
@@ -9,7 +10,6 @@ export const FORM_ICONS: FormIcon[] = [
   'truck',
   'handshake',
   'ruler',
-  'clipboardList',
   'house',
   'wrench',
   'hammer',

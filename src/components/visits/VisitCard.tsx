@@ -1,6 +1,5 @@
 import {memo, type ReactElement, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import type {VisitListItem} from '../../database/visits/queries';
 import {evaluateVisit} from '../../forms/evaluateVisit';
 import {formatAnswer} from '../../forms/formatAnswer';
@@ -8,14 +7,25 @@ import {getFormTitle, getLabel, joinLabels} from '../../forms/labels';
 import {findRoleAnswer} from '../../forms/summary';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {useFormatters, useLanguage} from '../../i18n';
-import {spacing} from '../../theme';
 import {listMissingPhotoIds} from '../photos/listMissingPhotoIds';
 import {PhotoStrip} from '../photos/PhotoGrid';
 import {PhotoProgressPill} from '../photos/PhotoProgressPill';
 import {isUnsent, SyncStatePill} from '../sync/SyncStatePill';
-import {Card, Column, Divider, IconTile, LabeledValues, Row, Text} from '../ui';
+import {
+  Card,
+  Column,
+  Divider,
+  IconTile,
+  LabeledValues,
+  Row,
+  Text,
+  useScaledWidth,
+} from '../ui';
 import {isDateOnly} from './isDateOnly';
 import {VisitResultPill} from './VisitResultPill';
+
+/** Below this scaled width, the result would squeeze the form's title. */
+const MIN_WIDTH_FOR_SIDE_PILL = 360;
 
 interface Props {
   item: VisitListItem;
@@ -36,6 +46,7 @@ function VisitCardContent({
   const {formatRelativeTime, formatShortDate} = useFormatters();
   // Keeps "5 min ago" true on a screen that stays open.
   useCurrentTime();
+  const hasRoomForPill = useScaledWidth() >= MIN_WIDTH_FOR_SIDE_PILL;
 
   const {visit, definition, customer, site} = item;
   const {content, receivedMediaIds} = visit.record;
@@ -64,6 +75,8 @@ function VisitCardContent({
   const hasMissingPhotos =
     listMissingPhotoIds(photos, receivedMediaIds).length > 0;
 
+  const resultPill = <VisitResultPill visit={visit} evaluation={evaluation} />;
+
   return (
     <Card
       isAlert={visit.syncState === 'failed'}
@@ -71,14 +84,13 @@ function VisitCardContent({
       <Row gap="md">
         <IconTile icon={definition.icon} tone={definition.tone} />
         <Column gap="xxs" isFlexible>
-          <Row justify="space-between" isWrapping style={styles.titleRow}>
-            <Text variant="card">{getFormTitle(definition, language)}</Text>
-            <VisitResultPill visit={visit} evaluation={evaluation} />
-          </Row>
+          <Text variant="card">{getFormTitle(definition, language)}</Text>
           <Text variant="caption">
             {joinLabels(authorName, formatVisitTime(visit.submittedAt))}
           </Text>
+          {!hasRoomForPill && <Row>{resultPill}</Row>}
         </Column>
+        {hasRoomForPill && resultPill}
       </Row>
       {details.length > 0 && (
         <>
@@ -105,7 +117,3 @@ function VisitCardContent({
 }
 
 export const VisitCard = memo(VisitCardContent);
-
-const styles = StyleSheet.create({
-  titleRow: {rowGap: spacing.xxs},
-});

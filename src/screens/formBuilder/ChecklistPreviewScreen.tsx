@@ -7,6 +7,7 @@ import {
   Card,
   ChipTabs,
   Column,
+  ErrorState,
   FieldFrame,
   List,
   Screen,
@@ -25,9 +26,9 @@ import type {
   FormDefinition,
   SkippedLine,
 } from '../../types';
-import {ImportErrorBanner} from './checklist/ImportErrorBanner';
 import {requestPreview} from './checklist/requestPreview';
 import {TableOptions} from './checklist/TableOptions';
+import {useImportErrorMessage} from './checklist/useImportErrorMessage';
 import {StepOutline} from './components/StepOutline';
 import {summarizeSize, useWording} from './descriptions';
 import {useCreateForm} from './useCreateForm';
@@ -90,6 +91,7 @@ export function ChecklistPreviewScreen({
     staleTime: Infinity,
     gcTime: 0,
   });
+  const errorMessage = useImportErrorMessage(error);
   const fileName = 'fileName' in source ? source.fileName : '';
   const definition = preview?.steps.length
     ? buildDefinition(preview, fileName)
@@ -185,7 +187,13 @@ export function ChecklistPreviewScreen({
         keyExtractor={(_, index) => String(index)}
         renderItem={({item}) => <SkippedLineCard line={item} />}
         maintainVisibleContentPosition={{disabled: true}}
-        header={error ? <ImportErrorBanner error={error} /> : header}
+        header={
+          error ? (
+            <ErrorState error={error} customMessage={errorMessage} />
+          ) : (
+            header
+          )
+        }
       />
     </Screen>
   );

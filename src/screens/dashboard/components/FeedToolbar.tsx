@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {ExportSheet} from '../../../components/reports/ExportSheet';
@@ -6,10 +6,10 @@ import {Chip, Row, useDisclosure} from '../../../components/ui';
 import type {VisitFilters} from '../../../components/visits/useVisitFilters';
 import {VisitFilterChips} from '../../../components/visits/VisitFilterChips';
 import {usePermission} from '../../../session/hooks';
-import {spacing} from '../../../theme';
+import {sizes, spacing} from '../../../theme';
 
-/** Below this window width, the icon would wrap Export onto a line of its own. */
-const EXPORT_ICON_MIN_WIDTH = 384;
+/** Fits Export's icon and label, in either language, at the default text size. */
+const MIN_LABELED_WIDTH = 104;
 
 interface Props {
   filters: VisitFilters;
@@ -19,7 +19,8 @@ interface Props {
 export function FeedToolbar({filters}: Props): ReactElement {
   const {t} = useTranslation();
   const canExport = usePermission('exportVisits');
-  const hasExportIcon = useWindowDimensions().width >= EXPORT_ICON_MIN_WIDTH;
+  const {fontScale} = useWindowDimensions();
+  const [exportWidth, setExportWidth] = useState(0);
   const exportSheet = useDisclosure();
 
   return (
@@ -31,9 +32,12 @@ export function FeedToolbar({filters}: Props): ReactElement {
       style={styles.row}>
       <VisitFilterChips filters={filters} />
       {canExport && (
-        <View style={styles.export}>
+        <View
+          onLayout={event => setExportWidth(event.nativeEvent.layout.width)}
+          style={styles.export}>
           <Chip
-            icon={hasExportIcon ? 'fileSpreadsheet' : undefined}
+            icon="fileSpreadsheet"
+            isLabelHidden={exportWidth < MIN_LABELED_WIDTH * fontScale}
             label={t('dashboard.export')}
             onPress={exportSheet.open}
           />
@@ -50,5 +54,5 @@ export function FeedToolbar({filters}: Props): ReactElement {
 
 const styles = StyleSheet.create({
   row: {marginVertical: -spacing.xs},
-  export: {flexGrow: 1},
+  export: {flexGrow: 1, flexBasis: sizes.touch},
 });
