@@ -50,10 +50,11 @@ function Viewfinder({
   const canvasRef = useRef<HTMLCanvasElement>(null);
   const {camera} = useSyncExternalStore(subscribeToDeviceState, getDeviceState);
   const shotIndex = useSyncExternalStore(shotCount.subscribe, shotCount.get);
-  const isRunning = isActive && camera === 'available';
+  const isRunning =
+    isActive && (camera === 'available' || camera === 'corrupting');
 
   useEffect(() => {
-    if (camera !== 'available') {
+    if (camera !== 'available' && camera !== 'corrupting') {
       onStatusChange({state: camera});
     } else if (isActive) {
       onStatusChange({state: 'ready', capabilities: CAPABILITIES});
@@ -88,7 +89,10 @@ function Viewfinder({
       if (!canvasRef.current) {
         throw new Error('The camera was closed during the capture');
       }
-      await writeBlob(destination, photo);
+      await writeBlob(
+        destination,
+        camera === 'corrupting' ? photo.slice(0, 16) : photo,
+      );
     },
     focusAt() {},
   }));

@@ -20,7 +20,8 @@ export interface DeviceState {
   /** `searching` waits for `available`, up to the app's timeout. `off` fails at once. */
   gps: 'available' | 'searching' | 'off' | 'denied';
   locationFix: LocationFix;
-  camera: 'available' | 'missing' | 'busy';
+  /** `corrupting` runs, but writes files that cannot be decoded. */
+  camera: 'available' | 'corrupting' | 'missing' | 'busy' | 'failed';
   cameraPermission: Permission;
   photoLibraryPermission: Permission;
   biometryKind: BiometryKind | 'none';

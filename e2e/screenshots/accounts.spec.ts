@@ -50,10 +50,16 @@ test('the screens of a person without a company', async ({
 }) => {
   const user = await createUser(LONG_NAMES.person, language);
   const walk = await startWalk(user);
-  const {auth, companies} = walk.texts;
+  const {auth, companies, errors} = walk.texts;
   await walk.inspectScreen('welcome', companies.emptyMessage);
   await walk.visitScreen(companies.create.title, 'create-company');
-  await walk.visitScreen(companies.join.title, 'join-company');
+  await walk.openScreen(companies.join.title, 'join-company');
+  await walk.phone.getField(companies.join.code).fill('ABCD2345');
+  await walk.visitScreen(
+    companies.join.submit,
+    'join-company-refused',
+    errors.invalidJoinCode,
+  );
 
   const company = await createLongNamedCompany(language);
   await applyOperation(company.admin, company, 'member.invite', {
@@ -109,4 +115,5 @@ test('the settings of an account', async ({startWalk, language}) => {
   await walk.inspectScreen('app-lock', appLock.failed);
   await phone.updateDevice({biometricResult: 'verified'});
   await walk.openScreen(appLock.unlock, 'session-expired', auth.expired.later);
+  await walk.openScreen(auth.expired.later, 'session-expired-banner');
 });

@@ -55,8 +55,16 @@ test('the next version of a published form', async ({startWalk, language}) => {
   const measureForm = await publishTemplate(company, 'measure');
   const walk = await startWalk(company.admin);
   const {common, formBuilder} = walk.texts;
-  const {condition, field, forms, publish, settings, step, versions} =
-    formBuilder;
+  const {
+    condition,
+    field,
+    forms,
+    publish,
+    settings,
+    step,
+    translations,
+    versions,
+  } = formBuilder;
   await walk.phone.openTab(common.tabs.More);
   await walk.pressControl(forms.title);
   await walk.visitOverlay(forms.optionsFor, 'form-menu');
@@ -67,7 +75,11 @@ test('the next version of a published form', async ({startWalk, language}) => {
     'question',
   );
   await walk.pressControl(field.officeOnly, 'switch');
-  await walk.visitOverlay(condition.title, 'condition');
+  await walk.openScreen(condition.title, 'condition');
+  await walk.openScreen(condition.source, 'condition-source');
+  await walk.pressControl(getLabel(findField(form, 'work'), language), 'radio');
+  await walk.inspectScreen('condition-rule');
+  await walk.pressControl(common.apply);
   await walk.openScreen(common.done, 'editor');
   await walk.visitOverlay(step.edit, 'step');
   await walk.visitOverlay(settings.title, 'form-settings');
@@ -75,6 +87,12 @@ test('the next version of a published form', async ({startWalk, language}) => {
   await walk.openScreen(formBuilder.tryIt, 'try-out');
   await walk.pressControl(common.close);
   await walk.openScreen(common.moreOptions, 'editor-menu');
+  await walk.visitScreen(
+    translations.title,
+    'translations-complete',
+    translations.completeTitle,
+  );
+  await walk.pressControl(common.moreOptions);
   await walk.openScreen(versions.title, 'versions', versions.current);
   await walk.visitScreen(versions.current, 'version');
   await walk.goBack();
@@ -97,5 +115,79 @@ test('the next version of a published form', async ({startWalk, language}) => {
     templateKey: 'measure',
     definition: {...measureForm.definition, titleEn: 'Floor measure'},
   });
-  await walk.inspectScreen('editor-conflict', formBuilder.conflict.combine);
+  await walk.scrollToText(formBuilder.conflict.title);
+  await walk.inspectScreen('editor-conflict');
+});
+
+test('a blank form, deleted again', async ({startWalk, language}) => {
+  const company = await createLongNamedCompany(language);
+  await publishTemplate(company, 'vehicleCheck');
+  const walk = await startWalk(company.admin);
+  const {phone} = walk;
+  const {common, formBuilder} = walk.texts;
+  const {editor, field, forms, gallery, options, step, types} = formBuilder;
+  const fillLabel = (label: string) =>
+    phone.getRole('textbox').first().fill(label);
+  await phone.openTab(common.tabs.More);
+  await walk.pressControl(forms.title);
+  await walk.pressControl(forms.newForm);
+  await walk.openScreen(gallery.blankForm, 'blank-form');
+  await fillLabel('Roof check');
+  await walk.openScreen(common.done, 'editor-blank');
+
+  await walk.pressControl(editor.addField);
+  await walk.pressControl(types.measure, 'radio');
+  await fillLabel('Guardrail height');
+  await walk.pressControl(field.badResult, 'switch');
+  await phone.getField(formBuilder.rule.limit).fill('3 ft 3 in');
+  await walk.inspectScreen('question-measure');
+  await walk.pressControl(common.done);
+  await walk.pressControl(editor.addField);
+  await walk.pressControl(types.multipleChoice, 'radio');
+  await fillLabel('Roof types');
+  await walk.pressControl(options.add);
+  await phone.page.keyboard.insertText('Shingle\nMetal');
+  await walk.inspectScreen('question-options');
+  await walk.pressControl(common.done);
+  await walk.pressControl(step.edit);
+  await walk.pressControl(step.repeat, 'switch');
+  await walk.inspectScreen('step-repeating', step.minCount);
+  await walk.pressControl(common.done);
+
+  await walk.pressControl(common.moreOptions);
+  await walk.openScreen(
+    forms.deleteDraft,
+    'delete-draft',
+    forms.deleteDraftTitle,
+  );
+  await walk.pressControl(common.delete);
+  await walk.pressControl(forms.optionsFor);
+  await walk.openScreen(forms.archive, 'forms-archived', forms.archived);
+});
+
+test('a pasted checklist, with and without signal', async ({
+  startWalk,
+  language,
+}) => {
+  const walk = await startWalk((await createLongNamedCompany(language)).admin);
+  const {phone} = walk;
+  const {common, formBuilder} = walk.texts;
+  const {forms, gallery, import: texts, publish} = formBuilder;
+  await walk.pressControl(forms.startFromTemplate);
+  await walk.pressControl(gallery.import);
+  await phone.getField(texts.paste).fill('Roof:\n- Flashing\nGutters:');
+  await phone.updateDevice({isOnline: false});
+  await walk.inspectScreen('import-offline', texts.needsSignal);
+  await walk.openScreen(texts.read, 'import-failed', common.retry);
+  await phone.updateDevice({isOnline: true});
+  await walk.pressControl(common.retry);
+  await walk.pressControl(texts.skippedCount_one, 'tab');
+  await walk.inspectScreen('import-skipped', texts.skippedLine);
+
+  await walk.pressControl(texts.createDraft);
+  await phone.getRole('textbox').first().fill('Roof check');
+  await walk.pressControl(common.done);
+  await phone.updateDevice({isOnline: false});
+  await walk.pressControl(publish.open);
+  await walk.openScreen(publish.confirm, 'publish-offline', publish.queued);
 });

@@ -1,3 +1,5 @@
+import {randomUUID} from 'node:crypto';
+import {buildAnswerKey} from '../../src/forms/answerKeys';
 import {getFormTitle} from '../../src/forms/labels';
 import {
   addMember,
@@ -6,9 +8,13 @@ import {
   createUser,
   publishTemplate,
 } from '../support/accounts';
-import {completeVisitSetup} from '../support/home';
+import {chooseOrAddName, completeVisitSetup} from '../support/home';
 import {createCustomerSite, submitVisit} from '../support/visits';
-import {createLongNamedCompany, LONG_NAMES} from './support/sampleData';
+import {
+  createLongNamedCompany,
+  findField,
+  LONG_NAMES,
+} from './support/sampleData';
 import {test} from './support/test';
 
 test('a first day, and the subscription', async ({startWalk, language}) => {
@@ -98,4 +104,62 @@ test('the start of a visit, with two companies and long names', async ({
   await walk.visitOverlay(home.drafts.discard, 'discard-draft');
   await walk.pressControl(home.forms.start);
   await walk.openScreen(otherCompany.name, 'choose-form');
+});
+
+test('a return to a customer with a next step', async ({
+  startWalk,
+  language,
+}) => {
+  const company = await createCompany();
+  const form = await publishTemplate(company, 'customerVisit');
+  const user = await createFieldUser(company, language);
+  const person = {id: randomUUID(), stepId: 'people', number: 1};
+  await submitVisit(user, company, form, {
+    ...(await createCustomerSite(company, LONG_NAMES.customer, 'Building C')),
+    content: {
+      instances: [person],
+      lastInstanceNumbers: {people: 1},
+      answers: {
+        metAnyone: {value: 'yes'},
+        [buildAnswerKey('personName', person.id)]: {value: LONG_NAMES.person},
+        hasComplaint: {value: 'yes'},
+        hasNextStep: {value: 'yes'},
+        nextStep: {value: 'samples'},
+        nextStepDate: {value: '2026-03-02'},
+      },
+    },
+  });
+  const walk = await startWalk(user);
+  const {common, customers, followUps, home, startVisit} = walk.texts;
+  await walk.inspectScreen('home-next-steps', home.nextSteps);
+  await walk.visitScreen(
+    LONG_NAMES.customer,
+    'customer-next-step',
+    customers.nextStep.title,
+  );
+
+  await walk.openScreen(
+    home.forms.start,
+    'setup-last-visit',
+    startVisit.lastVisit.action,
+  );
+  await chooseOrAddName(walk.phone, 'customer', LONG_NAMES.customer, language);
+  await walk.visitOverlay(common.site, 'choose-site');
+  await chooseOrAddName(walk.phone, 'site', 'Building C', language);
+  await walk.scrollToText(followUps.openAtSite_one);
+  await walk.inspectScreen('setup-open-work');
+  await walk.openScreen(followUps.openAtSite_one, 'site-follow-ups');
+});
+
+test('several visits in progress', async ({startWalk, language}) => {
+  const company = await createCompany();
+  const form = await publishTemplate(company, 'vehicleCheck');
+  const walk = await startWalk(await createFieldUser(company, language));
+  const {common, home} = walk.texts;
+  for (const unit of ['Van 12', 'Flatbed 3']) {
+    await walk.pressControl(home.forms.start);
+    await walk.runner.enterValue(findField(form, 'unit'), unit);
+    await walk.pressControl(common.close);
+  }
+  await walk.inspectScreen('home-drafts', home.drafts.others);
 });

@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {addEmailBreaks} from '../../src/components/ui/lineBreaks';
 import {applyOperation, createFieldUser, createUser} from '../support/accounts';
 import {createLongNamedCompany} from './support/sampleData';
 import {test} from './support/test';
@@ -18,10 +19,16 @@ test('the members and settings of a company', async ({startWalk, language}) => {
   const walk = await startWalk(company.admin);
   const {common, companySettings, members} = walk.texts;
 
-  await walk.phone.openTab(common.tabs.More);
-  await walk.openScreen(members.title, 'list', INVITED_EMAIL);
-  await walk.visitScreen(applicant.displayName, 'request');
-  await walk.visitScreen(INVITED_EMAIL, 'invitation');
+  await walk.inspectScreen('dashboard-request', members.requestCount_one);
+  await walk.inspectTab('More', 'more-admin');
+  await walk.openScreen(members.title, 'list', members.sections.invited);
+  await walk.openScreen(applicant.displayName, 'request');
+  await walk.visitOverlay(members.removal.requested.action, 'deny-request');
+  await walk.goBack();
+  await walk.openScreen(addEmailBreaks(INVITED_EMAIL), 'invitation');
+  await walk.visitOverlay(members.removal.invited.action, 'revoke-invitation');
+  await walk.goBack();
+  await walk.visitScreen(company.admin.displayName, 'only-admin');
   await walk.visitScreen(members.invite.title, 'invite');
   await walk.openScreen(member.displayName, 'member');
   await walk.visitOverlay(members.removal.active.action, 'remove-member');
@@ -41,4 +48,11 @@ test('the members and settings of a company', async ({startWalk, language}) => {
     'logo-denied',
     companySettings.logo.denied,
   );
+  await walk.phone.updateDevice({photoLibraryPermission: 'granted'});
+  await walk.chooseFile(companySettings.logo.add, {
+    name: 'logo.png',
+    mimeType: 'image/png',
+    buffer: await walk.phone.getButton(common.save).screenshot(),
+  });
+  await walk.inspectScreen('logo', companySettings.logo.change);
 });

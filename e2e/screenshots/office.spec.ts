@@ -1,4 +1,5 @@
 import {publishTemplate} from '../support/accounts';
+import {stallRequests, stopInterception} from './support/interception';
 import {createLongNamedCompany, prepareSampleLogin} from './support/sampleData';
 import {test} from './support/test';
 
@@ -18,11 +19,15 @@ test('the dashboard and the follow-ups of a manager', async ({
   await walk.visitOverlay(filters.crew, 'filter-crew');
   await walk.visitOverlay(filters.form, 'filter-form');
   await walk.visitOverlay(common.dateRange.title, 'filter-dates');
-  await walk.visitOverlay(dashboard.export, 'export');
+  await walk.openScreen(dashboard.export, 'export');
+  await stallRequests(phone, /\/exports/);
+  await walk.visitOverlay(reports.export.download.action, 'export-progress');
+  await stopInterception(phone);
   await walk.visitScreen(dashboard.badResultsShort, 'bad-results');
 
   await walk.inspectTab('FollowUps', 'follow-ups');
-  await walk.pressControl(followUps.select);
+  await walk.visitOverlay(followUps.notClosed, 'filter-state');
+  await walk.openScreen(followUps.select, 'follow-ups-select');
   await walk.openScreen(followUps.selectAll, 'follow-ups-selected');
   await walk.visitOverlay(followUps.assign, 'assign');
   await walk.visitOverlay(reports.sharePdf, 'share-follow-ups');
@@ -43,6 +48,14 @@ test('the dashboard and the follow-ups of a manager', async ({
     new RegExp(`^(${followUps.dueDate}|${followUps.pastDue})`),
   );
   await walk.inspectScreen('due-date');
+  await walk.closeOverlay();
+  await walk.goBack();
+  await walk.pressControl(followUps.notClosed);
+  await walk.pressControl(followUps.states.closed, 'radio');
+  await walk.inspectScreen('follow-ups-closed');
+  await phone.getText(followUps.states.closed).nth(1).click();
+  await walk.scrollToText(followUps.events.closed);
+  await walk.inspectScreen('follow-up-thread');
 });
 
 test('the six tabs of an owner who also logs visits', async ({
@@ -54,8 +67,14 @@ test('the six tabs of an owner who also logs visits', async ({
   );
   await walk.inspectTab('Home', 'owner-home', walk.texts.startVisit.title);
   await walk.inspectTab('More', 'owner-more');
+  await walk.visitScreen(
+    walk.texts.subscription.title,
+    'subscription-active',
+    walk.texts.subscription.plans.extend,
+  );
   await walk.phone.updateDevice({isOnline: false});
   await walk.inspectTab('Dashboard', 'owner-dashboard-offline');
+  await walk.openScreen(walk.texts.dashboard.export, 'export-offline');
 });
 
 test('the three tabs of a viewer', async ({startWalk, language}) => {
@@ -66,13 +85,30 @@ test('the three tabs of a viewer', async ({startWalk, language}) => {
   await walk.inspectTab('More', 'viewer-more');
 });
 
+test('the tabs of a crew member', async ({startWalk, language}) => {
+  const walk = await startWalk(
+    await prepareSampleLogin('cuadrilla@example.com', language),
+  );
+  const {followUps, startVisit} = walk.texts;
+  await walk.inspectScreen('crew-home', startVisit.title);
+  await walk.inspectTab('Customers', 'crew-customers');
+  await walk.inspectTab('FollowUps', 'crew-follow-ups');
+  await walk.openScreen(followUps.states.open, 'crew-follow-up');
+  // Without signal, the sample company stays as it was seeded.
+  await walk.phone.updateDevice({isOnline: false});
+  await walk.pressControl(followUps.states.closed, 'radio');
+  await walk.openScreen(followUps.thread.addPhotos, 'note-camera');
+  await walk.shootPhotos(2);
+  await walk.openScreen(walk.texts.camera.doneWithCount, 'note-photos');
+});
+
 test('a new company, loading and then empty', async ({startWalk, language}) => {
   const company = await createLongNamedCompany(language);
   const walk = await startWalk();
   const {phone} = walk;
   const {common, customers, followUps, formBuilder, lists, members, visits} =
     walk.texts;
-  await phone.page.route(/\/changes/, () => {});
+  await stallRequests(phone, /\/changes/);
   await phone.signIn(company.admin.email);
   await walk.inspectLoadingScreen('dashboard-loading');
   await phone.openTab(common.tabs.Visits);
@@ -80,7 +116,7 @@ test('a new company, loading and then empty', async ({startWalk, language}) => {
   await phone.updateDevice({isOnline: false});
   await walk.inspectScreen('visits-not-downloaded', lists.stalledTitle);
 
-  await phone.page.unrouteAll({behavior: 'ignoreErrors'});
+  await stopInterception(phone);
   await phone.updateDevice({isOnline: true});
   await walk.inspectScreen('visits-empty', visits.list.emptyForOffice);
   await walk.inspectTab(

@@ -39,6 +39,10 @@ test('the camera and the photos of a punch list', async ({
     'camera-busy',
     camera.unavailable.busy.title,
   );
+  await phone.updateDevice({camera: 'missing'});
+  await walk.inspectScreen('camera-missing', camera.unavailable.missing.title);
+  await phone.updateDevice({camera: 'failed'});
+  await walk.inspectScreen('camera-failed', camera.unavailable.failed.title);
   await phone.updateDevice({camera: 'available'});
   await walk.inspectScreen('camera-empty', camera.walkHint);
   await walk.shootPhotos(3);
@@ -69,7 +73,8 @@ test('the camera and the photos of a punch list', async ({
   await walk.pressControl(photos.markup.kinds.text, 'radio');
   await phone.page.mouse.click(200, 400);
   await walk.inspectScreen('markup-text', photos.markup.textTitle);
-  await walk.closeOverlay();
+  await phone.getRole('textbox').fill('Loose');
+  await walk.openScreen(common.done, 'markup-drawn');
   await walk.pressControl(common.done);
   await walk.pressControl(common.close);
 
@@ -79,4 +84,20 @@ test('the camera and the photos of a punch list', async ({
   await walk.pressControl(photos.select);
   await walk.pressControl(photos.photoNumber, 'checkbox');
   await walk.inspectScreen('all-photos-selected');
+});
+
+test('a photo that cannot be processed', async ({startWalk, language}) => {
+  const company = await createCompany();
+  const form = await publishTemplate(company, 'vehicleCheck');
+  const walk = await startWalk(await createFieldUser(company, language));
+  const {camera, photos, runner} = walk.texts;
+  await startVisit(walk.phone, getFormTitle(form.definition, language), {
+    language,
+  });
+  await walk.phone.updateDevice({camera: 'corrupting'});
+  await walk.pressControl(runner.question.addPhoto);
+  await walk.pressControl(camera.shutter);
+  await walk.pressControl(camera.doneWithCount);
+  await walk.visitOverlay(photos.notReady, 'photo-not-ready');
+  await walk.inspectScreen('photo-not-ready-tile');
 });

@@ -1,4 +1,5 @@
 import {getFormTitle, getLabel} from '../../src/forms/labels';
+import {buildForm, ROOM_REPEAT} from '../../src/forms/testing/buildForm';
 import {
   createCompany,
   createFieldUser,
@@ -14,6 +15,35 @@ const SUBJECT = {
   site: 'Maple Court',
   workOrder: 'WO-1042',
 };
+
+const UNIT_COUNT = 12;
+const PICKER_FORM = buildForm([
+  {
+    id: 'Delivery',
+    labelEs: 'Entrega',
+    fields: [
+      {
+        id: 'Units',
+        labelEs: 'Unidades',
+        type: 'multipleChoice',
+        options: Array.from({length: UNIT_COUNT}, (_, index) => ({
+          id: `unit${index}`,
+          en: `Unit ${101 + index}`,
+          es: `Unidad ${101 + index}`,
+        })),
+      },
+      {id: 'Arrival', labelEs: 'Llegada', type: 'time'},
+      {id: 'Height', labelEs: 'Altura', type: 'measure', unit: 'ft'},
+      {id: 'Ticket', labelEs: 'Remisión', type: 'attachment'},
+    ],
+  },
+  {
+    id: 'Rooms',
+    labelEs: 'Cuartos',
+    repeat: {...ROOM_REPEAT, minCount: 0},
+    fields: [{id: 'Photos', labelEs: 'Fotos', type: 'photos'}],
+  },
+]);
 
 test('a safety walk with a bad result', async ({startWalk, language}) => {
   const company = await createCompany();
@@ -108,4 +138,41 @@ test('a measure with the tape keypad', async ({startWalk, language}) => {
   await walk.openScreen(common.moreOptions, 'room-menu');
   await walk.openScreen(common.duplicate, 'second-room');
   await walk.openScreen(repeat.all.replace('{{count}}', '2'), 'all-rooms');
+});
+
+test('the pickers of a custom form, and a save that fails', async ({
+  startWalk,
+  language,
+}) => {
+  const company = await createCompany();
+  const form = await publishForm(company, PICKER_FORM);
+  const walk = await startWalk(await createFieldUser(company, language));
+  const {phone, runner, texts} = walk;
+  const {common} = texts;
+  const getQuestion = (id: string) => getLabel(findField(form, id), language);
+  await startVisit(phone, getFormTitle(PICKER_FORM, language), {language});
+
+  await walk.pressControl(getQuestion('Units'));
+  await walk.pressControl('{{unit}} 102', 'checkbox');
+  await walk.inspectScreen('choose-several');
+  await walk.pressControl(common.done);
+  await walk.visitOverlay(getQuestion('Arrival'), 'choose-time');
+  await phone.getField(getQuestion('Height')).fill('12 6');
+  await runner.pressKeys(texts.runner.keypad.hide);
+  await walk.inspectScreen('ambiguous-length');
+
+  await phone.updateDevice({isDatabaseFull: true});
+  await runner.enterValue(findField(form, 'Height'), 2400);
+  await walk.inspectScreen('save-failed', texts.runner.status.notSavedMessage);
+  await phone.updateDevice({isDatabaseFull: false});
+  await walk.pressControl(common.retry);
+
+  await runner.openNextPage();
+  await walk.inspectScreen('no-rooms', texts.runner.repeat.emptyTitle);
+  await runner.openOverview();
+  await walk.openScreen(
+    texts.runner.discard.action,
+    'discard-visit',
+    texts.runner.discard.title,
+  );
 });

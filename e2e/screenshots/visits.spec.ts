@@ -1,12 +1,20 @@
-import {getFormTitle} from '../../src/forms/labels';
+import {randomUUID} from 'node:crypto';
+import {buildAnswerKey} from '../../src/forms/answerKeys';
+import {getFormTitle, getLabel} from '../../src/forms/labels';
+import {buildAnswerPhoto} from '../../src/forms/testing/buildForm';
 import {
   applyOperation,
+  createCompany,
   createFieldUser,
   publishTemplate,
 } from '../support/accounts';
 import {createCustomerSite, submitVisit} from '../support/visits';
+import {editPulledChanges, stopInterception} from './support/interception';
 import {
+  buildEncryptedPdf,
   createLongNamedCompany,
+  findField,
+  getStepLabel,
   LONG_NAMES,
   prepareSampleLogin,
 } from './support/sampleData';
@@ -77,6 +85,9 @@ test('a visit with conflicting edits, as its author', async ({
   await walk.inspectTab('Visits', 'list-crew');
   await walk.pressControl(getFormTitle(form.definition, language));
 
+  await walk.phone.openTab(visits.tabs.photos);
+  await walk.scrollToText(visits.photos.emptyTitle);
+  await walk.inspectScreen('photos-empty');
   await walk.phone.updateDevice({isOnline: false});
   await walk.phone.openTab(visits.tabs.files);
   const name = 'Signed change order for the third floor.pdf';
@@ -91,5 +102,108 @@ test('a visit with conflicting edits, as its author', async ({
     'pdf-unreadable',
     reports.viewer.unreadableTitle,
   );
+
+  const encryptedPdf = buildEncryptedPdf();
+  await walk.chooseFile(attachments.attach, encryptedPdf);
+  await walk.openScreen(
+    encryptedPdf.name,
+    'pdf-password',
+    reports.viewer.passwordTitle,
+  );
+  await walk.phone.getField(reports.viewer.password).fill('maple court');
+  await walk.visitScreen(
+    reports.viewer.open,
+    'pdf-password-wrong',
+    reports.viewer.wrongPassword,
+  );
+
   await walk.openScreen(common.edit, 'edit');
+  await walk.pressControl(getStepLabel(form, 'start', language));
+  await walk.runner.enterValue(findField(form, 'workerCount'), 7);
+  await walk.openScreen(common.close, 'discard-edit');
+  await walk.phone.restartApp();
+  await walk.inspectScreen('home-unsaved-edit', visits.unsavedEdit.title);
+});
+
+test('the reports sent to a customer', async ({startWalk, language}) => {
+  const company = await createLongNamedCompany(language);
+  const form = await publishTemplate(company, 'vehicleCheck');
+  const visitId = await submitVisit(
+    await createFieldUser(company),
+    company,
+    form,
+  );
+  const buildDelivery = (recipientEmail: string, refusalReason?: string) =>
+    ({
+      id: randomUUID(),
+      visitId,
+      sentBy: company.admin.id,
+      recipientEmail,
+      revision: 1,
+      state: refusalReason ? 'refused' : 'sent',
+      refusalReason: refusalReason ?? null,
+      requestedAt: new Date().toISOString(),
+      sentAt: null,
+    }) as const;
+  const walk = await startWalk();
+  const {phone} = walk;
+  const {common, reports, visits} = walk.texts;
+  // The tests' mail server accepts every recipient.
+  await editPulledChanges(phone, changes =>
+    changes.visits.forEach(visit =>
+      visit.reportDeliveries.push(
+        buildDelivery('oak@example.com'),
+        buildDelivery(LONG_NAMES.email, '550 Mailbox unavailable'),
+      ),
+    ),
+  );
+  await phone.signIn(company.admin.email);
+  await phone.openTab(common.tabs.Visits);
+  await walk.openScreen(
+    getFormTitle(form.definition, language),
+    'report-refused',
+    reports.deliveries.notReceived,
+  );
+  await phone.openTab(visits.tabs.history);
+  await walk.scrollToText(reports.deliveries.title);
+  await walk.inspectScreen('report-deliveries');
+  await stopInterception(phone);
+});
+
+test('the rooms of a measure, whose photo has not arrived', async ({
+  startWalk,
+  language,
+}) => {
+  const company = await createCompany();
+  const form = await publishTemplate(company, 'measure');
+  const author = await createFieldUser(company, language);
+  const room = {id: randomUUID(), stepId: 'rooms', number: 1};
+  const buildKey = (fieldId: string) => buildAnswerKey(fieldId, room.id);
+  await submitVisit(author, company, form, {
+    lat: null,
+    lng: null,
+    gpsAccuracyM: null,
+    content: {
+      instances: [room],
+      lastInstanceNumbers: {rooms: 1},
+      answers: {
+        trades: {value: ['flooring']},
+        [buildKey('roomName')]: {value: 'Kitchen'},
+        [buildKey('roomLength')]: {value: 4343.4},
+        [buildKey('roomWidth')]: {value: 2743.2},
+      },
+      photos: [buildAnswerPhoto(buildKey('roomPhotos'), randomUUID())],
+    },
+  });
+  const walk = await startWalk(author);
+  const {common, reports} = walk.texts;
+  await walk.phone.openTab(common.tabs.Visits);
+  await walk.openScreen(getFormTitle(form.definition, language), 'measure');
+  await walk.scrollToText(getLabel(findField(form, 'roomLength'), language));
+  await walk.inspectScreen('measure-room');
+  await walk.openScreen(
+    reports.sharePdf,
+    'share-pdf-missing-photo',
+    reports.missingPhotos_one,
+  );
 });

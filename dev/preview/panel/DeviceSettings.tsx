@@ -44,6 +44,8 @@ export function DeviceSettings({state}: Props): ReactElement {
         ['available', 'Available'],
         ['busy', 'Busy'],
         ['missing', 'Missing'],
+        ['failed', 'Failed'],
+        ['corrupting', 'Corrupt photos'],
       ])}
       {renderSetting('Camera access', 'cameraPermission', [
         ['granted', 'Granted'],

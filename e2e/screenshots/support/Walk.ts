@@ -88,6 +88,13 @@ export class Walk {
     ).toBeVisible();
   }
 
+  async scrollToText(text: string): Promise<void> {
+    await this.phone
+      .getText(buildTextPattern(text))
+      .first()
+      .evaluate(element => element.scrollIntoView({block: 'center'}));
+  }
+
   /** Presses the first control of the top sheet or screen that is named `label` or shows it. */
   async pressControl(
     label: string,

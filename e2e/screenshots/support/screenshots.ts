@@ -22,15 +22,13 @@ function findBrokenWords(): string[] {
   const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
   const range = document.createRange();
   for (let node = walker.nextNode(); node; node = walker.nextNode()) {
-    for (const {0: word, index} of node.textContent!.matchAll(
-      /\S+@\S+|[\p{L}\d]+/gu,
-    )) {
+    for (const {0: word, index} of node.textContent!.matchAll(/[\p{L}\d]+/gu)) {
       range.setStart(node, index);
       range.setEnd(node, index + word.length);
       const lineTops = new Set(
         Array.from(range.getClientRects(), ({top}) => top),
       );
-      if (lineTops.size > 1 && !word.includes('@')) {
+      if (lineTops.size > 1) {
         brokenWords.push(word);
       }
     }

@@ -18,7 +18,11 @@ export async function waitForStableScreen(page: Page): Promise<void> {
       const isLoaded = Array.from(document.images).every(
         image => image.complete,
       );
-      frameCount = isLoaded ? frameCount + 1 : 0;
+      // The safe area's new insets reach the app when a transition ends.
+      const isInTransition = document
+        .getAnimations()
+        .some(animation => animation instanceof CSSTransition);
+      frameCount = isLoaded && !isInTransition ? frameCount + 1 : 0;
     }
     observer.disconnect();
   }, STABLE_FRAME_COUNT);
