@@ -3,13 +3,12 @@ import {
   addMember,
   applyOperation,
   createCompany,
-  createUniqueEmail,
   createUser,
-  PASSWORD,
   publishTemplate,
 } from './support/accounts';
 import {FormBuilder, listServerVersions} from './support/FormBuilder';
 import {getCompanySwitcher, openMoreRow} from './support/navigation';
+import {createFirstCompany, signUp} from './support/onboarding';
 import {Runner} from './support/Runner';
 import {expect, test} from './support/test';
 import {listServerVisits} from './support/visits';
@@ -18,14 +17,8 @@ test('acceptance 1: a new account creates a company and is prompted to start fro
   openPhone,
 }) => {
   const phone = await openPhone();
-  await phone.pressButton('Create an account');
-  await phone.getField('Your name').fill('Morgan Hale');
-  await phone.getField('Email').fill(createUniqueEmail());
-  await phone.getField('Password').fill(PASSWORD);
-  await phone.pressButton('Create account');
-  await phone.pressButton(/^Create company/);
-  await phone.getField('Company name').fill('Sample Builders');
-  await phone.pressButton('Create company');
+  await signUp(phone, 'Morgan Hale');
+  await createFirstCompany(phone, 'Sample Builders');
   await expect(getCompanySwitcher(phone)).toHaveAccessibleName(
     /^Sample Builders, Admin/,
   );
@@ -133,11 +126,7 @@ test('an admin imports a checklist that Excel saved and chooses a column', async
   await builder.openGallery();
   await phone.pressButton('Import');
 
-  const fileChooser = phone.page.waitForEvent('filechooser');
-  await builder.getRow('Choose a file').click();
-  await (
-    await fileChooser
-  ).setFiles({
+  await phone.pickFiles(/^Choose a file/, {
     name: 'checks.csv',
     mimeType: 'text/csv',
     buffer: Buffer.from(rows.join('\r\n'), 'latin1'),

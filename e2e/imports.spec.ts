@@ -18,11 +18,7 @@ function runImport(company: Company, kind: string, lines: string[]) {
 }
 
 async function chooseCustomerFile(phone: Phone, lines: string[]) {
-  const fileChooser = phone.page.waitForEvent('filechooser');
-  await phone.pressButton(/^Choose (a|another) file$/);
-  await (
-    await fileChooser
-  ).setFiles({
+  await phone.pickFiles(/^Choose (a|another) file$/, {
     name: 'customers.csv',
     mimeType: 'text/csv',
     buffer: Buffer.from(lines.join('\r\n')),

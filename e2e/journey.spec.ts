@@ -1,4 +1,4 @@
-import {createUniqueEmail, PASSWORD, signInUser} from './support/accounts';
+import {PASSWORD, signInUser} from './support/accounts';
 import {fillVisit} from './support/fillVisit';
 import {FormBuilder, listServerVersions} from './support/FormBuilder';
 import {
@@ -14,21 +14,11 @@ import {
   getFeedCards,
   openReview,
 } from './support/office';
-import type {Phone} from './support/Phone';
+import {createFirstCompany, signUp} from './support/onboarding';
 import {Runner} from './support/Runner';
 import {getStack} from './support/stack';
 import {expect, test} from './support/test';
 import {listServerVisits} from './support/visits';
-
-async function signUp(phone: Phone, name: string) {
-  const email = createUniqueEmail();
-  await phone.pressButton('Create an account');
-  await phone.getField('Your name').fill(name);
-  await phone.getField('Email').fill(email);
-  await phone.getField('Password').fill(PASSWORD);
-  await phone.pressButton('Create account');
-  return email;
-}
 
 async function fetchCompany(adminEmail: string) {
   const admin = await signInUser(adminEmail);
@@ -53,9 +43,7 @@ test('a visit logged with no signal arrives on the open dashboard of a new compa
   const company =
     await test.step('the admin creates a company and publishes the safety walk', async () => {
       const email = await signUp(officePhone, 'Morgan Hale');
-      await officePhone.pressButton(/^Create company/);
-      await officePhone.getField('Company name').fill('Sample Builders');
-      await officePhone.pressButton('Create company');
+      await createFirstCompany(officePhone, 'Sample Builders');
       const builder = new FormBuilder(officePhone);
       await builder.startFromTemplate('Safety walk');
       await builder.publishVersion(1);

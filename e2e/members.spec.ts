@@ -148,12 +148,12 @@ test('an admin renames the company and uploads its logo', async ({
   await openMoreRow(phone, 'Company settings');
   await phone.getField('Company name').fill('Hale Floors');
   const buffer = await phone.getField('Company name').screenshot();
-  const fileChooser = phone.page.waitForEvent('filechooser');
-  await phone.pressButton('Add logo');
   const upload = phone.page.waitForResponse('**/media');
-  await (
-    await fileChooser
-  ).setFiles({name: 'logo.png', mimeType: 'image/png', buffer});
+  await phone.pickFiles('Add logo', {
+    name: 'logo.png',
+    mimeType: 'image/png',
+    buffer,
+  });
   await expect(phone.getButton('Change logo')).toBeVisible();
   await phone.pressButton('Save');
 

@@ -135,9 +135,7 @@ test('library photos are upright and unmirrored in thumbnails and the viewer', a
   );
 
   await phone.pressButton('Add photos');
-  const fileChooser = phone.page.waitForEvent('filechooser');
-  await phone.pressButton('Choose from library');
-  await (await fileChooser).setFiles(files);
+  await phone.pickFiles('Choose from library', files);
 
   for (const number of [1, 2, 3, 4]) {
     expect(await readCorners(phone.getButton(`Photo ${number}`))).toEqual(

@@ -8,7 +8,7 @@ import {
   publishForm,
 } from './support/accounts';
 import type {Phone} from './support/Phone';
-import {attachPdf, openVisit} from './support/records';
+import {openVisit} from './support/records';
 import {expect, test} from './support/test';
 import {listServerVisits, submitVisit} from './support/visits';
 
@@ -123,7 +123,7 @@ test('a PDF attached offline downloads byte for byte', async ({openPhone}) => {
   await openVisit(phone, DEFINITION.titleEn);
   await phone.updateDevice({isOnline: false});
   await phone.openTab('Files');
-  await attachPdf(phone, {
+  await phone.pickFiles('Attach PDF', {
     name: 'Plano año 2.pdf',
     mimeType: 'application/pdf',
     buffer,

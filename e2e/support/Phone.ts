@@ -1,4 +1,9 @@
-import {expect, type Locator, type Page} from '@playwright/test';
+import {
+  expect,
+  type FileChooser,
+  type Locator,
+  type Page,
+} from '@playwright/test';
 import type {DeviceState} from '../../dev/standIns/types';
 import {PASSWORD} from './accounts';
 import {getStack} from './stack';
@@ -52,6 +57,16 @@ export class Phone {
 
   async pressButton(name: Name): Promise<void> {
     await this.getButton(name).click();
+  }
+
+  /** Presses the button `name`, and picks `files` in the picker that it opens. */
+  async pickFiles(
+    name: Name,
+    files: Parameters<FileChooser['setFiles']>[0],
+  ): Promise<void> {
+    const fileChooser = this.page.waitForEvent('filechooser');
+    await this.pressButton(name);
+    await (await fileChooser).setFiles(files);
   }
 
   async openTab(name: Name): Promise<void> {

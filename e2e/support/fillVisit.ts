@@ -86,19 +86,11 @@ export async function fillVisit(
     }
   }
 
-  for (const step of definition.steps) {
-    const {steps} = evaluateVisit(definition, content);
-    if (!steps.some(visibleStep => visibleStep.step === step)) {
-      continue;
-    }
-    if (!step.repeat) {
-      await fillPage(step, getLabel(step, language), null);
-    }
-    for (
-      let number = 1;
-      step.repeat && number <= (step.repeat.minCount ?? 0);
-      number++
-    ) {
+  async function fillInstances(
+    step: FormStep,
+    repeat: NonNullable<FormStep['repeat']>,
+  ) {
+    for (let number = 1; number <= (repeat.minCount ?? 0); number++) {
       if (number > 1) {
         await phone.pressButton(texts.runner.repeat.addAnother);
       }
@@ -106,9 +98,21 @@ export async function fillVisit(
       content = addInstance(content, step, instanceId);
       await fillPage(
         step,
-        `${getItemLabel(step.repeat, language)} ${number}`,
+        `${getItemLabel(repeat, language)} ${number}`,
         instanceId,
       );
+    }
+  }
+
+  for (const step of definition.steps) {
+    const {steps} = evaluateVisit(definition, content);
+    if (!steps.some(visibleStep => visibleStep.step === step)) {
+      continue;
+    }
+    if (step.repeat) {
+      await fillInstances(step, step.repeat);
+    } else {
+      await fillPage(step, getLabel(step, language), null);
     }
     await runner.openNextPage();
   }

@@ -1,4 +1,4 @@
-import {expect, type FileChooser} from '@playwright/test';
+import {expect} from '@playwright/test';
 import {getVisitCards} from './home';
 import type {Phone} from './Phone';
 
@@ -10,14 +10,4 @@ export async function openVisit(
   await phone.openTab('Visits');
   await getVisitCards(phone, formTitle).first().click();
   await expect(phone.getRole('tab', 'History')).toBeVisible();
-}
-
-/** Presses Attach PDF, on a visit's Files tab or in the runner, and picks `file`. */
-export async function attachPdf(
-  phone: Phone,
-  file: Parameters<FileChooser['setFiles']>[0],
-): Promise<void> {
-  const fileChooser = phone.page.waitForEvent('filechooser');
-  await phone.pressButton('Attach PDF');
-  await (await fileChooser).setFiles(file);
 }

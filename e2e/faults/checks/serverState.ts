@@ -61,7 +61,7 @@ export function listEditedValues(visit: VisitRecord) {
 }
 
 /** Lists a file each time that the submission or an edit added it. */
-export function listVisitFiles(visit: VisitRecord): (Photo | Attachment)[] {
+function listVisitFiles(visit: VisitRecord): (Photo | Attachment)[] {
   const {photos, attachments} = listRevisionStates(visit)[0]!.content;
   const addedFiles = listEditedValues(visit).flatMap(({kind, value}) =>
     (kind === 'photo' || kind === 'attachment') && value ? [value] : [],
@@ -69,7 +69,7 @@ export function listVisitFiles(visit: VisitRecord): (Photo | Attachment)[] {
   return [...photos, ...attachments, ...addedFiles];
 }
 
-export function listNotePhotos(followUp: FollowUpRecord): Photo[] {
+function listNotePhotos(followUp: FollowUpRecord): Photo[] {
   return followUp.notes.flatMap(note => note.photos);
 }
 

@@ -138,7 +138,7 @@ export class Deployment {
 }
 
 /** Starts a deployment for the duration of `runTask`. */
-export async function withDeployment<Result>(
+async function withDeployment<Result>(
   options: DeploymentOptions,
   runTask: (deployment: Deployment) => Promise<Result>,
 ): Promise<Result> {

@@ -1,6 +1,5 @@
 export const common = {
   appName: 'Ronda',
-  add: 'Add',
   all: 'All',
   apply: 'Apply',
   back: 'Back',
@@ -18,8 +17,6 @@ export const common = {
   loading: 'Loading',
   moreOptions: 'More options',
   next: 'Next',
-  no: 'No',
-  none: 'None',
   openSettings: 'Open settings',
   remove: 'Remove',
   required: 'Required',
@@ -29,7 +26,6 @@ export const common = {
   search: 'Search',
   share: 'Share',
   undo: 'Undo',
-  yes: 'Yes',
   customer: 'Customer',
   site: 'Site',
   workOrder: 'Work order',

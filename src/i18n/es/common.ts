@@ -3,7 +3,6 @@ import type {Translation} from '../types';
 
 export const common: Translation<typeof english> = {
   appName: 'Ronda',
-  add: 'Agregar',
   all: 'Todos',
   apply: 'Aplicar',
   back: 'Atrás',
@@ -21,8 +20,6 @@ export const common: Translation<typeof english> = {
   loading: 'Cargando',
   moreOptions: 'Más opciones',
   next: 'Siguiente',
-  no: 'No',
-  none: 'Ninguno',
   openSettings: 'Abrir ajustes',
   remove: 'Quitar',
   required: 'Obligatorio',
@@ -32,7 +29,6 @@ export const common: Translation<typeof english> = {
   search: 'Buscar',
   share: 'Compartir',
   undo: 'Deshacer',
-  yes: 'Sí',
   customer: 'Cliente',
   site: 'Obra',
   workOrder: 'Orden de trabajo',

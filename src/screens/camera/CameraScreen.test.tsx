@@ -119,7 +119,7 @@ it('keeps shooting while the shutter is held', async () => {
   const shutter = await screen.findByRole('button', {name: 'Take photo'});
 
   await fireEvent(shutter, 'longPress');
-  await screen.findByRole('button', {name: 'Photo 3'}, {timeout: 30_000});
+  await screen.findByRole('button', {name: 'Photo 3'});
   await fireEvent(shutter, 'pressOut');
 
   expect((await listSavedLabels()).slice(0, 3)).toEqual([

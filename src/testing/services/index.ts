@@ -1,2 +1,1 @@
 export * from './createTestServices';
-export type {TestDisk} from './testFiles';
