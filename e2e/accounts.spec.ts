@@ -1,11 +1,7 @@
-import {
-  createCompany,
-  createUniqueEmail,
-  createUser,
-  PASSWORD,
-} from './support/accounts';
+import {createCompany, createUser, PASSWORD} from './support/accounts';
 import {waitForMailedCode} from './support/mailbox';
 import {getCompanySwitcher, openMoreRow, signOut} from './support/navigation';
+import {createFirstCompany, signUp} from './support/onboarding';
 import {expect, test} from './support/test';
 
 const NEW_PASSWORD = 'a brand new password';
@@ -15,14 +11,8 @@ test('a new user signs up, creates a company and stays signed in without signal'
 }) => {
   const phone = await openPhone();
 
-  await phone.pressButton('Create an account');
-  await phone.getField('Your name').fill('Dana Kim');
-  await phone.getField('Email').fill(createUniqueEmail());
-  await phone.getField('Password').fill(PASSWORD);
-  await phone.pressButton('Create account');
-  await phone.pressButton(/^Create company/);
-  await phone.getField('Company name').fill('Oak Homes');
-  await phone.pressButton('Create company');
+  await signUp(phone, 'Dana Kim');
+  await createFirstCompany(phone, 'Oak Homes');
   await expect(getCompanySwitcher(phone)).toBeVisible();
   await phone.updateDevice({isOnline: false});
   await phone.restartApp();
@@ -73,7 +63,7 @@ test('a deleted account cannot sign in', async ({openPhone}) => {
   const user = await createUser('Ana Ruiz');
   const phone = await openPhone(user);
 
-  await phone.pressButton('Your account');
+  await phone.pressButton(/^Your account/);
   await phone.pressButton('Delete account');
   await phone.getField('Password').fill(PASSWORD);
   await phone.pressButton('Delete my account');

@@ -35,7 +35,7 @@ test('acceptance 6: a failed answer opens a follow-up and is mailed once to each
   const runner = await openReview(crewPhone, 'Fail');
   await runner.submitVisit();
 
-  await expect(officePhone.getButton('Open follow-ups: 1')).toBeVisible();
+  await expect(officePhone.getButton('1 Open follow-ups')).toBeVisible();
   await officePhone.openTab('Follow-ups');
   await expect(getFollowUpCards(officePhone)).toContainText('Open');
   for (const {email, client} of recipients) {

@@ -115,7 +115,7 @@ test('a 60-item punch list takes a photo and a description an item', async ({
   await phone.pressButton(/Item 1 /);
   await phone.getField('Room or place').fill('Kitchen');
   await phone.getField('What needs fixing?').fill('Chip 1');
-  await phone.pressButton('Trade');
+  await phone.pressButton(/^Trade:/);
   await phone.getRole('radio', 'Paint').click();
   await runner.chooseAnswer('Item status', 'Open');
   for (let number = 2; number <= itemCount; number++) {

@@ -54,7 +54,7 @@ test('acceptance 11: after a switch to Español, every tab and a form are in Spa
   );
   const phone = await openPhone(admin);
 
-  await phone.pressButton('Your account');
+  await phone.pressButton(/^Your account/);
   await phone.getRole('radio', 'Español').click();
   await expectSpanishScreen(phone, 'Ajustes');
   await phone.pressButton('Atrás');
@@ -87,7 +87,7 @@ test('the app lock covers an open sheet, and keeps the step', async ({
   const {fieldUser} = await createCompanyWithCrew();
   const phone = await openPhone(fieldUser);
   const runner = new Runner(phone);
-  await phone.pressButton('Your account');
+  await phone.pressButton(/^Your account/);
   await phone.getRole('switch', /^App lock/).click();
   await expect(phone.getRole('switch', /^App lock/)).toBeChecked();
 

@@ -43,7 +43,7 @@ export class FormBuilder {
   }
 
   async chooseOption(label: string, option: string): Promise<void> {
-    await this.phone.pressButton(new RegExp(`^${label}(:|$)`));
+    await this.phone.pressButton(new RegExp(`^${label}:`));
     await this.getRow(option, 'radio').click();
   }
 

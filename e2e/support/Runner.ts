@@ -91,7 +91,7 @@ export class Runner {
         return this.chooseOptions(field, [value].flat());
       case 'date':
       case 'time':
-        await question.getByRole('button', {name: label, exact: true}).click();
+        await this.openPicker(label);
         await this.phone.page
           .getByTestId('date-time-picker')
           .fill(String(value));
@@ -129,6 +129,12 @@ export class Runner {
     await expect(this.phone.getButton(this.texts.common.done)).toBeVisible();
   }
 
+  private async openPicker(label: string): Promise<void> {
+    await this.getQuestion(label)
+      .getByRole('button', {name: `${label}: `})
+      .click();
+  }
+
   private async chooseOptions(
     field: ChoiceField,
     optionIds: AnswerValue[],
@@ -139,7 +145,7 @@ export class Runner {
     await expect(question).toBeVisible();
     const hasSheet = (await question.getByRole(role).count()) === 0;
     if (hasSheet) {
-      await question.getByRole('button', {name: label, exact: true}).click();
+      await this.openPicker(label);
     }
     const container = hasSheet ? this.phone.getRole('dialog') : question;
     for (const option of field.options.filter(({id}) =>

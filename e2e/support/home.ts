@@ -8,8 +8,6 @@ import type {Phone} from './Phone';
 const TEXTS = {en, es};
 
 interface StartOptions {
-  /** For a member of several companies. */
-  company?: string;
   customer?: string;
   site?: string;
   workOrder?: string;
@@ -21,9 +19,8 @@ export function getFormTile(
   formTitle: string,
   language: Language = 'en',
 ) {
-  return phone.getButton(
-    TEXTS[language].home.forms.start.replace('{{title}}', formTitle),
-  );
+  const name = TEXTS[language].home.forms.start.replace('{{title}}', formTitle);
+  return phone.getButton(new RegExp(`^${name}, `));
 }
 
 /** Returns the visit cards that show `text`: a form title, customer, site or work order. */
@@ -34,7 +31,7 @@ export function getVisitCards(phone: Phone, text: string) {
 }
 
 /** Picks the customer or site called `name`, or adds it if there is none. */
-export async function chooseOrAddName(
+async function chooseOrAddName(
   phone: Phone,
   kind: 'customer' | 'site',
   name: string,
@@ -42,7 +39,7 @@ export async function chooseOrAddName(
 ) {
   const {common, customers} = TEXTS[language];
   const sheet = phone.getRole('dialog');
-  await phone.pressButton(new RegExp(`^${common[kind]}(: .+)?$`));
+  await phone.pressButton(new RegExp(`^${common[kind]}:`));
   await sheet.getByRole('searchbox').fill(name);
   const addButton = phone.getButton(
     customers.picker.add.replace('{{name}}', name),
@@ -88,9 +85,6 @@ export async function startVisit(
   options: StartOptions = {},
 ) {
   await getFormTile(phone, formTitle, options.language).click();
-  if (options.company) {
-    await phone.pressButton(new RegExp(`^${options.company} `));
-  }
   await completeVisitSetup(phone, options);
 }
 

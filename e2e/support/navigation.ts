@@ -16,7 +16,7 @@ export async function switchCompany(phone: Phone, companyName: string) {
 }
 
 export async function signOut(phone: Phone) {
-  await phone.pressButton('Your account');
+  await phone.pressButton(/^Your account/);
   await phone.pressButton('Sign out');
   await phone.getRole('dialog').getByRole('button', {name: 'Sign out'}).click();
 }

@@ -105,8 +105,10 @@ export class Walk {
     const dialogs = page.getByRole('dialog');
     const container = (await dialogs.count()) > 0 ? dialogs.last() : page;
     const name = buildTextPattern(label);
+    const nameWithValue = buildTextPattern(`${label}: {{value}}`);
     await container
       .getByRole(role, {name})
+      .or(container.getByRole(role, {name: nameWithValue}))
       .or(container.getByRole(role).filter({has: page.getByText(name)}))
       .first()
       .click();

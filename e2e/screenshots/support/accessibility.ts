@@ -12,12 +12,8 @@ declare global {
 const AXE_OPTIONS: axe.RunOptions = {
   runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'],
   resultTypes: ['violations'],
-  rules: {
-    // It is about a browser's Tab key. A phone scrolls by touch or by screen reader.
-    'scrollable-region-focusable': {enabled: false},
-    // It counts initials, placeholders and captions as part of a control's visible label.
-    'label-content-name-mismatch': {enabled: false},
-  },
+  // This rule is experimental, so the tags alone do not run it. Voice Control depends on it.
+  rules: {'label-content-name-mismatch': {enabled: true}},
 };
 
 const CONTROL_SELECTOR =

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAccount} from '../../session/hooks';
 import {colors, sizes} from '../../theme';
-import {Avatar, Touchable} from '../ui';
+import {Avatar, getInitials, Touchable} from '../ui';
 
 export function ProfileButton(): ReactElement {
   const {t} = useTranslation();
@@ -11,7 +11,7 @@ export function ProfileButton(): ReactElement {
   const {user} = useAccount();
   return (
     <Touchable
-      aria-label={t('settings.profile')}
+      aria-label={`${t('settings.profile')}: ${getInitials(user.displayName)}`}
       onPress={() => navigation.navigate('Settings')}>
       <Avatar
         name={user.displayName}

@@ -20,7 +20,7 @@ interface Props {
   color?: string;
 }
 
-function getInitials(name: string): string {
+export function getInitials(name: string): string {
   return name
     .split(/\s+/)
     .flatMap(word => word.match(/[\p{L}\p{N}]/u) ?? [])

@@ -9,6 +9,7 @@ import {Row} from './Row';
 import {surfaces} from './surfaces';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+import {useFieldHint} from './useFieldHint';
 
 interface Props extends FieldFrameProps {
   /** The current value, as shown. */
@@ -30,6 +31,8 @@ export function PickerField({
 }: Props): ReactElement {
   const {t} = useTranslation();
   const {label, error} = frameProps;
+  const accessibilityHint = useFieldHint(frameProps);
+  const shownText = text || (placeholder ?? t('common.choose'));
 
   function openPicker(): void {
     // An input that keeps its focus reopens the keyboard when the picker closes.
@@ -41,7 +44,8 @@ export function PickerField({
     <FieldFrame {...frameProps}>
       <Row gap="none">
         <Touchable
-          aria-label={text ? `${label}: ${text}` : label}
+          aria-label={`${label}: ${shownText}`}
+          accessibilityHint={accessibilityHint}
           onPress={openPicker}
           style={[
             surfaces.input,
@@ -53,7 +57,7 @@ export function PickerField({
             variant="input"
             color={text ? colors.text : colors.textSecondary}
             style={styles.text}>
-            {text || (placeholder ?? t('common.choose'))}
+            {shownText}
           </Text>
           {!(text && onClear) && <Icon name="chevronDown" />}
         </Touchable>

@@ -7,6 +7,7 @@ import {Icon, type IconName} from './Icon';
 import {IconButton} from './IconButton';
 import {surfaces} from './surfaces';
 import {Text} from './Text';
+import {useFieldHint} from './useFieldHint';
 
 export interface TextFieldProps extends FieldFrameProps, TextInputProps {
   icon?: IconName;
@@ -33,6 +34,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const {t} = useTranslation();
+  const accessibilityHint = useFieldHint({error, isRequired});
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const accessory = secureTextEntry ? (
@@ -62,7 +64,7 @@ export function TextField({
         {icon && <Icon name={icon} />}
         <TextInput
           aria-label={label}
-          accessibilityHint={error}
+          accessibilityHint={accessibilityHint}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.accent}
           // The default label of the button above an iOS number pad is always English.

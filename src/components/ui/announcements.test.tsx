@@ -33,6 +33,15 @@ describe.each(['ios', 'android'] as const)('on %s', platform => {
   });
 });
 
+it.each([
+  ['Required', {isRequired: true}],
+  ['Enter an email.', {isRequired: true, error: 'Enter an email.'}],
+])('gives a field the hint "%s"', async (expectedHint, props) => {
+  await render(<TextField label="Email" {...props} />);
+
+  expect(screen.getByHintText(expectedHint)).toHaveAccessibleName('Email');
+});
+
 describe('announcements', () => {
   it('does not repeat an error while the user types', async () => {
     await render(<TextField label="Email" value="a" error="Check it." />);

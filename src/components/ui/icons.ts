@@ -39,6 +39,7 @@ export {default as fileSpreadsheet} from 'lucide-react-native/icons/file-spreads
 export {default as fileText} from 'lucide-react-native/icons/file-text';
 export {default as flag} from 'lucide-react-native/icons/flag';
 export {default as flashlight} from 'lucide-react-native/icons/flashlight';
+export {default as flashlightOff} from 'lucide-react-native/icons/flashlight-off';
 export {default as folderInput} from 'lucide-react-native/icons/folder-input';
 export {default as gripVertical} from 'lucide-react-native/icons/grip-vertical';
 export {default as hammer} from 'lucide-react-native/icons/hammer';

@@ -151,7 +151,7 @@ describe('sheets', () => {
       />,
     );
 
-    await pressButton('Trade');
+    await pressButton('Trade: Choose');
     await fillField('Search', 'ELEC');
 
     expect(screen.getByRole('radio')).toHaveTextContent('Eléctrico');
@@ -185,7 +185,7 @@ describe('sheets', () => {
         onChange={() => showToast({message: 'Changed', onUndo})}
       />,
     );
-    await pressButton('Trade');
+    await pressButton('Trade: Choose');
     await pressRole('radio', 'Paint');
 
     await pressButton('Undo');
@@ -235,7 +235,7 @@ describe('dates', () => {
       <DateField label="Due" value={null} onChange={jest.fn()} />,
     );
 
-    await pressButton('Due');
+    await pressButton(/^Due:/);
 
     expect(dismissKeyboard).toHaveBeenCalledTimes(1);
   });
@@ -246,7 +246,7 @@ describe('dates', () => {
       <DateField label="Due" value={null} onChange={onChange} />,
     );
 
-    await pressButton('Due');
+    await pressButton(/^Due:/);
     await confirmDate(new Date(2027, 0, 8, 23, 30));
 
     expect(onChange).toHaveBeenCalledWith('2027-01-08');

@@ -5,7 +5,7 @@ export const dashboard: Translation<typeof english> = {
   visits: 'Visitas',
   badResults: 'Malos resultados',
   badResultsShort: 'Fallas',
-  openFollowUps: 'Seguimientos abiertos',
+  openFollowUps: 'Abiertos en seguimiento',
   openShort: 'Abiertos',
   week: 'Visitas de los últimos 7 días',
   live: 'En vivo',

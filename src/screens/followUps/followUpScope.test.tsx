@@ -83,7 +83,7 @@ it('leads from the start of a visit to the open follow-ups of its site', async (
     });
   }
   await renderApp(testSession);
-  await pressButton('Start Safety walk');
+  await pressButton(/^Start Safety walk/);
   await pressButton(/Oak Homes/);
 
   await pressButton(/1 follow-up is still open here/);

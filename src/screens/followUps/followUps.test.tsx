@@ -173,7 +173,7 @@ describe('the list', () => {
     await pressButton('Assign');
     await screen.findByText('Luis Mora');
     expect(screen.queryByText('Vera Lane')).toBeNull();
-    await pressRole('radio', /^Luis Mora/);
+    await pressRole('radio', /Luis Mora/);
 
     await screen.findByText('31 follow-ups assigned');
     expect(await listFollowUps(testSession)).toMatchObject(
@@ -252,7 +252,7 @@ describe('the detail', () => {
     await renderDetail({});
 
     await pressButton('Due date: No date');
-    await pressButton('Or pick a date');
+    await pressButton(/^Or pick a date/);
     await fireEvent(
       screen.getByTestId('date-time-picker'),
       'confirm',

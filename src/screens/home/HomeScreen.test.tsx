@@ -122,7 +122,7 @@ describe('forms', () => {
     };
     await renderApp(await createTestSession({records}));
 
-    expect(await screen.findByLabelText('Start I')).toBeOnTheScreen();
+    expect(await screen.findByLabelText(/^Start I,/)).toBeOnTheScreen();
     expect(screen.queryByText('H')).toBeNull();
     await pressButton('All 9 forms');
     expect(await screen.findByText('H')).toBeOnTheScreen();

@@ -127,7 +127,7 @@ describe('a length', () => {
   it('takes any sixteenth from the keypad', async () => {
     const {readValue} = await renderRoom();
 
-    await pressKeys('2', 'ft', '6', 'More fractions', '11/16');
+    await pressKeys('2', 'ft', '6', 'More fractions: /16', '11/16');
 
     expect(await readValue('Length')).toBe(30.6875 * INCH);
   });
@@ -214,7 +214,7 @@ describe('other types', () => {
       options: buildOptions(30),
     });
 
-    await pressButton('Address');
+    await pressButton(/^Address:/);
     await pressRole('radio', 'Lot 17');
 
     expect(await readValue('Address')).toBe('lot17');
@@ -225,7 +225,7 @@ describe('other types', () => {
     ['time', '23:30'],
   ] as const)('stores a %s without a time zone', async (type, expected) => {
     const {readValue} = await renderFields({id: 'When', type});
-    await pressButton('When');
+    await pressButton(/^When:/);
 
     await fireEvent(
       screen.getByTestId('date-time-picker'),

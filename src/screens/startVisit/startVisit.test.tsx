@@ -51,7 +51,7 @@ async function createCrewSession(
 
 async function pressFormTile(testSession: TestSession) {
   await renderApp(testSession);
-  await pressButton('Start Safety walk');
+  await pressButton(/^Start Safety walk/);
 }
 
 async function waitForDrafts({session}: TestSession) {
@@ -67,7 +67,7 @@ async function addSite(name: string) {
 }
 
 async function chooseCustomer() {
-  await pressButton('Customer');
+  await pressButton(/^Customer:/);
   await pressButton(/Oak Homes/);
 }
 
@@ -75,7 +75,7 @@ describe('the way to the runner', () => {
   it('opens a form without a customer at once, with one draft for a double tap', async () => {
     const testSession = await createCrewSession('none');
     await renderApp(testSession);
-    const tile = await screen.findByLabelText('Start Safety walk');
+    const tile = await screen.findByLabelText(/^Start Safety walk/);
 
     await fireEvent.press(tile);
     await fireEvent.press(tile);
@@ -169,7 +169,7 @@ describe('suggestions', () => {
     const testSession = await createCrewSession('customer');
     await pressFormTile(testSession);
 
-    await pressButton('Customer');
+    await pressButton(/^Customer:/);
     await fillField('Customer name', 'Oak Holmes');
     await pressButton(/Oak Homes/);
 
@@ -315,7 +315,7 @@ it("shows the customer's previous next step on a form that asks for one", async 
   });
   await pressFormTile(testSession);
 
-  await pressButton('Customer');
+  await pressButton(/^Customer:/);
   const [customerRow] = await screen.findAllByRole('button', {
     name: /Oak Homes/,
   });

@@ -93,7 +93,7 @@ it('starts a visit during the offline grace', async () => {
     await createBillingSession(buildEntitlement('monthly', -2), 3),
   );
 
-  await pressButton('Start Safety walk');
+  await pressButton(/^Start Safety walk/);
 
   expect(await screen.findByText('Guardrails')).toBeOnTheScreen();
 });
@@ -108,7 +108,7 @@ it('opens the requested visit once a purchase is restored', async () => {
   );
   await renderApp(testSession);
 
-  await pressButton('Start Safety walk');
+  await pressButton(/^Start Safety walk/);
   await pressButton('Restore purchases');
 
   expect(await screen.findByText('Guardrails')).toBeOnTheScreen();
@@ -122,7 +122,7 @@ it('opens no visit for an order that awaits payment', async () => {
   });
   await renderApp(testSession);
 
-  await pressButton('Start Safety walk');
+  await pressButton(/^Start Safety walk/);
   await pressRole('radio', /\$150\.00 a year/);
   await pressButton('Order yearly plan');
 

@@ -111,7 +111,7 @@ export const LiveView = memo(function LiveViewContent({
             aria-label={t('camera.torch')}
             onPress={() => setIsTorchOn(!isTorchOn)}>
             <Icon
-              name="flashlight"
+              name={isTorchOn ? 'flashlight' : 'flashlightOff'}
               color={isTorchOn ? colors.highlight : mediaColors.text}
             />
           </OverlayButton>

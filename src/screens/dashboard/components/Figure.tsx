@@ -7,7 +7,7 @@ import {colors, sizes} from '../../../theme';
 
 interface Props {
   label: string;
-  /** For screen readers, where `label` is abbreviated. */
+  /** Replaces an abbreviated `label` for screen readers. Voice Control needs it to start with `label`. */
   accessibleLabel?: string;
   /** Undefined while loading. */
   count: number | undefined;
@@ -22,11 +22,12 @@ export function Figure({
 }: Props): ReactElement {
   const {t} = useTranslation();
   const {formatNumber} = useFormatters();
-  const name = `${accessibleLabel}: ${count ?? t('common.loading')}`;
+  const countText = count === undefined ? null : formatNumber(count);
+  const name = `${countText ?? t('common.loading')} ${accessibleLabel}`;
   const content = (
     <>
       <Text variant="display" color={colors.textOnAccent}>
-        {count === undefined ? '–' : formatNumber(count)}
+        {countText ?? '–'}
       </Text>
       <Text variant="caption" color={colors.textOnAccentSecondary}>
         {label}

@@ -94,7 +94,6 @@ export function TodayCard(): ReactElement {
           />
           <Figure
             label={t('dashboard.badResultsShort')}
-            accessibleLabel={t('dashboard.badResults')}
             count={getKnownCount(badResultCount)}
             onPress={() =>
               openVisits(today, {...todayFilter, hasBadResult: true})

@@ -29,7 +29,7 @@ export function FormTile({
   return (
     <Card
       gap="sm"
-      label={t('home.forms.start', {title})}
+      label={`${t('home.forms.start', {title})}, ${caption}`}
       onPress={onPress}
       style={[styles.tile, isFullWidth && styles.fullWidth]}>
       <IconTile icon={definition.icon} tone={definition.tone} />

@@ -16,7 +16,7 @@ const VARIANTS = {
 
 interface Props {
   label: string;
-  /** Replaces the label, which is then only the accessible name. */
+  /** Shown in place of the label. The accessible name holds both. */
   symbol?: string;
   icon?: IconName;
   variant: keyof typeof VARIANTS;
@@ -35,7 +35,7 @@ export function KeypadButton({
   const {fill, text} = VARIANTS[variant];
   return (
     <Touchable
-      aria-label={label}
+      aria-label={symbol === label ? label : `${label}: ${symbol}`}
       haptic="selection"
       onPress={() => onPress()}
       style={[

@@ -37,7 +37,14 @@ export function InstanceRow({
   const remainingCount = section.blockingAnswers.length;
   const summary = summarizeAnswers(section, language);
   return (
-    <Card onPress={onPress} style={styles.card}>
+    <Card
+      accessibilityHint={
+        section.badCount > 0
+          ? t('runner.badResults', {count: section.badCount})
+          : undefined
+      }
+      onPress={onPress}
+      style={styles.card}>
       <Row gap="md">
         {photo ? (
           <PhotoThumbnail photo={photo} size={STATUS_MARK_SIZE} />
