@@ -1,3 +1,4 @@
+import {Q} from '@nozbe/watermelondb';
 import {firstValueFrom} from 'rxjs';
 import {customersTable} from '../database/customers/table';
 import {editCustomer} from '../database/customers/writes';
@@ -148,6 +149,25 @@ describe('an acknowledged edit', () => {
       record: {name: 'Later edit'},
     });
   });
+});
+
+it('completes a backlog that is longer than one transaction', async () => {
+  const {database, receiveChanges, submitVisit, syncNow} =
+    await createSessionWithForm();
+  for (let index = 0; index < 60; index++) {
+    await submitVisit();
+  }
+  await syncNow();
+  const sentVisits = await database.fetchRows(visitsTable);
+
+  await receiveChanges({
+    changeCounter: 60,
+    visits: sentVisits.map(visit => visit.record),
+  });
+
+  expect(
+    await database.countRows(visitsTable, Q.where('syncState', 'synced')),
+  ).toBe(60);
 });
 
 it('deletes the records that arrive as removals', async () => {

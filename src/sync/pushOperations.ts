@@ -12,6 +12,7 @@ import {
 } from '../database/syncOps/table';
 import type {SyncOp, SyncOpStatus} from '../database/syncOps/table';
 import {updateQueue} from '../database/syncOps/updateQueue';
+import type {TimeSlicer} from '../database/TimeSlicer';
 import {formatTimestamp} from '../database/writeContext';
 import type {OperationResult} from '../types';
 import type {SyncContext} from './syncContext';
@@ -46,14 +47,16 @@ class UnappliedOperations {
 }
 
 /** Selects one request's operations from the start of `candidates`. */
-function selectOperations(
+async function selectOperations(
   candidates: SyncOp[],
   unapplied: UnappliedOperations,
-): {selectedOps: SyncOp[]; lastSequence: number} {
+  timeSlicer: TimeSlicer,
+): Promise<{selectedOps: SyncOp[]; lastSequence: number}> {
   const selectedByKey = new Map<string, SyncOp>();
   let requestSize = 0;
   let lastSequence = 0;
   for (const syncOp of candidates) {
+    await timeSlicer.yieldIfExpired();
     if (syncOp.status === 'failed' || unapplied.isBlocking(syncOp)) {
       unapplied.addOperation(syncOp);
     } else {
@@ -147,7 +150,11 @@ export async function pushOperations(
     if (candidates.length === 0) {
       return needsRetry;
     }
-    const {selectedOps, lastSequence} = selectOperations(candidates, unapplied);
+    const {selectedOps, lastSequence} = await selectOperations(
+      candidates,
+      unapplied,
+      context.database.timeSlicer,
+    );
     cursor = lastSequence;
     const answeredOps =
       selectedOps.length > 0

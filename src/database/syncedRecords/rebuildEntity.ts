@@ -81,11 +81,11 @@ async function fetchOpsByRecordId(
     .sort((left, right) => left.sequence - right.sequence);
 
   const opsByRecordId = new Map<string, SyncOp[]>();
-  for (const syncOp of syncOps) {
+  await database.timeSlicer.mapItems(syncOps, syncOp => {
     for (const id of getAffectedIds(syncOp, entityName)) {
       opsByRecordId.set(id, [...(opsByRecordId.get(id) ?? []), syncOp]);
     }
-  }
+  });
   return opsByRecordId;
 }
 
@@ -126,8 +126,7 @@ export async function rebuildEntity(
     update,
   );
 
-  const rows: SyncedRow<BaseRow>[] = [];
-  for (const id of ids) {
+  function rebuildRow(id: string): SyncedRow<BaseRow> | null {
     const storedRow = storedRows.get(id);
     const syncOps = opsByRecordId.get(id) ?? [];
     const serverRecord =
@@ -141,19 +140,23 @@ export async function rebuildEntity(
         serverRecord,
       );
     const companyId = (storedRow ?? syncOps[0] ?? pulled)?.companyId;
-    if (record && companyId) {
-      const baseRecord = syncOps.length > 0 ? serverRecord : null;
-      rows.push({
-        id,
-        companyId,
-        syncState: getSyncState(syncOps),
-        record,
-        baseRecord,
-      });
-    } else {
-      batch.deleteRow(entity.table, id);
+    if (!record || !companyId) {
+      return null;
     }
+    const baseRecord = syncOps.length > 0 ? serverRecord : null;
+    return {
+      id,
+      companyId,
+      syncState: getSyncState(syncOps),
+      record,
+      baseRecord,
+    };
   }
+
+  const rebuiltRows = await database.timeSlicer.mapItems(ids, rebuildRow);
+  const rows = rebuiltRows.filter(row => row !== null);
+  // A put replaces the deletion, so only the records that no longer exist lose their rows.
+  ids.forEach(id => batch.deleteRow(entity.table, id));
   for (const row of await entity.addColumns(rows, batch)) {
     batch.putRow(entity.table, row);
   }
