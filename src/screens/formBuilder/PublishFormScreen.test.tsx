@@ -105,6 +105,23 @@ describe('publishing a form', () => {
     ]);
   });
 
+  it('reports a version that another admin publishes while it is open', async () => {
+    const phone = await renderEditor();
+    await deleteTiresAndOpenPublish();
+
+    await act(() =>
+      phone.receiveChanges(
+        phone.buildSecondVersion(
+          editVanCheck(buildFieldInsertion('plate', 'cab', 0)),
+        ),
+      ),
+    );
+
+    expect(
+      await screen.findByRole('button', {name: 'Combine both'}),
+    ).toBeOnTheScreen();
+  });
+
   it('restores an old version as a draft on the current one', async () => {
     const phone = await createBuilderSession();
     await phone.receiveChanges(

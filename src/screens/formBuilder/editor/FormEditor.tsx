@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {type ReactElement, useEffect} from 'react';
+import {type ReactElement, useEffect, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import Sortable from 'react-native-sortables';
 import {shallowEqual} from 'react-redux';
@@ -8,7 +8,7 @@ import {
   getNextVersion,
   observePublicationState,
 } from '../../../database/formDrafts/queries';
-import {useLiveQuery} from '../../../hooks/useLiveQuery';
+import {useObservable} from '../../../hooks/useObservable';
 import {
   selectDefinition,
   selectEditor,
@@ -20,6 +20,7 @@ import {
   useAppSelector,
   useAppStore,
 } from '../../../redux/hooks';
+import {useSession} from '../../../session/hooks';
 import {TryItButton} from '../components/TryItButton';
 import {EditorSheets} from '../sheets/EditorSheets';
 import {DraftAutosave} from './DraftAutosave';
@@ -49,12 +50,19 @@ function EditorFooter(): ReactElement {
 
 /** Keeps the store's copy of the form's server state current. */
 function usePublicationUpdates(): void {
+  const {database} = useSession();
   const dispatch = useAppDispatch();
   const origin = useAppSelector(state => {
     const {id, baseVersion, queuedVersionId} = selectEditor(state).draft;
     return {id, baseVersion, queuedVersionId};
   }, shallowEqual);
-  const publication = useLiveQuery(observePublicationState, origin);
+  // A live query would pause under the editor's other screens, which read this copy.
+  const publication = useObservable(
+    useMemo(
+      () => observePublicationState(database, origin),
+      [database, origin],
+    ),
+  );
   useEffect(() => {
     if (publication) {
       dispatch(publicationChanged(publication));
