@@ -1,10 +1,13 @@
 """The object store: a directory or an S3-compatible bucket, selected by `RONDA_MEDIA_STORE`."""
 
 import os
+import secrets
+import shutil
 from collections.abc import Iterator
 from contextlib import suppress
 from datetime import timedelta
 from functools import cache
+from io import BytesIO
 from pathlib import Path
 from typing import IO
 
@@ -43,23 +46,41 @@ def get_store() -> LocalStore | S3Store:
     return _open_store(get_settings().media_store)
 
 
-def _flush_to_disk(path: Path) -> None:
-    descriptor = os.open(path, os.O_RDONLY)
+def _flush_directory(directory: Path) -> None:
+    descriptor = os.open(directory, os.O_RDONLY)
     try:
         os.fsync(descriptor)
     finally:
         os.close(descriptor)
 
 
+def _write_local_file(path: Path, content: IO[bytes]) -> None:
+    """Flush before the rename, so that a power cut leaves the old content or the new one."""
+    if not path.parent.is_dir():
+        path.parent.mkdir(parents=True, exist_ok=True)
+        _flush_directory(path.parent.parent)
+    staging_path = path.with_name(f"{path.name}.{secrets.token_hex(8)}.partial")
+    try:
+        with staging_path.open("xb") as staging_file:
+            shutil.copyfileobj(content, staging_file, STREAM_CHUNK_BYTES)
+            staging_file.flush()
+            os.fsync(staging_file.fileno())
+        staging_path.replace(path)
+    except BaseException:
+        staging_path.unlink(missing_ok=True)
+        raise
+    _flush_directory(path.parent)
+
+
 def write_object(key: str, content: bytes | IO[bytes]) -> None:
     """Store `content` atomically and durably, replacing any object at `key`."""
     store = get_store()
-    store.put(key, content)
-    # obstore renames a local file into position without flushing it or its directory.
+    # obstore would flush neither a local file nor its directory.
     if isinstance(store, LocalStore) and store.prefix is not None:
-        path = store.prefix / key
-        _flush_to_disk(path)
-        _flush_to_disk(path.parent)
+        file = BytesIO(content) if isinstance(content, bytes) else content
+        _write_local_file(store.prefix / key, file)
+    else:
+        store.put(key, content)
 
 
 def read_object(key: str) -> bytes:
