@@ -8,6 +8,7 @@ from sqlalchemy import select
 
 from dev.seed.phones import Phone
 from dev.seed.samples import SampleCompany, SampleSite
+from ronda.accounts.authentication import issue_token
 from ronda.accounts.models import User
 from ronda.companies.schemas import CompanyCreateRequest
 from ronda.companies.service import create_company
@@ -67,8 +68,11 @@ def _add_members(sample: SampleCompany, time: datetime) -> dict[str, Phone]:
             .join(User, User.id == Membership.user_id)
             .where(Membership.company_id == request.id)
         ).all()
+        phones = {
+            email: Phone(user_id, request.id, name, issue_token(session, user_id=user_id))
+            for _, user_id, email, name in members
+        }
 
-    phones = {email: Phone(user_id, request.id, name) for _, user_id, email, name in members}
     for membership_id, _, email, _ in members:
         role = sample.member_roles.get(email, "admin")
         phones[sample.admin_email].push_operation(

@@ -6,8 +6,8 @@ from hashlib import sha256
 from io import BytesIO
 from uuid import UUID, uuid4
 
-from ronda.database import open_transaction
-from ronda.media.uploads import receive_upload
+from ronda.database import get_engine
+from ronda.media.uploads import commit_upload
 from ronda.sync.push import commit_operations
 from ronda.sync.schemas import PushRequest
 
@@ -17,6 +17,7 @@ class Phone:
     user_id: UUID
     company_id: UUID
     display_name: str
+    token: str
 
     def push_operation(self, operation_type: str, payload: object, *, time: datetime) -> None:
         """Apply one operation as if the server had received it at `time`."""
@@ -30,19 +31,19 @@ class Phone:
         request = PushRequest.model_validate(
             {"device_id": self.user_id, "sent_at": time, "operations": [operation]}
         )
-        with open_transaction() as session:
+        with get_engine().connect() as connection:
             (result,) = commit_operations(
-                session, user_id=self.user_id, request=request, received_at=time
+                connection, token=self.token, request=request, received_at=time
             )
         if result.error:
             raise RuntimeError(f"Operation {operation_type} failed: {result.error.message}")
 
     def upload_files(self, files: dict[UUID, bytes]) -> None:
-        with open_transaction() as session:
+        with get_engine().connect() as connection:
             for media_id, content in files.items():
-                receive_upload(
-                    session,
-                    user_id=self.user_id,
+                commit_upload(
+                    connection,
+                    token=self.token,
                     media_id=media_id,
                     sha256=sha256(content).hexdigest(),
                     file=BytesIO(content),

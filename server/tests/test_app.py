@@ -12,7 +12,7 @@ from ronda.database import open_transaction
 from ronda.migration import migrate_database
 from ronda.settings import Settings
 from tests.support.clients import PASSWORD, read_error
-from tests.support.servers import switch_to_empty_database
+from tests.support.servers import switch_to_empty_database, terminate_other_connections
 
 JSON_HEADERS = {"Content-Type": "application/json"}
 
@@ -45,13 +45,7 @@ def test_lost_database_connection_fails_one_request_only(anonymous):
     with open_transaction() as session:
         session.connection()
         anonymous.get("/ready")
-        session.execute(
-            text(
-                "SELECT pg_terminate_backend(pid, 60000) FROM pg_stat_activity "
-                "WHERE datname = current_database() AND usename = current_user "
-                "AND pid <> pg_backend_pid()"
-            )
-        )
+        terminate_other_connections(session)
 
         assert read_error(anonymous.get("/ready")) == (503, "serverError")
         assert anonymous.get("/ready").status_code == 204

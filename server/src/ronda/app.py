@@ -66,6 +66,8 @@ def create_app() -> FastAPI:
         # Both documentation pages load their scripts from a third-party host.
         docs_url=None,
         redoc_url=None,
+        # Otherwise each request looks for OpenTelemetry providers, of which Ronda installs none.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
     )
     app.state.counter_poller = CounterPoller()
     register_error_handlers(app)

@@ -1,12 +1,13 @@
 """The role-to-permission table, and the guards that enforce it."""
 
+from collections.abc import Mapping
 from dataclasses import dataclass
 from datetime import datetime
 from http import HTTPStatus
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, bindparam, select
+from sqlalchemy import ColumnElement, Select, bindparam, select
 from sqlalchemy.orm import Session
 
 from ronda.billing.models import Entitlement
@@ -70,46 +71,49 @@ class CompanyAccess:
     entitlement_active_until: datetime | None
 
 
-SELECT_ACCESS = (
-    select(
-        Membership.role,
-        Membership.has_field_role,
-        Membership.status,
-        Membership.field_access_ended_at,
-        Company.crew_sees_all_visits,
-        Entitlement.active_until,
+def select_access(user_id: ColumnElement[UUID]) -> Select[*tuple[Any, ...]]:
+    """Select what `build_access` needs, for `user_id` in the company of parameter `company_id`."""
+    return (
+        select(
+            Membership.user_id,
+            Membership.role,
+            Membership.has_field_role,
+            Membership.status,
+            Membership.field_access_ended_at,
+            Company.crew_sees_all_visits,
+            Entitlement.active_until,
+        )
+        .join_from(Membership, Company, Company.id == Membership.company_id)
+        .join(Entitlement, Entitlement.user_id == Membership.user_id)
+        .where(Membership.company_id == bindparam("company_id"), Membership.user_id == user_id)
     )
-    .join_from(Membership, Company, Company.id == Membership.company_id)
-    .join(Entitlement, Entitlement.user_id == Membership.user_id)
-    .where(
-        Membership.company_id == bindparam("company_id"),
-        Membership.user_id == bindparam("user_id"),
-    )
-)
+
+
+_SELECT_ACCESS = select_access(bindparam("user_id"))
 
 
 def find_access(session: Session, *, user_id: UUID, company_id: UUID) -> CompanyAccess | None:
     """Return the user's access whatever the membership's status, or None without a membership."""
     parameters = {"user_id": user_id, "company_id": company_id}
-    row = session.connection().execute(SELECT_ACCESS, parameters).one_or_none()
-    return None if row is None else build_access(row, user_id=user_id, company_id=company_id)
+    row = session.connection().execute(_SELECT_ACCESS, parameters).mappings().one_or_none()
+    return None if row is None else build_access(row, company_id=company_id)
 
 
-def build_access(row: Row[*tuple[Any, ...]], *, user_id: UUID, company_id: UUID) -> CompanyAccess:
-    """Convert a `row` that has the columns of `SELECT_ACCESS`."""
+def build_access(row: Mapping[Any, Any], *, company_id: UUID) -> CompanyAccess:
+    """Convert a `row` that has the columns of `select_access`."""
     return CompanyAccess(
-        user_id=user_id,
+        user_id=row["user_id"],
         company_id=company_id,
-        role=row.role,
-        status=row.status,
+        role=row["role"],
+        status=row["status"],
         permissions=compute_permissions(
-            role=row.role,
-            has_field_role=row.has_field_role,
-            status=row.status,
-            crew_sees_all_visits=row.crew_sees_all_visits,
+            role=row["role"],
+            has_field_role=row["has_field_role"],
+            status=row["status"],
+            crew_sees_all_visits=row["crew_sees_all_visits"],
         ),
-        field_access_ended_at=row.field_access_ended_at,
-        entitlement_active_until=row.active_until,
+        field_access_ended_at=row["field_access_ended_at"],
+        entitlement_active_until=row["active_until"],
     )
 
 

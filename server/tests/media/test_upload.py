@@ -2,11 +2,14 @@ import struct
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import update
 
+from ronda.database import open_transaction
 from ronda.media.schemas import MAX_ATTACHMENT_BYTES, MAX_PHOTO_BYTES
 from ronda.media.storage import delete_object
+from ronda.visits.models import Visit
 from tests.support.clients import read_error, read_json
-from tests.support.concurrency import run_concurrently
+from tests.support.concurrency import run_behind_write, run_concurrently
 from tests.support.media import create_image, describe_attachment, describe_photo, upload_media
 from tests.support.records import build_change, edit_visit, remove_member
 from tests.support.replica import create_replica, pull_visit
@@ -40,6 +43,31 @@ def test_simultaneous_retries_store_one_file(admin, field_user, submit_files):
     assert len({read_json(response)["remoteKey"] for response in responses}) == 1
     assert pull_visit(admin, visit_id)["receivedMediaIds"] == [str(photo["id"])]
     assert admin.get(f"/media/{photo['id']}").content == JPEG
+
+
+def test_upload_that_waited_for_another_arrival_keeps_both(admin, field_user, submit_files):
+    photos = [describe_photo(JPEG), describe_photo(JPEG)]
+    visit_id = submit_files(photos=photos)
+    change_counter = admin.pull_page()["changeCounter"]
+
+    run_behind_write(
+        lambda: upload_media(field_user, photos[1]["id"], JPEG),
+        company_id=admin.company_id,
+        statement=update(Visit).values(received_media_ids=[photos[0]["id"]]),
+    )
+
+    with open_transaction() as session:
+        visit = session.get_one(Visit, (admin.company_id, visit_id))
+    assert visit.received_media_ids == [photo["id"] for photo in photos]
+    assert visit.change_counter == change_counter + 2
+
+
+def test_upload_refuses_an_ended_session(field_user, submit_files):
+    photo = describe_photo(JPEG)
+    submit_files(photos=[photo])
+    field_user.post("/auth/sign-out")
+
+    assert read_error(upload_media(field_user, photo["id"], JPEG)) == (401, "unauthenticated")
 
 
 def test_repeated_upload_restores_a_lost_object(field_user, store_photo):

@@ -85,11 +85,13 @@ class UserClient(httpx.Client):
             "payload": payload,
         }
 
-    def push_operations(self, operations, **request_fields):
-        """Push a batch and return its results. Payloads may hold UUIDs, datetimes and models."""
+    def post_operations(self, operations, **request_fields):
+        """Push a batch and return the response. Payloads may hold UUIDs, datetimes and models."""
         body = {"deviceId": self.device_id, "sentAt": get_current_time(), "operations": operations}
-        response = self.post("/sync/operations", json=to_jsonable_python(body | request_fields))
-        return read_json(response)["results"]
+        return self.post("/sync/operations", json=to_jsonable_python(body | request_fields))
+
+    def push_operations(self, operations, **request_fields):
+        return read_json(self.post_operations(operations, **request_fields))["results"]
 
     def push_operation(self, operation_type, payload):
         return self.push_operations([self.build_operation(operation_type, payload)])[0]

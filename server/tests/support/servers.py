@@ -92,3 +92,14 @@ def run_api_server():
     finally:
         server.should_exit = True
         thread.join()
+
+
+def terminate_other_connections(session):
+    """End the test database's connections, except that of `session`, as a restart would."""
+    session.execute(
+        text(
+            "SELECT pg_terminate_backend(pid, 60000) FROM pg_stat_activity "
+            "WHERE datname = current_database() AND usename = current_user "
+            "AND pid <> pg_backend_pid()"
+        )
+    )

@@ -3,6 +3,7 @@ from uuid import UUID
 import pytest
 
 from ronda.sync import pull
+from tests.support.clients import read_error
 from tests.support.records import (
     build_change,
     build_content,
@@ -142,3 +143,11 @@ def test_cursor_of_another_company_restarts_the_pull(admin):
     cursor = admin.pull_page()["cursor"]
 
     assert admin.create_company("Second").pull_page(cursor)["isReset"]
+
+
+def test_pull_refuses_an_ended_session(admin):
+    admin.post("/auth/sign-out")
+
+    response = admin.get(f"/companies/{admin.company_id}/changes")
+
+    assert read_error(response) == (401, "unauthenticated")

@@ -9,7 +9,7 @@ from uuid import UUID
 
 from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
-from sqlalchemy import bindparam, delete, func, select, update
+from sqlalchemy import Connection, bindparam, delete, func, select, update
 from sqlalchemy.orm import Session
 
 from ronda.accounts.models import SessionToken, User
@@ -20,7 +20,7 @@ from ronda.errors import ApiError
 TOKEN_LIFETIME = timedelta(days=90)
 TOKEN_RENEWAL_INTERVAL = timedelta(days=1)
 
-_SELECT_TOKEN_OWNER = select(SessionToken.user_id).where(
+SELECT_TOKEN_OWNER = select(SessionToken.user_id).where(
     SessionToken.token_hash == bindparam("token_hash"), SessionToken.expires_at > func.now()
 )
 _RENEW_TOKEN = update(SessionToken).where(
@@ -79,14 +79,18 @@ async def read_bearer_token(
 BearerToken = Annotated[str, Depends(read_bearer_token)]
 
 
-def authenticate_token(token: BearerToken, session: DatabaseSession) -> UUID:
+def require_token_owner(connection: Connection, token: str) -> UUID:
     """Return the id of the token's user, with one primary key lookup."""
-    user_id = session.connection().scalar(_SELECT_TOKEN_OWNER, {"token_hash": hash_token(token)})
+    user_id = connection.scalar(SELECT_TOKEN_OWNER, {"token_hash": hash_token(token)})
     if user_id is None:
         raise ApiError(
             HTTPStatus.UNAUTHORIZED, "unauthenticated", "The bearer token is unknown or expired."
         )
     return user_id
+
+
+def authenticate_token(token: BearerToken, session: DatabaseSession) -> UUID:
+    return require_token_owner(session.connection(), token)
 
 
 CurrentUserId = Annotated[UUID, Depends(authenticate_token)]

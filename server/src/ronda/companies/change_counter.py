@@ -8,9 +8,10 @@ from sqlalchemy.orm import Session
 from ronda.companies.models import Company
 from ronda.errors import NotFoundError
 
+# An UPDATE that embeds this one reserves the name `company_id` for its own column.
 INCREMENT_COUNTER = (
     update(Company)
-    .where(Company.id == bindparam("company_id"))
+    .where(Company.id == bindparam("locked_company_id"))
     .values(change_counter=Company.change_counter + 1)
     .returning(Company.change_counter)
 )
@@ -22,7 +23,8 @@ def increment_change_counter(session: Session, *, company_id: UUID) -> int:
     Call this before reading anything that the write depends on. The lock serializes the company's
     writes, so counter values become visible in order and a pull never skips one.
     """
-    change_counter = session.connection().scalar(INCREMENT_COUNTER, {"company_id": company_id})
+    parameters = {"locked_company_id": company_id}
+    change_counter = session.connection().scalar(INCREMENT_COUNTER, parameters)
     if change_counter is None:
         raise NotFoundError("company", company_id)
     return change_counter

@@ -43,7 +43,7 @@ def open_follow_ups(
         }
         for answer in answers
     ]
-    context.session.connection().execute(_INSERT_FOLLOW_UP, rows)
+    context.connection.execute(_INSERT_FOLLOW_UP, rows)
 
 
 def update_follow_ups(

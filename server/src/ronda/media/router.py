@@ -1,12 +1,13 @@
 """Upload and download of photos, attachments and logos."""
 
+from functools import partial
 from typing import Annotated, Any
 from uuid import UUID
 
 from fastapi import APIRouter, Form, Path, Response, UploadFile
 
-from ronda.accounts.authentication import BearerToken, CurrentUserId, authenticate_token
-from ronda.database import DatabaseSession
+from ronda.accounts.authentication import BearerToken, CurrentUserId
+from ronda.database import DatabaseSession, run_with_connection
 from ronda.errors import NotFoundError
 from ronda.media.access import require_visible_file
 from ronda.media.content_checks import MEDIA_TYPES
@@ -14,7 +15,7 @@ from ronda.media.schemas import Sha256, UploadResponse
 from ronda.media.service import build_original_key
 from ronda.media.storage import build_object_response
 from ronda.media.thumbnails import read_thumbnail
-from ronda.media.uploads import receive_upload
+from ronda.media.uploads import commit_upload
 
 # The app keeps its own copy, and a cached response would outlive the reader's access.
 DOWNLOAD_HEADERS = {"Cache-Control": "private, no-store", "X-Content-Type-Options": "nosniff"}
@@ -28,20 +29,16 @@ def _describe_file_response(*media_types: str) -> dict[int | str, dict[str, Any]
     return {200: {"content": {media_type: {} for media_type in media_types}}}
 
 
-@router.post("", response_model=UploadResponse)
-def upload_media(
+@router.post("")
+async def upload_media(
     token: BearerToken,
-    session: DatabaseSession,
     media_id: Annotated[UUID, Form(alias="mediaId")],
     sha256: Annotated[Sha256, Form()],
     file: UploadFile,
-) -> Response:
+) -> UploadResponse:
     """Store the content of a file that one of the caller's operations has named. Idempotent."""
-    # FastAPI would hand authentication, the commit and serialization each to another worker thread.
-    user_id = authenticate_token(token, session)
-    key = receive_upload(session, user_id=user_id, media_id=media_id, sha256=sha256, file=file.file)
-    session.commit()
-    return Response(UploadResponse(remote_key=key).model_dump_json(), media_type="application/json")
+    upload = partial(commit_upload, token=token, media_id=media_id, sha256=sha256, file=file.file)
+    return UploadResponse(remote_key=await run_with_connection(upload))
 
 
 @router.get(

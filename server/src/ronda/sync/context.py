@@ -5,6 +5,7 @@ from datetime import datetime, timedelta
 from http import HTTPStatus
 from uuid import UUID
 
+from sqlalchemy import Connection
 from sqlalchemy.orm import Session
 
 from ronda.errors import ApiError
@@ -28,7 +29,10 @@ class MissingDependencyError(ApiError):
 class OperationContext:
     """One transaction of one user in one company, whose row is locked."""
 
+    connection: Connection
+    """For Core statements. A transaction that uses only these saves the session's overhead."""
     session: Session
+    """Shares the transaction of `connection`."""
     access: CompanyAccess
     change_counter: int
     """The value for the `change_counter` of every row that the transaction changes."""

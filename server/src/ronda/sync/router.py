@@ -1,17 +1,15 @@
-"""Routes of push, pull and the event stream.
+"""Routes of push, pull and the event stream."""
 
-Push and pull authenticate and serialize inside the route, since FastAPI would hand each of those
-steps to another worker thread.
-"""
-
+from functools import partial
 from uuid import UUID
 
 from fastapi import APIRouter, Request, Response
+from sqlalchemy import Connection
 from sse_starlette import EventSourceResponse
 
 from ronda.accounts.authentication import BearerToken, CurrentUserId, authenticate_token, hash_token
 from ronda.clock import get_current_time
-from ronda.database import DatabaseSession
+from ronda.database import DatabaseSession, create_session, run_with_connection
 from ronda.permissions import require_access
 from ronda.sync.events import CounterPoller, Subscriber
 from ronda.sync.pull import read_change_page
@@ -21,26 +19,26 @@ from ronda.sync.schemas import ChangePage, PushRequest, PushResponse
 router = APIRouter(tags=["sync"])
 
 
-@router.post("/sync/operations", response_model=PushResponse)
-def push_operations(request: PushRequest, token: BearerToken, session: DatabaseSession) -> Response:
+@router.post("/sync/operations")
+async def push_operations(request: PushRequest, token: BearerToken) -> PushResponse:
     """Apply queued operations, each at most once, and answer them in order."""
-    received_at = get_current_time()
-    user_id = authenticate_token(token, session)
-    results = commit_operations(session, user_id=user_id, request=request, received_at=received_at)
-    return Response(PushResponse(results=results).model_dump_json(), media_type="application/json")
+    push = partial(commit_operations, token=token, request=request, received_at=get_current_time())
+    return PushResponse(results=await run_with_connection(push))
 
 
 @router.get("/companies/{company_id}/changes", response_model=ChangePage)
-def pull_changes(
-    company_id: UUID, token: BearerToken, session: DatabaseSession, cursor: str = ""
-) -> Response:
+async def pull_changes(company_id: UUID, token: BearerToken, cursor: str = "") -> Response:
     """Return the next page of the records that the caller may see."""
-    with session.begin():
-        connection = session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
-        user_id = authenticate_token(token, session)
-        access = require_access(session, user_id=user_id, company_id=company_id)
-        page = read_change_page(connection, access=access, encoded_cursor=cursor)
-    return Response(page, media_type="application/json")
+
+    def read_page(connection: Connection) -> str:
+        connection.execution_options(isolation_level="REPEATABLE READ")
+        # Ending with a rollback would make psycopg discard its prepared statements.
+        with create_session(connection) as session, session.begin():
+            user_id = authenticate_token(token, session)
+            access = require_access(session, user_id=user_id, company_id=company_id)
+            return read_change_page(connection, access=access, encoded_cursor=cursor)
+
+    return Response(await run_with_connection(read_page), media_type="application/json")
 
 
 @router.get("/companies/{company_id}/events", response_class=EventSourceResponse)

@@ -4,7 +4,7 @@ from http import HTTPStatus
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CursorResult, Executable, RowMapping, and_, bindparam, insert, select, update
+from sqlalchemy import ClauseElement, and_, bindparam, insert, select, update
 
 from ronda.customers.models import Customer, Site
 from ronda.customers.service import load_surviving_row
@@ -13,6 +13,7 @@ from ronda.follow_ups.bad_results import update_follow_ups
 from ronda.forms.evaluation import evaluate_visit
 from ronda.forms.service import load_definition
 from ronda.media.service import declare_media
+from ronda.precompiled import execute_precompiled
 from ronda.sync.context import MissingDependencyError, OperationContext
 from ronda.sync.merge import RecordEdit, begin_edit
 from ronda.visits.bad_result_mail import enqueue_bad_result_mails
@@ -104,10 +105,10 @@ def edit_visit(*, context: OperationContext, payload: VisitEditPayload) -> None:
             enqueue_bad_result_mails(context, visit_id=payload.visit_id, correction=correction)
 
 
-def _load_editable_visit(context: OperationContext, payload: VisitEditPayload) -> RowMapping:
+def _load_editable_visit(context: OperationContext, payload: VisitEditPayload) -> dict[str, Any]:
     if "editAnyVisit" not in context.permissions:
         context.require_permission("logVisits")
-    visit = _execute_for_visit(context, _SELECT_VISIT, payload.visit_id).mappings().first()
+    visit = _execute_for_visit(context, _SELECT_VISIT, payload.visit_id)
     if visit is None:
         raise MissingDependencyError("visit", payload.visit_id)
     if visit["user_id"] != context.user_id:
@@ -144,10 +145,10 @@ def _check_change(context: OperationContext, change: VisitChange) -> VisitChange
 
 
 def _execute_for_visit(
-    context: OperationContext, statement: Executable, visit_id: UUID, **values: object
-) -> CursorResult[Any]:
+    context: OperationContext, statement: ClauseElement, visit_id: UUID, **values: object
+) -> dict[str, Any] | None:
     parameters = {"visit_company_id": context.company_id, "visit_id": visit_id, **values}
-    return context.session.connection().execute(statement, parameters)
+    return execute_precompiled(context.connection, statement, parameters)
 
 
 def _build_revision_parameters(

@@ -6,7 +6,7 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
-    Executable,
+    Insert,
     ScalarSelect,
     SQLColumnExpression,
     bindparam,
@@ -23,6 +23,7 @@ from ronda.forms.evaluation import evaluate_visit
 from ronda.forms.models import Form, FormVersion
 from ronda.forms.service import load_definition
 from ronda.media.service import declare_media
+from ronda.precompiled import execute_precompiled
 from ronda.sync.context import MissingDependencyError, OperationContext
 from ronda.sync.field_access import require_entitlement, require_late_delivery
 from ronda.visits.bad_result_mail import enqueue_bad_result_mails
@@ -40,7 +41,7 @@ def _select_surviving_id(model: type[Customer | Site], parameter: str) -> Scalar
 
 
 @cache
-def _build_insert(parameter_names: tuple[str, ...]) -> Executable:
+def _build_insert(parameter_names: tuple[str, ...]) -> Insert:
     """Return an INSERT of the columns in `parameter_names` that also resolves the references."""
     values: dict[str, SQLColumnExpression[Any]] = {
         name: bindparam(name, type_=Visit.__table__.c[name].type) for name in parameter_names
@@ -134,12 +135,12 @@ def _insert_visit(
         "flags": flags,
         "content": payload.content,
     }
-    row = context.session.connection().execute(_build_insert(tuple(values)), values).one_or_none()
+    row = execute_precompiled(context.connection, _build_insert(tuple(values)), values)
     if row is None:
         return False
-    if payload.customer_id and row.customer_id is None:
+    if payload.customer_id and row["customer_id"] is None:
         raise MissingDependencyError("customer", payload.customer_id)
-    if payload.site_id and row.site_id is None:
+    if payload.site_id and row["site_id"] is None:
         raise MissingDependencyError("site", payload.site_id)
     return True
 
