@@ -43,6 +43,18 @@ it('reads back each type of column', async () => {
   ]);
 });
 
+it('reads every row in order when the result spans several chunks', async () => {
+  const database = await createDatabase();
+  const ids = Array.from({length: 450}, (_, index) => `row${1000 + index}`);
+  await database.writeBatch(batch =>
+    ids.forEach(id => batch.putRow(table, {...FIRST_ROW, id})),
+  );
+
+  const rows = await database.fetchRowsInChunks(table, Q.sortBy('id'));
+
+  expect(rows.map(row => row.id)).toEqual(['a', 'b', ...ids]);
+});
+
 it('writes nothing when the writer throws', async () => {
   const database = await createDatabase();
 

@@ -19,6 +19,8 @@ import {refetchOnChange} from './refetchOnChange';
 import type {BaseRow, Table} from './table';
 import {TimeSlicer} from './TimeSlicer';
 
+const CHUNK_ROW_COUNT = 200;
+
 function reuseUnchangedRows<Row extends BaseRow>(
   previousRows: Row[],
   rows: Row[],
@@ -42,7 +44,6 @@ export class LocalDatabase {
   private readonly changedTableNames = new Subject<Set<string>>();
   /** WatermelonDB's own queue advances on a timer, which can pause in the background. */
   private readonly runExclusively = pLimit(1);
-  /** Refetches take turns, so that the thread can yield between any two. */
   private readonly runRefetch = pLimit(1);
 
   constructor(adapter: DatabaseAdapter, scheduler: Scheduler) {
@@ -62,6 +63,30 @@ export class LocalDatabase {
   ): Promise<Row[]> {
     const storedRows = await this.buildQuery(table, clauses).unsafeFetchRaw();
     return storedRows.map(table.decodeRow);
+  }
+
+  /**
+   * Like `fetchRows`, but yields between chunks. `clauses` must sort. A write between two
+   * chunks can make it miss a row, so use it in a query that such a write fetches again.
+   */
+  async fetchRowsInChunks<Row extends BaseRow>(
+    table: Table<Row>,
+    ...clauses: Q.Clause[]
+  ): Promise<Row[]> {
+    const rowsById = new Map<string, Row>();
+    for (let offset = 0; ; offset += CHUNK_ROW_COUNT) {
+      const rows = await this.fetchRows(
+        table,
+        ...clauses,
+        Q.skip(offset),
+        Q.take(CHUNK_ROW_COUNT),
+      );
+      rows.forEach(row => rowsById.set(row.id, row));
+      if (rows.length < CHUNK_ROW_COUNT) {
+        return [...rowsById.values()];
+      }
+      await this.timeSlicer.yieldIfExpired();
+    }
   }
 
   async fetchRowsById<Row extends BaseRow>(
@@ -105,7 +130,7 @@ export class LocalDatabase {
     return this.buildQuery(table, clauses).fetchCount();
   }
 
-  /** Emits after each commit, before any query is fetched again. */
+  /** Emits after each commit, before any refetch that it causes. */
   observeCommits(): Observable<unknown> {
     return this.changedTableNames.asObservable();
   }
@@ -125,12 +150,7 @@ export class LocalDatabase {
         ? throttleTime(minIntervalMs, asyncScheduler, {trailing: true})
         : identity,
     );
-    const refetchResult = (): Promise<Result> =>
-      this.runRefetch(async () => {
-        await this.timeSlicer.yieldIfExpired();
-        return fetchResult();
-      });
-    return refetchOnChange(changes, fetchResult, refetchResult).pipe(
+    return refetchOnChange(changes, fetchResult, this.queueRefetch).pipe(
       distinctUntilChanged<Result>(isSameResult),
     );
   }
@@ -188,6 +208,16 @@ export class LocalDatabase {
       watermelon.write(() => watermelon.unsafeResetDatabase()),
     );
   }
+
+  /** Refetches run one at a time, so that the thread can yield between any two. */
+  private readonly queueRefetch = (
+    refetchResult: () => Promise<void>,
+  ): void => {
+    void this.runRefetch(async () => {
+      await this.timeSlicer.yieldIfExpired();
+      await refetchResult();
+    });
+  };
 
   private buildQuery(table: Table<BaseRow>, clauses: Q.Clause[]): Query<Model> {
     return this.watermelon.get(table.schema.name).query(clauses);

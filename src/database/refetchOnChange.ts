@@ -1,40 +1,38 @@
 import {Observable} from 'rxjs';
 
 /**
- * Emits the result of `fetchResult` on subscription, and of `refetchResult` after each change.
- * Changes that arrive during a fetch cause one more fetch, not one each.
+ * Emits the result of `fetchResult` on subscription and after each change. Changes
+ * that arrive while a refetch waits share it. `queueRefetch` must run one at a time.
  */
 export function refetchOnChange<Result>(
   changes: Observable<unknown>,
   fetchResult: () => Promise<Result>,
-  refetchResult: () => Promise<Result>,
+  queueRefetch: (refetchResult: () => Promise<void>) => void,
 ): Observable<Result> {
   return new Observable(subscriber => {
-    let isFetching = false;
-    let isStale = false;
-
-    async function emitResults(
-      fetchFirstResult: () => Promise<Result>,
-    ): Promise<void> {
-      isFetching = true;
+    async function emitResult(): Promise<void> {
       try {
-        subscriber.next(await fetchFirstResult());
-        while (isStale && !subscriber.closed) {
-          isStale = false;
-          subscriber.next(await refetchResult());
-        }
+        subscriber.next(await fetchResult());
       } catch (error) {
         subscriber.error(error);
       }
-      isFetching = false;
     }
 
-    void emitResults(fetchResult);
+    const firstEmission = emitResult();
+    let isQueued = false;
+
+    async function refetchResult(): Promise<void> {
+      await firstEmission;
+      isQueued = false;
+      if (!subscriber.closed) {
+        await emitResult();
+      }
+    }
+
     return changes.subscribe(() => {
-      if (isFetching) {
-        isStale = true;
-      } else {
-        void emitResults(refetchResult);
+      if (!isQueued) {
+        isQueued = true;
+        queueRefetch(refetchResult);
       }
     });
   });

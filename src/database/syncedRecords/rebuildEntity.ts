@@ -81,11 +81,12 @@ async function fetchOpsByRecordId(
     .sort((left, right) => left.sequence - right.sequence);
 
   const opsByRecordId = new Map<string, SyncOp[]>();
-  await database.timeSlicer.mapItems(syncOps, syncOp => {
+  for (const syncOp of syncOps) {
+    await database.timeSlicer.yieldIfExpired();
     for (const id of getAffectedIds(syncOp, entityName)) {
       opsByRecordId.set(id, [...(opsByRecordId.get(id) ?? []), syncOp]);
     }
-  });
+  }
   return opsByRecordId;
 }
 

@@ -33,18 +33,7 @@ export const VISIT_ITEM_TABLES = [visitsTable, customersTable, sitesTable];
 /** A first pull writes hundreds of pages, and each would otherwise cause a recount. */
 const FAILURE_RECOUNT_INTERVAL_MS = 500;
 
-async function fetchVisits(
-  database: LocalDatabase,
-  filter: VisitFilter,
-  ...clauses: Q.Clause[]
-): Promise<VisitRow[]> {
-  return database.fetchRows(
-    visitsTable,
-    ...(await buildVisitClauses(database, filter)),
-    Q.sortBy('submittedAt', Q.desc),
-    ...clauses,
-  );
-}
+const NEWEST_FIRST = Q.sortBy('submittedAt', Q.desc);
 
 /** Joins each visit with its definition, customer and site. */
 export async function buildVisitItems(
@@ -81,12 +70,15 @@ export function observeVisits(
   filter: VisitFilter,
   limit: number,
 ): Observable<VisitListItem[]> {
-  return database.observeResult(VISIT_ITEM_TABLES, async () =>
-    buildVisitItems(
-      database,
-      await fetchVisits(database, filter, Q.take(limit)),
-    ),
-  );
+  return database.observeResult(VISIT_ITEM_TABLES, async () => {
+    const visits = await database.fetchRows(
+      visitsTable,
+      ...(await buildVisitClauses(database, filter)),
+      NEWEST_FIRST,
+      Q.take(limit),
+    );
+    return buildVisitItems(database, visits);
+  });
 }
 
 export function observeVisit(
@@ -150,10 +142,11 @@ export function observeMostFailedQuestions(
   return database.observeResult(
     [visitsTable],
     async () => {
-      const visits = await fetchVisits(database, {
-        ...filter,
-        hasBadResult: true,
-      });
+      const visits = await database.fetchRowsInChunks(
+        visitsTable,
+        ...(await buildVisitClauses(database, {...filter, hasBadResult: true})),
+        NEWEST_FIRST,
+      );
       const questions = await countFailures(database, visits);
       return questions
         .sort((left, right) => right.failureCount - left.failureCount)
