@@ -28,11 +28,11 @@ function waitUntilSynced(session) {
   return waitUntil(session.sync.status, status => status.lastSyncedAt !== null);
 }
 
-it('counts waiting work and makes no request while offline', async () => {
+it('makes no request while offline', async () => {
   const {session, server, submitVisit} = await createSessionWithForm();
 
   await submitVisit();
-  await waitUntil(session.sync.status, status => status.pendingCount === 1);
+  await session.sync.runNow();
 
   expect(server.requests).toEqual([]);
 });

@@ -13,7 +13,6 @@ import {pullStatesTable} from '../database/pullStates/table';
 import type {PullState} from '../database/pullStates/table';
 import {saveSetting} from '../database/settings';
 import {isSameJson} from '../database/syncedRecords/edits';
-import {observeQueueCounts} from '../database/syncOps/queries';
 import type {Services} from '../services/types';
 import {listCompanyIds} from './AccountStore';
 import {computeBackoffDelay} from './backoff';
@@ -46,7 +45,7 @@ export class SyncEngine {
   private lastCycle = Promise.resolve();
   private isCycleWaiting = false;
   private failureCount = 0;
-  private timer?: ReturnType<typeof setTimeout>;
+  private nextCycleTimer?: ReturnType<typeof setTimeout>;
 
   constructor(
     private readonly context: SyncContext,
@@ -64,8 +63,6 @@ export class SyncEngine {
       lastSyncedAt: options.lastSyncedAt,
       errorCode: null,
       nextRetryAt: null,
-      pendingCount: 0,
-      failedCount: 0,
     });
   }
 
@@ -85,9 +82,6 @@ export class SyncEngine {
         }
       }),
       backgroundFetch.subscribe(() => this.runWithUploads()),
-      observeQueueCounts(this.context.database).subscribe(counts =>
-        this.updateStatus(counts),
-      ),
       this.followEvents(),
     ];
     teardowns.forEach(teardown => this.subscriptions.add(teardown));
@@ -97,7 +91,7 @@ export class SyncEngine {
   async stopSyncing(): Promise<void> {
     this.subscriptions.unsubscribe();
     this.abortController.abort();
-    clearTimeout(this.timer);
+    clearTimeout(this.nextCycleTimer);
     await this.lastCycle;
   }
 
@@ -135,7 +129,7 @@ export class SyncEngine {
 
   private async runCycle(): Promise<void> {
     this.isCycleWaiting = false;
-    clearTimeout(this.timer);
+    clearTimeout(this.nextCycleTimer);
     if (!this.canSync()) {
       this.updateStatus({isSyncing: false, errorCode: null, nextRetryAt: null});
       return;
@@ -182,7 +176,7 @@ export class SyncEngine {
       ? computeBackoffDelay(this.failureCount)
       : this.getPollInterval();
     if (hasFailed || this.isForeground.value) {
-      this.timer = setTimeout(() => this.queueCycle(), delayMs);
+      this.nextCycleTimer = setTimeout(() => this.queueCycle(), delayMs);
     }
     this.updateStatus({
       isSyncing: this.isCycleWaiting,
@@ -228,7 +222,7 @@ export class SyncEngine {
       // The server ends the stream along with a session or a membership.
       return wasLive ? this.queueCycle() : undefined;
     }
-    // The server is reachable again, so waiting out the backoff serves no purpose.
+    // The server is reachable again, so the backoff no longer applies.
     if (!wasLive && this.status.value.errorCode === 'noConnection') {
       return this.runNow();
     }

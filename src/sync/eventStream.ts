@@ -19,7 +19,7 @@ import {computeBackoffDelay} from './backoff';
 const IDLE_TIMEOUT_MS = 35_000;
 /** The library keeps a connection's whole response in memory. */
 const MAX_CONNECTION_AGE_MS = 15 * 60 * 1000;
-/** Someone is looking at the screen, so this is far below the queue's limit. */
+/** The app is in the foreground, so this is far below the queue's limit. */
 const MAX_RECONNECT_DELAY_MS = 30_000;
 
 /** Opens one connection, which emits the company's change counter until it fails. */

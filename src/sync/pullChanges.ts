@@ -35,7 +35,7 @@ export async function pullPage(
   const {data: page} = await api.client.pullChanges(companyId, params, {
     signal,
   });
-  // The files go before the page is stored, so that an interrupted removal is repeated.
+  // The files are deleted before the page is stored, so that an interrupted removal is repeated.
   if (page.isReset && pullState) {
     await media.removeAllDownloads();
   }

@@ -109,7 +109,7 @@ async function sendOperations(
 }
 
 /** Sends `syncOps`, and returns them with the server's answers stored. */
-async function pushRequest(
+async function pushAndStoreResults(
   context: SyncContext,
   syncOps: SyncOp[],
   signal: AbortSignal,
@@ -131,13 +131,13 @@ async function pushRequest(
   return savedOps;
 }
 
-/** Walks the queue once, in order. Resolves with whether an operation is left to retry. */
+/** Makes one pass over the queue, in order. Resolves with whether an operation is left to retry. */
 export async function pushOperations(
   context: SyncContext,
   signal: AbortSignal,
 ): Promise<boolean> {
   const unapplied = new UnappliedOperations();
-  let needsRetry = false;
+  let hasOperationsToRetry = false;
   let cursor = 0;
   while (true) {
     const candidates = await context.database.fetchRows(
@@ -148,7 +148,7 @@ export async function pushOperations(
       Q.take(MAX_OPERATION_COUNT),
     );
     if (candidates.length === 0) {
-      return needsRetry;
+      return hasOperationsToRetry;
     }
     const {selectedOps, lastSequence} = await selectOperations(
       candidates,
@@ -158,13 +158,13 @@ export async function pushOperations(
     cursor = lastSequence;
     const answeredOps =
       selectedOps.length > 0
-        ? await pushRequest(context, selectedOps, signal)
+        ? await pushAndStoreResults(context, selectedOps, signal)
         : [];
     for (const syncOp of answeredOps.filter(
       ({status}) => status !== 'acknowledged',
     )) {
       unapplied.addOperation(syncOp);
-      needsRetry ||= syncOp.status === 'pending';
+      hasOperationsToRetry ||= syncOp.status === 'pending';
     }
   }
 }

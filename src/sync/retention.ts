@@ -15,17 +15,17 @@ import {fetchRetentionStart} from './media/retention';
 import type {SyncContext} from './syncContext';
 
 /** Finds the operations among `clause` that the server has, together with their files. */
-async function fetchDeliveredOpIds(
+async function fetchFullySentOpIds(
   database: LocalDatabase,
   clause: Q.Clause,
 ): Promise<string[]> {
-  const deliveredIds: string[] = [];
+  const fullySentIds: string[] = [];
   for (const id of await database.fetchIds(syncOpsTable, IS_SENT, clause)) {
     if (!(await hasUnconfirmedUploads(database, id))) {
-      deliveredIds.push(id);
+      fullySentIds.push(id);
     }
   }
-  return deliveredIds;
+  return fullySentIds;
 }
 
 export async function deleteExpiredOperations({
@@ -37,7 +37,7 @@ export async function deleteExpiredOperations({
     Q.where('acknowledgedAt', Q.lt(retentionStart)),
   );
   await database.writeBatch(async batch => {
-    for (const id of await fetchDeliveredOpIds(database, isExpired)) {
+    for (const id of await fetchFullySentOpIds(database, isExpired)) {
       batch.deleteRow(syncOpsTable, id);
     }
   });
@@ -72,9 +72,9 @@ async function dropCompany(
   companyId: string,
 ): Promise<void> {
   const inCompany = Q.where('companyId', companyId);
-  const deliveredIds = await fetchDeliveredOpIds(database, inCompany);
+  const fullySentIds = await fetchFullySentOpIds(database, inCompany);
   if (
-    deliveredIds.length === 0 &&
+    fullySentIds.length === 0 &&
     !(await database.hasRow(pullStatesTable, companyId))
   ) {
     return;
@@ -88,7 +88,7 @@ async function dropCompany(
       pulled: {companyId, isReset: true},
       savedOps: sentOps.map(syncOp => ({...syncOp, status: 'pulled'})),
     });
-    deliveredIds.forEach(id => batch.deleteRow(syncOpsTable, id));
+    fullySentIds.forEach(id => batch.deleteRow(syncOpsTable, id));
     await deletePublishedFormDrafts(batch, companyId);
     await deleteUnusedFormVersions(batch, inCompany);
     batch.deleteRow(recentSearchesTable, companyId);

@@ -6,7 +6,7 @@ import {requeueOnAccessChange, requeueOnNewEpoch} from './requeueOperations';
 import {deleteExpiredOperations, dropRemovedCompanies} from './retention';
 import type {SyncContext} from './syncContext';
 
-/** A long first pull is split across cycles, so that whoever awaits one is not kept long. */
+/** A long first pull is split across cycles, which bounds the wait of a caller that awaits one. */
 const MAX_PAGES_PER_COMPANY = 10;
 
 export interface CycleOptions {
@@ -28,6 +28,26 @@ export async function sendUploads(context: SyncContext): Promise<void> {
   await dropRemovedCompanies(context).catch(console.warn);
 }
 
+/** Pulls one page of each unfinished company per round. Resolves with whether pages remain. */
+async function pullCompanies(
+  companyIds: string[],
+  pullNextPage: (companyId: string) => Promise<boolean>,
+  shouldYield: () => boolean,
+): Promise<boolean> {
+  let unfinishedIds = companyIds;
+  let pageCount = 0;
+  do {
+    const hasMore = await Promise.all(unfinishedIds.map(pullNextPage));
+    unfinishedIds = unfinishedIds.filter((_, index) => hasMore[index]);
+    pageCount += 1;
+  } while (
+    unfinishedIds.length > 0 &&
+    pageCount < MAX_PAGES_PER_COMPANY &&
+    !shouldYield()
+  );
+  return unfinishedIds.length > 0;
+}
+
 /** Refreshes the account, pushes, then pulls. Rejects if the account cannot be refreshed. */
 export async function runSyncCycle(
   context: SyncContext,
@@ -42,11 +62,11 @@ export async function runSyncCycle(
   const account = await context.accountStore.refreshAccount(signal);
   await requeueOnNewEpoch(context, account);
   await requeueOnAccessChange(context, account).catch(recordError);
-  const changesAccount = await hasPendingAccountChanges(context.database);
+  const hasAccountChanges = await hasPendingAccountChanges(context.database);
   const hasOperationsToRetry = await pushOperations(context, signal).catch(
     recordError,
   );
-  if (changesAccount) {
+  if (hasAccountChanges) {
     await context.accountStore.refreshAccount(signal).catch(recordError);
   }
   await dropRemovedCompanies(context).catch(recordError);
@@ -54,21 +74,13 @@ export async function runSyncCycle(
   void sendUploads(context);
 
   const templatesPull = pullTemplates(context, signal).catch(recordError);
-  let companyIds = listCompanyIds(account, 'active');
-  let pageCount = 0;
-  do {
-    const hasMore = await Promise.all(
-      companyIds.map(id => pullPage(context, id, signal).catch(recordError)),
-    );
-    companyIds = companyIds.filter((_, index) => hasMore[index]);
-    pageCount += 1;
-  } while (
-    companyIds.length > 0 &&
-    pageCount < MAX_PAGES_PER_COMPANY &&
-    !shouldYield()
+  const hasMorePages = await pullCompanies(
+    listCompanyIds(account, 'active'),
+    companyId => pullPage(context, companyId, signal).catch(recordError),
+    shouldYield,
   );
   await templatesPull;
 
   await deleteExpiredOperations(context).catch(recordError);
-  return {errors, hasOperationsToRetry, hasMorePages: companyIds.length > 0};
+  return {errors, hasOperationsToRetry, hasMorePages};
 }

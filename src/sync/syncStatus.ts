@@ -1,7 +1,6 @@
 import type {AppErrorCode} from '../api/errors';
-import type {QueueCounts} from '../database/syncOps/queries';
 
-export interface SyncStatus extends QueueCounts {
+export interface SyncStatus {
   isOnline: boolean;
   isSyncing: boolean;
   /** The server refused the token. The queue is paused until the next sign-in. */

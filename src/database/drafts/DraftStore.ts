@@ -33,7 +33,7 @@ export class DraftStore {
 
   /**
    * Resolves with false when the draft no longer exists. When the save fails this
-   * rejects, and the change stays in memory and goes with the next save.
+   * rejects, and the change stays in memory for the next save to write.
    */
   async updateDraft(
     draftId: string,

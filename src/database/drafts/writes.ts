@@ -82,7 +82,7 @@ async function hasWaitingCaptures(
   );
 }
 
-/** Resumes the visit's open edit, unless that has no changes and the visit has moved on. */
+/** Resumes the visit's open edit, unless that has no changes and the visit has changed. */
 export function startEditDraft(
   {database, clock}: WriteContext,
   visitId: string,

@@ -6,10 +6,11 @@ import type {LocalDatabase} from '../LocalDatabase';
 import {mediaFilesTable, uploadsTable} from './tables';
 import type {MediaFile} from './tables';
 import {
+  buildFileIdClause,
   fetchUnqueuedFiles,
   fetchUploads,
+  IS_CONFIRMED,
   IS_UNCONFIRMED,
-  buildFileIdClause,
 } from './uploads';
 
 export interface UploadProgress {
@@ -117,6 +118,6 @@ export function observeConfirmedCount(
   return database.observeCount(
     mediaFilesTable,
     Q.where('id', Q.oneOf(mediaIds)),
-    Q.where('uploadState', 'done'),
+    IS_CONFIRMED,
   );
 }

@@ -16,6 +16,7 @@ export const PENDING_OUTCOME: UploadOutcome = {
   confirmedAt: null,
 };
 
+export const IS_CONFIRMED = Q.where('uploadState', 'done');
 export const IS_UNCONFIRMED = Q.where(
   'uploadState',
   Q.oneOf(['pending', 'failed']),

@@ -10,7 +10,9 @@ export const MAX_CHANGE_COUNT = 20_000;
 /** Counts each field once per instance of its step, answered or not. */
 const MAX_QUESTION_COUNT = 100_000;
 
-export class LimitExceededError extends Error {}
+export class LimitExceededError extends Error {
+  override readonly name = 'LimitExceededError';
+}
 
 function requireCount(count: number, maxCount: number, unit: string): void {
   if (count > maxCount) {

@@ -4,11 +4,6 @@ import type {LocalDatabase} from '../LocalDatabase';
 import {IN_QUEUE_ORDER, IS_NOT_PULLED, IS_UNSENT, syncOpsTable} from './table';
 import type {SyncOp} from './table';
 
-export interface QueueCounts {
-  pendingCount: number;
-  failedCount: number;
-}
-
 export function observeUnsentOperations(
   database: LocalDatabase,
 ): Observable<SyncOp[]> {
@@ -26,21 +21,6 @@ export function observeRecordOperations(
     IS_NOT_PULLED,
     IN_QUEUE_ORDER,
   );
-}
-
-export function observeQueueCounts(
-  database: LocalDatabase,
-): Observable<QueueCounts> {
-  return database.observeResult([syncOpsTable], async () => ({
-    pendingCount: await database.countRows(
-      syncOpsTable,
-      Q.where('status', 'pending'),
-    ),
-    failedCount: await database.countRows(
-      syncOpsTable,
-      Q.where('status', 'failed'),
-    ),
-  }));
 }
 
 /** Whether the next push may change the user's own role or a company's name, which `GET /me` holds. */

@@ -116,7 +116,7 @@ export class CaptureQueue {
   /** A photo whose save failed stays in the open draft, and would never get its file. */
   private async removeFromDraft({id, target}: Capture): Promise<void> {
     if ('draftId' in target) {
-      // If this save fails too, the removal goes with the next one.
+      // If this save fails too, the next one writes the removal.
       await updateDraftPhotos(this.context, target.draftId, photos =>
         photos.filter(photo => photo.id !== id),
       ).catch(console.warn);
@@ -189,7 +189,7 @@ export class CaptureQueue {
     return true;
   }
 
-  /** Never rejects: a row that stays behind has no file, and goes at the next start. */
+  /** Never rejects: a row that stays behind has no file, and is deleted at the next start. */
   private async removeCapture(id: string): Promise<void> {
     this.captures.set(this.captures.get().filter(capture => capture.id !== id));
     await Promise.allSettled([

@@ -28,7 +28,7 @@ export class FileLoader {
     return null;
   }
 
-  /** Aborting `signal` drops a thumbnail that is still waiting for its turn. */
+  /** Aborting `signal` drops a thumbnail that is still queued. */
   async loadFile(
     mediaId: string,
     variant: MediaVariant,

@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 import {mediaFilesTable} from '../../database/media/tables';
 import type {MediaFile} from '../../database/media/tables';
 import {fetchUploads, updateMediaFiles} from '../../database/media/uploads';
-import {syncOpsTable} from '../../database/syncOps/table';
+import {IS_UNSENT, syncOpsTable} from '../../database/syncOps/table';
 import {computeBackoffDelay} from '../backoff';
 import type {MediaContext} from './mediaContext';
 import {uploadFile} from './uploadFile';
@@ -38,7 +38,7 @@ export class Uploader {
       if (isComplete) {
         this.failureCount = 0;
       } else if (resetCount !== this.resetCount) {
-        // A reset during the attempt, such as a reconnection, outranks its failure.
+        // A reset during the attempt, such as a reconnection, cancels the backoff of its failure.
         void this.sendUploads();
       } else if (this.canSend()) {
         this.scheduleRetry();
@@ -82,10 +82,7 @@ export class Uploader {
     );
     const uploads = await fetchUploads(database, files);
     const unsentOperationIds = new Set(
-      await database.fetchIds(
-        syncOpsTable,
-        Q.where('status', Q.oneOf(['pending', 'failed'])),
-      ),
+      await database.fetchIds(syncOpsTable, IS_UNSENT),
     );
     const readyIds = new Set(
       uploads

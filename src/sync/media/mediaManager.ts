@@ -10,7 +10,6 @@ import type {MediaContext} from './mediaContext';
 import {importLogo, importPdf} from './originals';
 import type {ImportedPdf} from './originals';
 import {
-  measureStorage,
   removeAllDownloads,
   removeCompanyCopies,
   removeDownloads,
@@ -18,7 +17,8 @@ import {
   removeUnusedFiles,
   requeueUploads,
 } from './retention';
-import type {StorageUsage} from './retention';
+import {measureStorage} from './storageUsage';
+import type {StorageUsage} from './storageUsage';
 import {Uploader} from './Uploader';
 
 /** One user's photos, PDFs and logos. A file is uploaded once an operation names its id. */

@@ -5,35 +5,21 @@ import type {LocalDatabase} from '../../database/LocalDatabase';
 import {mediaFilesTable, uploadsTable} from '../../database/media/tables';
 import type {MediaFile} from '../../database/media/tables';
 import {
+  buildFileIdClause,
   fetchUnqueuedFiles,
+  IS_CONFIRMED,
   listMediaIds,
   PENDING_OUTCOME,
   updateMediaFiles,
-  buildFileIdClause,
 } from '../../database/media/uploads';
 import {findSetting} from '../../database/settings';
 import {syncOpsTable} from '../../database/syncOps/table';
-import type {FileEntry} from '../../services';
 import type {MediaContext} from './mediaContext';
-import {getMediaDirectory, parseMediaId} from './mediaPaths';
-import type {MediaDirectory} from './mediaPaths';
+import {getMediaDirectory} from './mediaPaths';
 import {removeOriginal} from './originals';
 
-/** For this long, a phone can put back what a restored backup lacks. */
+/** For this long, a phone can resend what a restored backup lacks. */
 export const RETENTION_DAYS = 14;
-
-export interface StorageUsage {
-  /** Drafts, and files that the server has not confirmed. */
-  unsentBytes: number;
-  /** Confirmed within `RETENTION_DAYS`. */
-  recentBytes: number;
-  /** Confirmed earlier than that. */
-  expiredBytes: number;
-  downloadedBytes: number;
-  freeBytes: number;
-}
-
-const IS_CONFIRMED = Q.where('uploadState', 'done');
 
 /** Ages are measured on the server's clock, so a wrong phone clock deletes nothing early. */
 export async function fetchServerTime(
@@ -51,7 +37,7 @@ export async function fetchRetentionStart(
   );
 }
 
-/** The rows go last, so that an interrupted removal is repeated. */
+/** The rows are deleted last, so that an interrupted removal is repeated. */
 async function removeOriginals(
   context: MediaContext,
   files: MediaFile[],
@@ -159,40 +145,4 @@ export async function requeueUploads({database}: MediaContext): Promise<void> {
     ),
     PENDING_OUTCOME,
   );
-}
-
-function sumSizes(entries: FileEntry[]): number {
-  return entries.reduce((sum, entry) => sum + entry.sizeBytes, 0);
-}
-
-export async function measureStorage({
-  userId,
-  database,
-  services,
-}: MediaContext): Promise<StorageUsage> {
-  const listFiles = (directory: MediaDirectory): Promise<FileEntry[]> =>
-    services.files.list(getMediaDirectory(userId, directory));
-  const originals = await listFiles('originals');
-  async function sumConfirmed(comparison: Q.Comparison): Promise<number> {
-    const ids = new Set(
-      await database.fetchIds(
-        mediaFilesTable,
-        IS_CONFIRMED,
-        Q.where('confirmedAt', comparison),
-      ),
-    );
-    return sumSizes(originals.filter(({name}) => ids.has(parseMediaId(name))));
-  }
-
-  const retentionStart = await fetchRetentionStart(database);
-  const recentBytes = await sumConfirmed(Q.gte(retentionStart));
-  const expiredBytes = await sumConfirmed(Q.lt(retentionStart));
-  const ownBytes = sumSizes([...originals, ...(await listFiles('captures'))]);
-  return {
-    unsentBytes: ownBytes - recentBytes - expiredBytes,
-    recentBytes,
-    expiredBytes,
-    downloadedBytes: sumSizes(await listFiles('downloads')),
-    freeBytes: await services.files.getFreeSpace(),
-  };
 }

@@ -10,7 +10,7 @@ import {
 } from '../../../components/ui';
 import {useFormatters} from '../../../i18n';
 import {RETENTION_DAYS} from '../../../sync/media/retention';
-import type {StorageUsage} from '../../../sync/media/retention';
+import type {StorageUsage} from '../../../sync/media/storageUsage';
 import {colors} from '../../../theme';
 
 const CATEGORIES = {
