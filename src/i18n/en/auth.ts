@@ -17,10 +17,11 @@ export const auth = {
     title: 'Set a password',
     emailTitle: 'We’ll email you a code',
     emailMessage:
-      'New here? Use the address that your company has for you, and your past visits will be waiting.',
+      'If your company moved its records to Ronda, use the address that it has for you. Your past visits will be waiting.',
     sendCode: 'Send code',
     codeMessage:
       'If {{email}} has an account, we sent it a code. It works for 15 minutes.',
+    noAccount: 'No code? Create an account',
     submit: 'Save and sign in',
   },
   code: {

@@ -20,10 +20,11 @@ export const auth: Translation<typeof english> = {
     title: 'Crear una contraseña',
     emailTitle: 'Le enviaremos un código',
     emailMessage:
-      '¿Es su primera vez? Use el correo que tiene su empresa y encontrará sus visitas anteriores.',
+      'Si su empresa pasó sus registros a Ronda, use el correo que les dio. Ahí estarán sus visitas anteriores.',
     sendCode: 'Enviar código',
     codeMessage:
       'Si {{email}} tiene una cuenta, le enviamos un código. Sirve por 15 minutos.',
+    noAccount: '¿No llega? Cree una cuenta',
     submit: 'Guardar e iniciar sesión',
   },
   code: {

@@ -6,7 +6,7 @@ import {ResendCodeButton} from '../../components/account/ResendCodeButton';
 import {FormIntro} from '../../components/form/FormIntro';
 import {FormScreen} from '../../components/form/FormScreen';
 import {NEW_PASSWORD_INPUT} from '../../components/form/inputProps';
-import {Card, FormTextField} from '../../components/ui';
+import {Button, Card, FormTextField} from '../../components/ui';
 import type {RootScreenProps} from '../../navigation/routes';
 import {useOptionalSession, useSessionManager} from '../../session/hooks';
 import {mailedCodeRule, newPasswordRule} from '../../validation/rules';
@@ -68,6 +68,14 @@ export function ResetPasswordScreen({
         onResend={() => sessionManager.requestReset({email})}
         onResent={() => form.resetField('code')}
       />
+      {/* An invited address has no account yet, so it is mailed no code. */}
+      {!isRenewingSession && (
+        <Button
+          variant="text"
+          label={t('auth.reset.noAccount')}
+          onPress={() => navigation.navigate('SignUp', {email})}
+        />
+      )}
     </FormScreen>
   );
 }

@@ -167,6 +167,16 @@ describe('setting a password', () => {
     ]);
   });
 
+  it('leads someone without an account to sign-up, with their address', async () => {
+    await openSignedOutApp();
+    await requestCode();
+
+    await pressButton('No code? Create an account');
+
+    await screen.findByRole('heading', {name: 'Create an account'});
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue(TEST_LOGIN.email);
+  });
+
   it('explains a wrong code', async () => {
     const {server} = await openSignedOutApp();
     server.setRoute('POST /auth/confirm-reset', () =>
