@@ -114,6 +114,22 @@ it('opens the requested visit once a purchase is restored', async () => {
   expect(await screen.findByText('Guardrails')).toBeOnTheScreen();
 });
 
+it('returns to Home once the trial that Home offered has started', async () => {
+  const testSession = await createBillingSession(NO_PLAN);
+  testSession.respondWithEntitlement(
+    'POST /billing/trial',
+    buildEntitlement('trial', 14),
+  );
+  await renderApp(testSession);
+
+  await pressButton(/^Try Ronda free/);
+  await pressButton('Start free trial');
+
+  expect(
+    await screen.findByRole('button', {name: 'Start Safety walk'}),
+  ).toBeOnTheScreen();
+});
+
 it('opens no visit for an order that awaits payment', async () => {
   const testSession = await createBillingSession(NO_PLAN);
   testSession.respondWithEntitlement('POST /billing/orders', {

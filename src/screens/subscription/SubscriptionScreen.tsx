@@ -42,6 +42,7 @@ function useResumedVisit(
 }
 
 export function SubscriptionScreen({
+  navigation,
   route,
 }: RootScreenProps<'Subscription'>): ReactElement {
   const {t} = useTranslation();
@@ -58,7 +59,15 @@ export function SubscriptionScreen({
     queryFn: async () => (await api.client.getPrices()).data,
     enabled: isOnline,
   });
-  useResumedVisit(route.params?.visitRequest, subscription.canStartVisits);
+  const visitRequest = route.params?.visitRequest;
+  useResumedVisit(visitRequest, subscription.canStartVisits);
+
+  /** Staying would put the order button where the trial button just was. */
+  function leaveAfterTrial(): void {
+    if (!visitRequest && navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
 
   const isOrdered = selectedPlan === pendingOrderPlan;
   const orderButton = (
@@ -78,7 +87,7 @@ export function SubscriptionScreen({
     <Button
       label={t('subscription.startTrial')}
       isLoading={pendingRequest === 'trial'}
-      onPress={() => sendRequest('trial')}
+      onPress={() => sendRequest('trial', leaveAfterTrial)}
     />
   );
 

@@ -9,7 +9,7 @@ import type {EntitlementRecord, PaidPlan} from '../../types';
 export type BillingRequest = PaidPlan | 'trial' | 'restore';
 
 interface BillingActions {
-  sendRequest: (request: BillingRequest) => void;
+  sendRequest: (request: BillingRequest, onSuccess?: () => void) => void;
   pendingRequest: BillingRequest | null;
   /** Why the last request failed. */
   error: unknown;
@@ -57,9 +57,9 @@ export function useBillingActions(): BillingActions {
   });
 
   return {
-    sendRequest: request => {
+    sendRequest: (request, onSuccess) => {
       if (!isPending) {
-        mutate(request);
+        mutate(request, {onSuccess});
       }
     },
     pendingRequest: isPending ? variables : null,
