@@ -36,7 +36,7 @@ export const companySettings = {
   },
   followUpEmails: 'Also email bad results to',
   followUpEmailsHint:
-    'One address per line. Managers always get them. Admins only if listed here.',
+    'One address per line. Managers always get them. With no manager and no address here, admins do.',
   tooManyEmails: 'Enter up to 50 addresses.',
   crewSeesAllVisits: 'Crew see all visits',
   crewSeesAllVisitsHint: 'When off, field crew see only their own.',

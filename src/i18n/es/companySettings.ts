@@ -39,7 +39,7 @@ export const companySettings: Translation<typeof english> = {
   },
   followUpEmails: 'Avisar de fallas también a',
   followUpEmailsHint:
-    'Un correo por línea. Los gerentes siempre los reciben. Los administradores, solo si están aquí.',
+    'Un correo por línea. Los gerentes siempre los reciben. Si no hay gerentes ni correos aquí, llegan a los administradores.',
   tooManyEmails: 'Escriba hasta 50 correos.',
   crewSeesAllVisits: 'La cuadrilla ve todas las visitas',
   crewSeesAllVisitsHint: 'Si está apagado, cada quien ve solo las suyas.',

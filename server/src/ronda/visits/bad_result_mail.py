@@ -40,7 +40,10 @@ def enqueue_bad_result_mails(
 
 
 def _list_recipients(session: Session, summary: VisitSummary) -> dict[str, Language]:
-    """Return the language of each follow-up address, manager and assignee, by lowercase address."""
+    """Return the language of each follow-up address, manager and assignee, by lowercase address.
+
+    In a company with no manager and no follow-up address, the admins take the managers' place.
+    """
     company = summary.company
     recipients = {email.lower(): company.default_language for email in company.follow_up_emails}
     assignee_ids = session.scalars(
@@ -52,9 +55,11 @@ def _list_recipients(session: Session, summary: VisitSummary) -> dict[str, Langu
         select(User.id, User.email, User.language, Membership.role)
         .join(Membership, Membership.user_id == User.id)
         .where(Membership.company_id == company.id, Membership.status == "active")
-    )
+    ).all()
+    has_manager = any(member.role == "manager" for member in members)
+    mailed_role = "manager" if has_manager or company.follow_up_emails else "admin"
     for member in members:
-        if member.role == "manager" or member.id in assignee_ids or member.email in recipients:
+        if member.role == mailed_role or member.id in assignee_ids or member.email in recipients:
             recipients[member.email] = member.language
     return recipients
 
