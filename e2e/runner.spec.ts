@@ -79,7 +79,7 @@ test('an all-pass vehicle check takes at most 20 taps from Home', async ({
   await runner.openNextPage();
   await phone.pressButton('Pass the rest');
   await runner.openNextPage();
-  await runner.chooseAnswer('Vehicle condition', 'No defects');
+  await runner.chooseAnswer('Vehicle condition', 'Safe to drive');
   await tapAndType('Driver’s name', 'Ana Ruiz');
   await runner.chooseAnswer('Did you check all of this yourself?', 'Yes');
   await runner.openNextPage();

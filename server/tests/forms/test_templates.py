@@ -96,6 +96,15 @@ def test_trench_depth_shows_questions_without_being_a_bad_result(depth_inches, e
     assert list_bad_field_ids(evaluation) == []
 
 
+def test_a_failed_safety_check_that_is_not_fixed_needs_an_owner_and_a_due_date():
+    values = {"hardHats": "fail", "failureSeverity": "serious", "failuresFixed": "no"}
+
+    answers = evaluate_template("safetyWalk", values).answers
+
+    assert answers["failureOwner"].error == "required"
+    assert answers["failureDueDate"].error == "required"
+
+
 def test_an_inspection_before_install_asks_for_moisture_instead_of_rooms():
     values = {"stage": "beforeInstall", "startingTrades": ["flooring"]}
 
@@ -127,6 +136,18 @@ def test_each_open_punch_item_is_a_bad_result_and_requires_a_return_date():
 
     assert list_bad_field_ids(evaluation) == ["itemStatus", "itemStatus"]
     assert evaluation.answers["returnDate"].error == "required"
+
+
+@pytest.mark.parametrize(
+    ("values", "expected_date"),
+    [({}, "2027-01-15"), ({"defaultDueDate": "2027-01-12"}, "2027-01-12")],
+)
+def test_punch_items_are_due_on_the_return_date_unless_another_is_given(values, expected_date):
+    walk = {"itemsFound": "yes", "returnDate": "2027-01-15"}
+
+    evaluation = evaluate_template("punchList", walk | values, items=[{"itemStatus": "open"}])
+
+    assert evaluation.find_role_answer("dueDate").value == expected_date
 
 
 def test_the_daily_log_totals_labor_hours():
