@@ -6,6 +6,11 @@ export const companies = {
   chooseMessage: 'Choose the company to work in. You can switch at any time.',
   pendingMessage:
     'You’ll be let in here as soon as an admin approves your request.',
+  noAccess: {
+    title: 'You have no access to {{company}}',
+    message:
+      'Any visits that you sent stay with the company. To get in, ask one of its admins.',
+  },
   addTitle: 'Add a company',
   current: 'Current',
   roleWithField: '{{role}} and field crew',

@@ -9,6 +9,11 @@ export const companies: Translation<typeof english> = {
   chooseMessage:
     'Elija la empresa con la que va a trabajar. Puede cambiar cuando quiera.',
   pendingMessage: 'Entrará en cuanto un administrador apruebe su solicitud.',
+  noAccess: {
+    title: 'No tiene acceso a {{company}}',
+    message:
+      'Las visitas que haya enviado se quedan en la empresa. Para entrar, hable con un administrador.',
+  },
   addTitle: 'Agregar una empresa',
   current: 'Actual',
   roleWithField: '{{role}} y cuadrilla',

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {ProfileButton} from '../../components/account/ProfileButton';
 import {SessionExpiredPrompt} from '../../components/account/SessionExpiredPrompt';
 import {
+  Banner,
   Column,
   Heading,
   HeroCard,
@@ -40,6 +41,9 @@ export function WelcomeScreen(): ReactElement {
   const account = useAccount();
   const {user} = account;
   const [firstName = ''] = user.displayName.split(' ');
+  const endedMemberships = account.memberships.filter(
+    ({status}) => status === 'removed',
+  );
   return (
     <Screen
       header={
@@ -64,6 +68,14 @@ export function WelcomeScreen(): ReactElement {
             </Text>
           </Column>
         </HeroCard>
+        {endedMemberships.map(({companyId, companyName}) => (
+          <Banner
+            key={companyId}
+            tone="gray"
+            title={t('companies.noAccess.title', {company: companyName})}
+            message={t('companies.noAccess.message')}
+          />
+        ))}
         <DraftsWithoutHome />
         <CompanyPicker />
       </ScreenScrollView>

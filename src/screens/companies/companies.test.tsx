@@ -194,6 +194,14 @@ describe('several companies', () => {
   });
 });
 
+it('tells a removed member why their company is gone', async () => {
+  await openApp([{...SECOND_MEMBERSHIP, status: 'removed'}]);
+
+  expect(
+    await screen.findByText('You have no access to Pisos Peña'),
+  ).toBeOnTheScreen();
+});
+
 describe('leaving a company', () => {
   async function leaveCompany() {
     await pressRole('tab', 'More');
