@@ -42,6 +42,7 @@ export const visits = {
     notAnswered: 'Not answered',
     nothingAnswered: 'Nothing was entered.',
     officeOnly: 'Office only',
+    edit: 'Edit {{title}}',
     expandAll: 'Open all',
     collapseAll: 'Close all',
   },

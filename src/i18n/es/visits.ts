@@ -45,6 +45,7 @@ export const visits: Translation<typeof english> = {
     notAnswered: 'Sin responder',
     nothingAnswered: 'No se anotó nada.',
     officeOnly: 'Solo para la oficina',
+    edit: 'Editar {{title}}',
     expandAll: 'Abrir todo',
     collapseAll: 'Cerrar todo',
   },

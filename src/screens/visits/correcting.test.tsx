@@ -1,7 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {v4 as createUuid} from 'uuid';
 import {startEditDraft, updateDraft} from '../../database/drafts/writes';
-import {buildForm} from '../../forms/testing/buildForm';
+import {buildForm, ROOM_REPEAT} from '../../forms/testing/buildForm';
 import {FileTooLargeError} from '../../services';
 import {MAX_ATTACHMENT_BYTES} from '../../sync/media/limits';
 import {fillField, pressButton, pressRole} from '../../testing/interactions';
@@ -66,6 +66,26 @@ describe('editing', () => {
       );
     },
   );
+
+  it('opens at the item whose Edit button was pressed', async () => {
+    const definition = buildForm([
+      {id: 'Rooms', repeat: ROOM_REPEAT, fields: [{id: 'Name', type: 'text'}]},
+    ]);
+    const instances = [1, 2].map(number => ({
+      id: createUuid(),
+      stepId: 'Rooms',
+      number,
+    }));
+    const values = {[`Name:${instances[1]!.id}`]: 'Pantry'};
+    await renderVisit(
+      {content: {...buildContent(values), instances}},
+      {definition},
+    );
+
+    await pressButton('Edit Room 2');
+
+    expect(await screen.findByDisplayValue('Pantry')).toBeOnTheScreen();
+  });
 
   it('resumes from Home after a restart, and saves one revision', async () => {
     const phone = await createSessionWithVisit();

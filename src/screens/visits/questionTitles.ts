@@ -1,6 +1,6 @@
 import {listFields} from '../../forms/fields';
 import {getLabel, joinLabels} from '../../forms/labels';
-import {formatInstanceNumber} from '../../forms/summary';
+import {formatInstanceNumber, formatInstanceTitle} from '../../forms/summary';
 import type {
   FormField,
   Language,
@@ -18,21 +18,22 @@ export interface QuestionRef {
 /** Names the questions of a visit, including hidden ones and those of removed instances. */
 export interface QuestionTitles {
   findField(fieldId: string | null): FormField | undefined;
-  /** "Room 2" */
+  /** "Room 2 · Kitchen", or "Room 2" once it is removed. */
   getInstanceTitle(instance: RepeatInstance): string;
   /** "Rooms" */
   getStepTitle(instance: RepeatInstance): string;
-  /** "Room 2 · Length" */
+  /** "Room 2 · Kitchen · Length" */
   getQuestionTitle(question: QuestionRef): string;
 }
 
 export function createQuestionTitles(
-  {visit, definition}: Pick<VisitView, 'visit' | 'definition'>,
+  {visit, definition, evaluation}: VisitView,
   language: Language,
 ): QuestionTitles {
   const {content, revisions} = visit.record;
   const steps = new Map(definition.steps.map(step => [step.id, step]));
   const fields = listFields(definition);
+  const sections = evaluation.steps.flatMap(step => step.sections);
   const instances = [
     ...content.instances,
     ...revisions
@@ -47,6 +48,12 @@ export function createQuestionTitles(
   }
 
   function getInstanceTitle(instance: RepeatInstance): string {
+    const section = sections.find(
+      candidate => candidate.instance?.id === instance.id,
+    );
+    if (section) {
+      return formatInstanceTitle(section, language);
+    }
     const step = steps.get(instance.stepId);
     return step ? formatInstanceNumber({step, instance}, language) : '';
   }

@@ -292,6 +292,30 @@ describe('the history', () => {
     expect(screen.getByLabelText('After: Remarks · Gap')).toBeOnTheScreen();
   });
 
+  it("names a changed answer with its item's title", async () => {
+    const definition = buildForm([
+      {
+        id: 'Rooms',
+        repeat: ROOM_REPEAT,
+        fields: [
+          {id: 'Name', type: 'text', semanticRole: 'instanceTitle'},
+          {id: 'Outlets', type: 'number'},
+        ],
+      },
+    ]);
+    const room = {id: createUuid(), stepId: 'Rooms', number: 7};
+    const key = `Outlets:${room.id}`;
+    const values = {[`Name:${room.id}`]: 'Pantry', [key]: 3};
+    const entries = [buildEntry({kind: 'value', key, value: 2}, 3)];
+
+    await renderVisit(
+      {content: {...buildContent(values), instances: [room]}},
+      {definition, tab: 'history', edits: [{entries}]},
+    );
+
+    expect(screen.getByText('Room 7 · Pantry · Outlets')).toBeOnTheScreen();
+  });
+
   it('names the answers of a removed item', async () => {
     const room = {id: createUuid(), stepId: 'Rooms', number: 4};
     const entries = [

@@ -44,7 +44,8 @@ export function usePageNavigation(
 ): PageNavigation {
   const {saveChange, setFocus} = useRunnerActions();
   const isEdit = draft.purpose === 'edit';
-  const [mode, setMode] = useState<Mode>(isEdit ? 'reviewing' : 'filling');
+  const editMode = draft.stepId === null ? 'reviewing' : 'correcting';
+  const [mode, setMode] = useState<Mode>(isEdit ? editMode : 'filling');
   const page = mode === 'reviewing' ? null : findStepPage(draft, steps);
   const stepIndex = page?.stepIndex ?? steps.length;
   const nextStep = mode === 'filling' ? steps[stepIndex + 1] : undefined;

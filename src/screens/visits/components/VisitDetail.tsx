@@ -44,7 +44,7 @@ export function VisitDetail({view, tab, onSelectTab}: Props): ReactElement {
   const isMotionReduced = useReducedMotion();
   const refreshProps = useSyncRefresh();
   const actions = useVisitActions(visit);
-  const answerBlocks = useAnswerBlocks(view);
+  const answerBlocks = useAnswerBlocks(view, actions.canEdit);
 
   function buildTabOption(value: VisitTab, count = 0): Option<VisitTab> {
     const label = t(`visits.tabs.${value}`);

@@ -1,11 +1,21 @@
 import {Fragment, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Accordion, Column, Divider, Text} from '../../../../components/ui';
+import {
+  Accordion,
+  Button,
+  Column,
+  Divider,
+  Text,
+} from '../../../../components/ui';
+import {useEditVisit} from '../../../../components/visits/useEditVisit';
 import type {EvaluatedSection} from '../../../../forms/evaluationTypes';
 import {formatAnswer} from '../../../../forms/formatAnswer';
 import {getLabel, joinLabels} from '../../../../forms/labels';
-import {formatInstanceTitle} from '../../../../forms/summary';
+import {
+  formatInstanceNumber,
+  formatInstanceTitle,
+} from '../../../../forms/summary';
 import {useLanguage} from '../../../../i18n';
 import {spacing} from '../../../../theme';
 import type {VisitView} from '../../visitView';
@@ -14,6 +24,7 @@ import {AnswerRow} from './AnswerRow';
 interface Props {
   view: VisitView;
   section: EvaluatedSection;
+  canEdit: boolean;
   isExpanded: boolean;
   onToggle: () => void;
 }
@@ -22,11 +33,14 @@ interface Props {
 export function SectionCard({
   view,
   section,
+  canEdit,
   ...accordionProps
 }: Props): ReactElement {
   const {t} = useTranslation();
   const language = useLanguage();
+  const openEditor = useEditVisit();
   const {photosByKey} = view;
+  const {step, instance} = section;
   const answers = section.answers.filter(
     ({key, value, note, error}) =>
       value !== null || note || error || photosByKey.has(key),
@@ -37,15 +51,12 @@ export function SectionCard({
   ).length;
   // A collapsed room still shows its area.
   const result =
-    section.instance && answers.find(({field}) => field.type === 'calculated');
+    instance && answers.find(({field}) => field.type === 'calculated');
 
   return (
     <Accordion
       {...accordionProps}
-      title={
-        formatInstanceTitle(section, language) ||
-        getLabel(section.step, language)
-      }
+      title={formatInstanceTitle(section, language) || getLabel(step, language)}
       subtitle={joinLabels(
         result && formatAnswer(result, language),
         badCount > 0 && t('runner.badResults', {count: badCount}),
@@ -60,6 +71,18 @@ export function SectionCard({
         ))}
         {answers.length === 0 && (
           <Text variant="caption">{t('visits.answers.nothingAnswered')}</Text>
+        )}
+        {canEdit && instance && (
+          <Button
+            variant="text"
+            icon="pencil"
+            label={t('visits.answers.edit', {
+              title: formatInstanceNumber(section, language),
+            })}
+            onPress={() =>
+              openEditor(view, {stepId: step.id, instanceId: instance.id})
+            }
+          />
         )}
       </Column>
     </Accordion>

@@ -20,7 +20,10 @@ function getSectionKey({step, instance}: EvaluatedSection): string {
 }
 
 /** Returns the cards of the Answers tab, one list item each, so that only those in view render. */
-export function useAnswerBlocks(view: VisitView): ReactElement[] {
+export function useAnswerBlocks(
+  view: VisitView,
+  canEdit: boolean,
+): ReactElement[] {
   const {t} = useTranslation();
   const language = useLanguage();
   const [showsAllBadResults, setShowsAllBadResults] = useState(false);
@@ -71,6 +74,7 @@ export function useAnswerBlocks(view: VisitView): ReactElement[] {
         key={`section/${getSectionKey(section)}`}
         view={view}
         section={section}
+        canEdit={canEdit}
         isExpanded={isExpanded(section)}
         onToggle={() => setExpanded([section], !isExpanded(section))}
       />
