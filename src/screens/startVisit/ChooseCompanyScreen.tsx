@@ -12,9 +12,11 @@ import {
   Text,
 } from '../../components/ui';
 import {joinLabels} from '../../forms/labels';
+import {useExclusiveAction} from '../../hooks/useExclusiveAction';
 import type {RootScreenProps} from '../../navigation/routes';
-import {useMemberships} from '../../session/hooks';
+import {useMemberships, useSession} from '../../session/hooks';
 import {colors} from '../../theme';
+import {transferRequest} from './transferRequest';
 import {useStartVisit} from './useStartVisit';
 
 export function ChooseCompanyScreen({
@@ -22,15 +24,15 @@ export function ChooseCompanyScreen({
 }: RootScreenProps<'ChooseCompany'>): ReactElement {
   const {request} = route.params;
   const {t} = useTranslation();
+  const {database} = useSession();
   const memberships = useMemberships();
   const getRoleLabel = useRoleLabel();
   const startVisit = useStartVisit('replace');
 
-  function chooseCompany(companyId: string): void {
-    // The form and the customer of `request` exist only in its own company.
-    const baseRequest = companyId === request.companyId ? request : {companyId};
-    startVisit({...baseRequest, isCompanyConfirmed: true});
-  }
+  const chooseCompany = useExclusiveAction(async (companyId: string) => {
+    const companyRequest = await transferRequest(database, request, companyId);
+    startVisit({...companyRequest, isCompanyConfirmed: true});
+  });
 
   return (
     <Screen

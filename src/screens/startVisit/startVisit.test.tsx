@@ -49,6 +49,22 @@ async function createCrewSession(
   return testSession;
 }
 
+async function createSessionWithOtherCompany(otherFormTitles: string[]) {
+  const memberships = [
+    buildMembership(),
+    buildMembership({companyId: 'other', companyName: 'Pisos Peña'}),
+  ];
+  const testSession = await createCrewSession('none', {account: {memberships}});
+  for (const titleEn of otherFormTitles) {
+    const {records} = buildPublishedForm(
+      buildDefinition({titleEn, customerRequirement: 'none'}),
+    );
+    await testSession.receiveChanges(records, 'other');
+  }
+  testSession.session.selectCompany(memberships[0]!.companyId);
+  return testSession;
+}
+
 async function pressFormTile(testSession: TestSession) {
   await renderApp(testSession);
   await pressButton(/^Start Safety walk/);
@@ -84,18 +100,7 @@ describe('the way to the runner', () => {
   });
 
   it('files the visit under the company that the user picks', async () => {
-    const memberships = [
-      buildMembership(),
-      buildMembership({companyId: 'other', companyName: 'Pisos Peña'}),
-    ];
-    const testSession = await createCrewSession('none', {
-      account: {memberships},
-    });
-    const otherForm = buildPublishedForm(
-      buildDefinition({titleEn: 'Floor check', customerRequirement: 'none'}),
-    );
-    await testSession.receiveChanges(otherForm.records, 'other');
-    testSession.session.selectCompany(memberships[0]!.companyId);
+    const testSession = await createSessionWithOtherCompany(['Floor check']);
 
     await pressFormTile(testSession);
     await pressButton(/Pisos Peña/);
@@ -104,6 +109,34 @@ describe('the way to the runner', () => {
     expect(await waitForDrafts(testSession)).toMatchObject([
       {companyId: 'other'},
     ]);
+  });
+
+  it("opens the other company's form of the same title without asking again", async () => {
+    const testSession = await createSessionWithOtherCompany([
+      'Floor check',
+      'Safety walk',
+    ]);
+
+    await pressFormTile(testSession);
+    await pressButton(/Pisos Peña/);
+
+    expect(await waitForDrafts(testSession)).toMatchObject([
+      {companyId: 'other'},
+    ]);
+  });
+
+  it('asks for the form when two of the other company have its title', async () => {
+    const testSession = await createSessionWithOtherCompany([
+      'Safety walk',
+      'Safety walk',
+    ]);
+
+    await pressFormTile(testSession);
+    await pressButton(/Pisos Peña/);
+
+    expect(
+      await screen.findByRole('heading', {name: 'Choose a form'}),
+    ).toBeOnTheScreen();
   });
 
   it('asks for an update when a field type is unknown', async () => {

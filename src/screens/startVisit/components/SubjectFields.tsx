@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {useFormState, type UseFormReturn, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Card, FormTextField, useErrorToast} from '../../../components/ui';
@@ -27,6 +27,8 @@ interface Props {
   requirements: SubjectRequirements;
   /** Whether the phone's location is the visit's, which is not so for a later edit. */
   isOnSite: boolean;
+  /** Shown above the suggestions, which would otherwise push it out of view. */
+  children?: ReactNode;
 }
 
 /** The customer, site and work order of a visit, with suggestions for what is still blank. */
@@ -35,6 +37,7 @@ export function SubjectFields({
   companyId,
   requirements,
   isOnSite,
+  children,
 }: Props): ReactElement {
   const {t} = useTranslation();
   const session = useSession();
@@ -108,6 +111,7 @@ export function SubjectFields({
           enterKeyHint="done"
         />
       </Card>
+      {children}
       {customerId === null && (
         <CustomerSuggestions
           companyId={companyId}

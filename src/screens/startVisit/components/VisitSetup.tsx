@@ -116,11 +116,11 @@ export function VisitSetup({request, publishedForm}: Props): ReactElement {
             form={form}
             companyId={companyId}
             requirements={requirements}
-            isOnSite
-          />
-        )}
-        {asksForNextStep && customerId !== null && (
-          <NextStepCard companyId={companyId} customerId={customerId} />
+            isOnSite>
+            {asksForNextStep && customerId !== null && (
+              <NextStepCard companyId={companyId} customerId={customerId} />
+            )}
+          </SubjectFields>
         )}
         {siteId !== null && (
           <SiteFollowUpsRow companyId={companyId} siteId={siteId} />
