@@ -28,6 +28,8 @@ interface Props extends VisibilityProps {
   isDisabled?: boolean;
   /** Notices about what the report will hold. */
   children?: ReactNode;
+  /** Runs when the PDF goes to the share sheet or to the viewer, which can share it too. */
+  onShared?: () => void;
 }
 
 /** The options of a PDF, with the buttons that preview and share it. */
@@ -39,6 +41,7 @@ export function PdfSheet({
   isDisabled = false,
   isVisible,
   onClose,
+  onShared,
   children,
 }: Props): ReactElement {
   const {t} = useTranslation();
@@ -53,7 +56,10 @@ export function PdfSheet({
 
   function loadThenRun(action: (report: GeneratedFile) => void): void {
     if (loadReport) {
-      job.runTask(loadReport, report => closeThenRun(() => action(report)));
+      job.runTask(loadReport, report => {
+        onShared?.();
+        closeThenRun(() => action(report));
+      });
     }
   }
 

@@ -15,11 +15,13 @@ const MAX_FOLLOW_UP_COUNT = 500;
 interface Props extends VisibilityProps {
   companyId: string;
   followUpIds: string[];
+  onShared?: () => void;
 }
 
 export function ShareFollowUpsSheet({
   companyId,
   followUpIds,
+  onShared,
   ...visibilityProps
 }: Props): ReactElement {
   const {t} = useTranslation();
@@ -44,6 +46,7 @@ export function ShareFollowUpsSheet({
       subtitle={t('reports.followUpCount', {count: followUpIds.length})}
       options={options}
       job={job}
+      onShared={onShared}
       loadReport={
         isOnline ? context => fetchFollowUpReport(context, request) : null
       }

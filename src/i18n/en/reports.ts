@@ -47,8 +47,8 @@ export const reports = {
   },
   export: {
     title: 'Export to Excel',
-    visitCount_one: '1 visit in your filter',
-    visitCount_other: '{{total}} visits in your filter',
+    visitCount_one: '1 visit to export',
+    visitCount_other: '{{total}} visits to export',
     contents: 'With every answer and follow-up, office-only answers included.',
     destination: 'Where it goes',
     download: {

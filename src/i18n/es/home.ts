@@ -16,7 +16,9 @@ export const home: Translation<typeof english> = {
   needsAttention_one: '1 envío necesita su atención',
   needsAttention_other: '{{count}} envíos necesitan su atención',
   notSent: 'No se envió. Vea por qué.',
-  nextSteps: 'Pasos pendientes',
+  assignedFollowUps_one: '1 seguimiento a su cargo',
+  assignedFollowUps_other: '{{count}} seguimientos a su cargo',
+  nextSteps: 'Próximos pasos por hacer',
   forms: {
     all: 'Ver los {{total}}',
     start: 'Empezar {{title}}',

@@ -52,8 +52,8 @@ export const reports: Translation<typeof english> = {
   },
   export: {
     title: 'Exportar a Excel',
-    visitCount_one: '1 visita en su filtro',
-    visitCount_other: '{{total}} visitas en su filtro',
+    visitCount_one: '1 visita por exportar',
+    visitCount_other: '{{total}} visitas por exportar',
     contents:
       'Con todas las respuestas y seguimientos, incluso lo que es solo para la oficina.',
     destination: 'A dónde va',

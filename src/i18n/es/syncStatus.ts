@@ -29,7 +29,7 @@ export const syncStatus: Translation<typeof english> = {
   summary: {
     allSent: 'Todo está enviado',
     allSentMessage: 'La oficina tiene todo el trabajo que usted envió.',
-    safe: 'Guardado en este teléfono',
+    safe: 'Todo guardado en este teléfono',
     sendingVisits_one: 'Enviando 1 visita',
     sendingVisits_other: 'Enviando {{count}} visitas',
     sendingChanges_one: 'Enviando 1 cambio',

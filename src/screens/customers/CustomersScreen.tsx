@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useCompanyCaption} from '../../components/company/useCompanyCaption';
 import {CustomerOrSiteRow} from '../../components/customers/CustomerOrSiteRow';
 import {SyncedList} from '../../components/lists/SyncedList';
 import {useDownloadState} from '../../components/sync/useDownloadState';
@@ -24,6 +25,7 @@ export function CustomersScreen(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const companyId = useCurrentCompanyId();
+  const companyCaption = useCompanyCaption(companyId);
   const [text, setText] = useState('');
   const {limit, loadNextPage} = usePageLimit(text);
   const customers = useRetainedLiveQuery(observeCustomers, companyId, {
@@ -42,6 +44,7 @@ export function CustomersScreen(): ReactElement {
       header={
         <TabHeader
           title={t('common.tabs.Customers')}
+          subtitle={companyCaption}
           right={
             <Row>
               <ImportCustomersButton />

@@ -19,6 +19,7 @@ import {FindingCard} from './components/FindingCard';
 import {FollowUpControls} from './components/FollowUpControls';
 import {NoteComposer} from './components/NoteComposer';
 import {Thread} from './components/Thread';
+import {useNoteDraft} from './useNoteDraft';
 
 export function FollowUpDetailScreen({
   route,
@@ -33,6 +34,9 @@ export function FollowUpDetailScreen({
   );
   const scrollView = useRef<ScrollView>(null);
   const isScrollPending = useRef(false);
+  const noteDraft = useNoteDraft(route.params.followUpId, () => {
+    isScrollPending.current = true;
+  });
   if (!item || !memberNames) {
     return (
       <MissingRecordScreen
@@ -59,14 +63,7 @@ export function FollowUpDetailScreen({
   return (
     <Screen
       header={<ScreenHeader title={t('followUps.title')} subtitle={subtitle} />}
-      footer={
-        <NoteComposer
-          followUpId={followUp.id}
-          onSend={() => {
-            isScrollPending.current = true;
-          }}
-        />
-      }>
+      footer={<NoteComposer followUpId={followUp.id} noteDraft={noteDraft} />}>
       <ScreenScrollView ref={scrollView} onContentSizeChange={revealSentNote}>
         {followUp.isVoid && (
           <Banner tone="gray" icon="ban" message={t('followUps.voided')} />
@@ -80,7 +77,12 @@ export function FollowUpDetailScreen({
         ) : (
           <Banner tone="amber" message={t('followUps.visitPending')} />
         )}
-        <FollowUpControls followUp={followUp} memberNames={memberNames} />
+        {/* Photos of the fix would otherwise stay on the phone, behind a closed follow-up. */}
+        <FollowUpControls
+          followUp={followUp}
+          memberNames={memberNames}
+          onClosed={noteDraft.sendNote}
+        />
         <Thread followUp={followUp} memberNames={memberNames} />
       </ScreenScrollView>
     </Screen>

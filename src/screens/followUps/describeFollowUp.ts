@@ -25,6 +25,8 @@ export interface FollowUpDescription {
   /** Empty once an edit has cleared, hidden or removed the answer. */
   answer: string;
   isBad: boolean;
+  /** The answer only says that there is something to fix, like a punch item's "Open". */
+  isAnswerImplied: boolean;
   note: string | null;
   /** The answers that describe the finding, such as its defect and trade. */
   details: {label: string; value: string}[];
@@ -94,14 +96,16 @@ export function describeFollowUp(
     value: formatAnswer(detail, language),
   }));
   const answerText = answer ? formatAnswer(answer, language) : '';
-  const isAnswerImplied =
-    section && answer && details.length > 0 && isOnlyBadOption(answer);
+  const isAnswerImplied = Boolean(
+    section && answer && details.length > 0 && isOnlyBadOption(answer),
+  );
 
   return {
     title: section ? formatInstanceTitle(section, language) : question,
     question,
     answer: answerText,
     isBad: answer?.isBad ?? false,
+    isAnswerImplied,
     note: answer?.note || null,
     details,
     summary: joinLabels(

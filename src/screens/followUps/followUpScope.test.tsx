@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {v4 as createUuid} from 'uuid';
-import {pressButton} from '../../testing/interactions';
+import {pressButton, pressRole} from '../../testing/interactions';
 import {
   buildContent,
   buildCustomer,
@@ -12,6 +12,7 @@ import {
   buildSite,
   buildVisit,
   COMPANY_ID,
+  USER_ID,
 } from '../../testing/records';
 import {renderApp} from '../../testing/renderApp';
 import {createTestSession} from '../../testing/testSession';
@@ -66,6 +67,44 @@ it('opens a follow-up with the members and permissions of its own company', asyn
   await screen.findByText('Assigned to');
   expect(screen.getByText('Luis Mora')).toBeOnTheScreen();
   expect(screen.queryByRole('button', {name: /^Assigned to/})).toBeNull();
+});
+
+it.each(['Visits', 'Follow-ups', 'Customers'])(
+  'names the company on the %s tab for a member of several',
+  async tab => {
+    const testSession = await createVisitInOtherCompany();
+    testSession.session.selectCompany('other');
+    await renderApp(testSession);
+
+    await pressRole('tab', tab);
+
+    await screen.findByRole('heading', {name: tab});
+    expect(screen.getByText(/^Pisos Peña/)).toBeOnTheScreen();
+  },
+);
+
+it('leads from Home to the follow-ups assigned to the user in any company', async () => {
+  const memberships = [
+    buildMembership(),
+    buildMembership({companyId: 'other', companyName: 'Pisos Peña'}),
+  ];
+  const testSession = await createTestSession({account: {memberships}});
+  const {formVersion, records} = buildPublishedForm();
+  const visit = buildVisit(formVersion);
+  const followUps = [
+    buildFollowUp(visit, {assigneeId: USER_ID}),
+    buildFollowUp(visit, {fieldId: 'remarks'}),
+  ];
+  await testSession.receiveChanges(
+    {...records, visits: [visit], followUps},
+    'other',
+  );
+  testSession.session.selectCompany(COMPANY_ID);
+  await renderApp(testSession);
+
+  await pressButton(/^1 follow-up assigned to you/);
+
+  expect(await screen.findByText('Pisos Peña · 1 follow-up')).toBeOnTheScreen();
 });
 
 it('leads from the start of a visit to the open follow-ups of its site', async () => {

@@ -12,6 +12,7 @@ import {
   buildPublishedForm,
   buildSite,
   buildVisit,
+  COMPANY_ID,
   USER_ID,
 } from '../../testing/records';
 import {renderApp} from '../../testing/renderApp';
@@ -192,6 +193,37 @@ describe('the list', () => {
     expect(screen.getByRole('checkbox', {name: /Scuff 2 /})).not.toBeChecked();
   });
 
+  it('adds a second trade to the selection', async () => {
+    await renderList([{}, {}, {}]);
+    await pressButton('Select several');
+
+    await pressRole('checkbox', 'Paint (2)');
+    await pressRole('checkbox', 'Drywall (1)');
+
+    expect(await screen.findByText('3 selected')).toBeOnTheScreen();
+  });
+
+  it("replaces one trade's items with the next's once their PDF is shared", async () => {
+    const testSession = await createPunchList([{}, {}, {}]);
+    const {server, services} = testSession;
+    server.setRoute(`POST /companies/${COMPANY_ID}/reports/follow-ups`, () => ({
+      status: 200,
+      data: {id: 'job', state: 'done', progress: 1, fileName: 'Paint.pdf'},
+    }));
+    services.device.fetchDownload.mockResolvedValue('%PDF-report');
+    await testSession.syncNow();
+    await renderApp(testSession, 'FollowUpList', {});
+    await pressButton('Select several');
+    await pressRole('checkbox', 'Paint (2)');
+    await pressButton('Share PDF');
+    await pressButton('Share');
+    await waitFor(() => expect(services.share.shareFile).toHaveBeenCalled());
+
+    await pressRole('checkbox', 'Drywall (1)');
+
+    expect(await screen.findByText('1 selected')).toBeOnTheScreen();
+  });
+
   it('closes the selected ones, and Undo gives each its own state back', async () => {
     const items = [
       {state: 'open'},
@@ -203,7 +235,7 @@ describe('the list', () => {
     await pressRole('checkbox', /Scuff 2/);
     await screen.findByText('2 selected');
 
-    await pressButton('Close selected');
+    await pressButton('Close 2');
     await expectTitles(['Item 3']);
     await pressButton('Undo');
 
@@ -279,6 +311,27 @@ describe('the detail', () => {
     expect(await listQueuedOperations(testSession.session)).toMatchObject([
       {type: 'followUp.addNote', payload: {text: 'Painted.', photos: [{}, {}]}},
     ]);
+  });
+
+  it('sends the photos of the fix when the follow-up is closed', async () => {
+    const testSession = await renderDetail({});
+    await act(() =>
+      takePhotos(testSession, {followUpId: testSession.followUpId}, 2),
+    );
+
+    await pressRole('radio', 'Closed');
+
+    await screen.findByRole('button', {name: 'Photo 2 of 2'});
+    expect(await listQueuedOperations(testSession.session)).toMatchObject([
+      {type: 'followUp.edit', payload: {changes: {state: 'closed'}}},
+      {type: 'followUp.addNote', payload: {photos: [{}, {}]}},
+    ]);
+  });
+
+  it('does not call a closed punch item open', async () => {
+    await renderDetail({state: 'closed'});
+
+    expect(screen.queryByText('Item status · Open')).toBeNull();
   });
 
   it('keeps a note that could not be saved, and asks before leaving it', async () => {

@@ -4,6 +4,8 @@ export interface FollowUpScope {
   companyId?: string;
   visitId?: string;
   siteId?: string;
+  /** Only turns the Mine chip on at first. */
+  isMine?: boolean;
 }
 
 export type FollowUpRoutes = {

@@ -30,8 +30,11 @@ export function useFollowUpFilters(scope: FollowUpScope): FollowUpFilters {
   const currentCompanyId = useCurrentCompanyId();
   const {companyId = currentCompanyId, visitId} = scope;
   const today = useToday();
-  const initialValues: FollowUpFilterValues = visitId ? {state: 'all'} : {};
-  const [values, setValues] = useState(initialValues);
+  const clearedValues: FollowUpFilterValues = visitId ? {state: 'all'} : {};
+  const [values, setValues] = useState<FollowUpFilterValues>({
+    ...clearedValues,
+    isMine: scope.isMine,
+  });
   const {isMine, isOverdue, siteId, formId} = values;
   const state = values.state === 'all' ? undefined : values.state;
 
@@ -48,8 +51,15 @@ export function useFollowUpFilters(scope: FollowUpScope): FollowUpFilters {
       dueBefore: isOverdue ? today : undefined,
     },
     isCompanyWide: !visitId && !scope.siteId,
-    isFiltered: [state, isMine, isOverdue, siteId, formId].some(Boolean),
+    // Closing the last of one's own follow-ups is no failed search.
+    isFiltered: [
+      state,
+      isMine && !scope.isMine,
+      isOverdue,
+      siteId,
+      formId,
+    ].some(Boolean),
     changeValues: changes => setValues({...values, ...changes}),
-    clearValues: () => setValues(initialValues),
+    clearValues: () => setValues(clearedValues),
   };
 }

@@ -12,7 +12,10 @@ export interface Selection {
   selectedIds: string[];
   isAllSelected: boolean;
   toggleId: (followUpId: string) => void;
-  setSelectedIds: (followUpIds: string[]) => void;
+  /** Adds or removes a group. After `markShared` it replaces the selection instead. */
+  toggleGroup: (followUpIds: string[]) => void;
+  /** Keeps one trade's items out of the PDF for the next, without losing the selection. */
+  markShared: () => void;
   /** Covers every match, also those on pages that are not loaded. */
   toggleAll: () => void;
   startSelection: () => void;
@@ -23,6 +26,7 @@ export function useSelection(filter: FollowUpFilter): Selection {
   const [checkedIds, setCheckedIds] = useState<ReadonlySet<string> | null>(
     null,
   );
+  const [sharedIds, setSharedIds] = useState<ReadonlySet<string> | null>(null);
   const matchingIds =
     useRetainedLiveQuery(observeFollowUpIds, checkedIds && filter) ?? [];
   const selectedIds = matchingIds.filter(id => checkedIds?.has(id));
@@ -40,6 +44,15 @@ export function useSelection(filter: FollowUpFilter): Selection {
   }, []);
   const endSelection = (): void => setCheckedIds(null);
 
+  function toggleGroup(groupIds: string[]): void {
+    if (groupIds.every(id => selectedIds.includes(id))) {
+      setCheckedIds(new Set(selectedIds.filter(id => !groupIds.includes(id))));
+    } else {
+      const keptIds = checkedIds === sharedIds ? [] : selectedIds;
+      setCheckedIds(new Set([...keptIds, ...groupIds]));
+    }
+  }
+
   useSystemBack(checkedIds !== null, endSelection);
 
   return {
@@ -47,7 +60,8 @@ export function useSelection(filter: FollowUpFilter): Selection {
     selectedIds,
     isAllSelected,
     toggleId,
-    setSelectedIds: ids => setCheckedIds(new Set(ids)),
+    toggleGroup,
+    markShared: () => setSharedIds(checkedIds),
     toggleAll: () => setCheckedIds(new Set(isAllSelected ? [] : matchingIds)),
     startSelection: () => setCheckedIds(new Set()),
     endSelection,

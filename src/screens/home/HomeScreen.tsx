@@ -10,7 +10,9 @@ import {EditNotices} from '../../components/visits/EditNotices';
 import {observeVisitDrafts} from '../../database/drafts/queries';
 import {useLiveQuery} from '../../hooks/useLiveQuery';
 import {useSyncRefresh} from '../../hooks/useSyncRefresh';
+import {useMemberships} from '../../session/hooks';
 import {useSubscription} from '../subscription/useSubscription';
+import {AssignedFollowUpsRow} from './components/AssignedFollowUpsRow';
 import {DraftCard} from './components/DraftCard';
 import {DraftRow} from './components/DraftRow';
 import {DueNextSteps} from './components/DueNextSteps';
@@ -23,6 +25,7 @@ export function HomeScreen(): ReactElement {
   const {t} = useTranslation();
   const refreshProps = useSyncRefresh();
   const subscription = useSubscription();
+  const memberships = useMemberships();
   const [latestDraft, ...otherDrafts] = useLiveQuery(observeVisitDrafts) ?? [];
   const notice = <SubscriptionNotice subscription={subscription} />;
 
@@ -40,6 +43,9 @@ export function HomeScreen(): ReactElement {
             <DraftRow key={draft.id} draft={draft} />
           ))}
         </RowSection>
+        {memberships.map(({companyId}) => (
+          <AssignedFollowUpsRow key={companyId} companyId={companyId} />
+        ))}
         <DueNextSteps />
         <FormGrid />
         {!subscription.needsAttention &&

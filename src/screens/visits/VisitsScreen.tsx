@@ -1,5 +1,6 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useCompanyCaption} from '../../components/company/useCompanyCaption';
 import {SearchButton} from '../../components/search/SearchButton';
 import {Chip, ChipRow, Screen, TabHeader} from '../../components/ui';
 import {useVisitFilters} from '../../components/visits/useVisitFilters';
@@ -15,6 +16,7 @@ export function VisitsScreen(): ReactElement {
   const canLogVisits = usePermission('logVisits');
   const startVisit = useStartVisit();
   const {filter} = filters;
+  const companyCaption = useCompanyCaption(filter.companyId);
   const startAction = {
     label: t('startVisit.title'),
     onPress: () => startVisit({companyId: filter.companyId}),
@@ -28,7 +30,11 @@ export function VisitsScreen(): ReactElement {
   return (
     <Screen
       header={
-        <TabHeader title={t('common.tabs.Visits')} right={<SearchButton />} />
+        <TabHeader
+          title={t('common.tabs.Visits')}
+          subtitle={companyCaption}
+          right={<SearchButton />}
+        />
       }>
       <VisitList
         filter={

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {FollowUpStatePill} from '../../../components/followUps/FollowUpStatePill';
 import {PhotoStrip} from '../../../components/photos/PhotoGrid';
 import {
   Card,
@@ -35,20 +36,33 @@ export function FindingCard({
   const navigation = useNavigation();
   const {formatDateTime} = useFormatters();
   const {visit, definition, customer, site} = source;
-  const {title, question, answer, isBad, note, details, subject, photos} =
-    describeFollowUp(followUp.record, source, useLanguage());
+  const {
+    title,
+    question,
+    answer,
+    isBad,
+    isAnswerImplied,
+    note,
+    details,
+    subject,
+    photos,
+  } = describeFollowUp(followUp.record, source, useLanguage());
   const answerText = answer || t('followUps.noAnswer');
 
   return (
     <Card style={styles.card}>
       <Row justify="space-between" isWrapping>
-        <Pill
-          tone={isBad ? 'red' : 'gray'}
-          icon={isBad ? 'x' : 'pencil'}
-          label={
-            title === question ? answerText : joinLabels(question, answerText)
-          }
-        />
+        {isAnswerImplied ? (
+          <FollowUpStatePill state={followUp.state} />
+        ) : (
+          <Pill
+            tone={isBad ? 'red' : 'gray'}
+            icon={isBad ? 'x' : 'pencil'}
+            label={
+              title === question ? answerText : joinLabels(question, answerText)
+            }
+          />
+        )}
         <Text variant="caption">{formatDateTime(followUp.createdAt)}</Text>
       </Row>
       <Text role="heading" variant="section">

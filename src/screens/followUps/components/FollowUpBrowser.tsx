@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useCompanyCaption} from '../../../components/company/useCompanyCaption';
 import {SyncedList} from '../../../components/lists/SyncedList';
 import {useDownloadState} from '../../../components/sync/useDownloadState';
 import {
@@ -16,6 +17,7 @@ import {
   observeFollowUps,
 } from '../../../database/followUps/queries';
 import {observeMemberNames} from '../../../database/members/queries';
+import {joinLabels} from '../../../forms/labels';
 import {useLiveQuery, useRetainedLiveQuery} from '../../../hooks/useLiveQuery';
 import {usePageLimit} from '../../../hooks/usePageLimit';
 import type {FollowUpScope} from '../routes';
@@ -42,6 +44,7 @@ export function FollowUpBrowser({Header, scope = {}}: Props): ReactElement {
   const items = useRetainedLiveQuery(observeFollowUps, filter, limit);
   const count = useRetainedLiveQuery(observeFollowUpCount, filter);
   const memberNames = useLiveQuery(observeMemberNames, filter.companyId);
+  const companyCaption = useCompanyCaption(filter.companyId);
   const downloadState = useDownloadState(filter.companyId, 'visits');
   const hasOptionChips =
     selection.isActive && count !== undefined && count <= MAX_GROUPED_COUNT;
@@ -86,7 +89,10 @@ export function FollowUpBrowser({Header, scope = {}}: Props): ReactElement {
   ) : (
     <Header
       title={t('followUps.listTitle')}
-      subtitle={count ? t('followUps.count', {count}) : undefined}
+      subtitle={joinLabels(
+        companyCaption,
+        count ? t('followUps.count', {count}) : null,
+      )}
       right={
         count ? (
           <IconButton
@@ -108,6 +114,7 @@ export function FollowUpBrowser({Header, scope = {}}: Props): ReactElement {
             companyId={filter.companyId}
             followUpIds={selection.selectedIds}
             onEdited={selection.endSelection}
+            onShared={selection.markShared}
           />
         )
       }>

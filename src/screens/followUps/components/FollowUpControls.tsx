@@ -12,7 +12,7 @@ import {editFollowUps} from '../../../database/followUps/writes';
 import {useToday} from '../../../hooks/useToday';
 import {useFormatters} from '../../../i18n';
 import {usePermission, useSession} from '../../../session/hooks';
-import type {FollowUpChanges} from '../../../types';
+import type {FollowUpChanges, FollowUpState} from '../../../types';
 import {AssigneeSheet} from './AssigneeSheet';
 import {DueDateSheet} from './DueDateSheet';
 import {ValueCard} from './ValueCard';
@@ -20,10 +20,15 @@ import {ValueCard} from './ValueCard';
 interface Props {
   followUp: FollowUpRow;
   memberNames: ReadonlyMap<string, string>;
+  onClosed: () => void;
 }
 
 /** Anyone who sees a follow-up sets its state. Only the office sets its assignee and due date. */
-export function FollowUpControls({followUp, memberNames}: Props): ReactElement {
+export function FollowUpControls({
+  followUp,
+  memberNames,
+  onClosed,
+}: Props): ReactElement {
   const {t} = useTranslation();
   const session = useSession();
   const showError = useErrorToast();
@@ -40,6 +45,13 @@ export function FollowUpControls({followUp, memberNames}: Props): ReactElement {
     editFollowUps(session, [followUp.id], changes).catch(showError);
   }
 
+  function changeState(state: FollowUpState): void {
+    editFollowUp({state});
+    if (state === 'closed') {
+      onClosed();
+    }
+  }
+
   return (
     <>
       <SegmentedControl
@@ -49,7 +61,7 @@ export function FollowUpControls({followUp, memberNames}: Props): ReactElement {
           label: t(`followUps.states.${value}`),
         }))}
         value={followUp.state}
-        onChange={state => editFollowUp({state})}
+        onChange={changeState}
       />
       <Row align="stretch">
         <ValueCard

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import {type ReactElement, useState} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {NotePhotoStrip} from '../../../components/photos/NotePhotoStrip';
 import {
   Column,
@@ -10,44 +10,19 @@ import {
   Row,
   TextField,
 } from '../../../components/ui';
-import {addFollowUpNote} from '../../../database/followUps/writes';
-import {
-  fetchNotePhotos,
-  observeNotePhotos,
-} from '../../../database/media/queries';
 import {MAX_ANSWER_TEXT_LENGTH} from '../../../forms/content';
-import {useExclusiveAction} from '../../../hooks/useExclusiveAction';
-import {useLiveQuery} from '../../../hooks/useLiveQuery';
-import {useSession} from '../../../session/hooks';
 import {colors, sizes} from '../../../theme';
+import type {NoteDraft} from '../useNoteDraft';
 
 interface Props {
   followUpId: string;
-  /** Runs just before the note joins the thread. */
-  onSend: () => void;
+  noteDraft: NoteDraft;
 }
 
-export function NoteComposer({followUpId, onSend}: Props): ReactElement {
+export function NoteComposer({followUpId, noteDraft}: Props): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const session = useSession();
-  const [text, setText] = useState('');
-  const hasText = text.trim() !== '';
-  const hasPhotos = Boolean(
-    useLiveQuery(observeNotePhotos, followUpId)?.length,
-  );
-
-  const sendNote = useExclusiveAction(async () => {
-    Keyboard.dismiss();
-    await session.media.flushCaptures(followUpId);
-    const photos = await fetchNotePhotos(session.database, followUpId);
-    // A second tap can come before the query reports that the photos have left.
-    if (hasText || photos.length > 0) {
-      onSend();
-      await addFollowUpNote(session, followUpId, {text: text.trim(), photos});
-      setText('');
-    }
-  });
+  const {text, hasText, hasPhotos, setText, sendNote} = noteDraft;
 
   return (
     <Column gap="md" isFlexible>

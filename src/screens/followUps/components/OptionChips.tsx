@@ -47,7 +47,7 @@ export function OptionChips({filter, selection}: Props): ReactElement | null {
     () => groupIdsByOption(items ?? [], language),
     [items, language],
   );
-  const {selectedIds, setSelectedIds} = selection;
+  const {selectedIds, toggleGroup} = selection;
 
   return groups.length > 0 ? (
     <ChipRow label={t('followUps.selectByAnswer')}>
@@ -60,13 +60,7 @@ export function OptionChips({filter, selection}: Props): ReactElement | null {
             icon={isSelected ? 'squareCheck' : 'square'}
             label={`${label} (${ids.length})`}
             isSelected={isSelected}
-            onPress={() =>
-              setSelectedIds(
-                isSelected
-                  ? selectedIds.filter(id => !ids.includes(id))
-                  : [...selectedIds, ...ids],
-              )
-            }
+            onPress={() => toggleGroup(ids)}
           />
         );
       })}

@@ -18,6 +18,7 @@ interface Props {
   companyId: string;
   followUpIds: string[];
   onEdited: () => void;
+  onShared: () => void;
 }
 
 /** The bottom bar's actions on the selected follow-ups. */
@@ -25,6 +26,7 @@ export function SelectionActions({
   companyId,
   followUpIds,
   onEdited,
+  onShared,
 }: Props): ReactElement {
   const {t} = useTranslation();
   const session = useSession();
@@ -74,8 +76,7 @@ export function SelectionActions({
       )}
       <Button
         isFlexible
-        label={t('followUps.close')}
-        accessibleName={t('followUps.closeSelected')}
+        label={t('followUps.closeCount', {total: count})}
         isDisabled={count === 0}
         onPress={() =>
           editSelected({state: 'closed'}, t('followUps.closed', {count}))
@@ -86,6 +87,7 @@ export function SelectionActions({
         followUpIds={followUpIds}
         isVisible={shareSheet.isVisible}
         onClose={shareSheet.close}
+        onShared={onShared}
       />
       <AssigneeSheet
         companyId={companyId}
