@@ -126,7 +126,7 @@ it('returns to Home once the trial that Home offered has started', async () => {
   await pressButton('Start free trial');
 
   expect(
-    await screen.findByRole('button', {name: 'Start Safety walk'}),
+    await screen.findByRole('button', {name: /^Start Safety walk/}),
   ).toBeOnTheScreen();
 });
 
