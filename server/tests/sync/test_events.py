@@ -57,6 +57,14 @@ def test_stream_ends_at_sign_out(admin):
         assert list(events) == [("end", 0)]
 
 
+def test_change_after_sign_out_is_not_sent(admin, viewer):
+    with open_stream(viewer) as events:
+        next(events)
+        viewer.post("/auth/sign-out")
+        create_customer(admin)
+        assert list(events) == [("end", 0)]
+
+
 def test_non_member_cannot_open_a_stream(other_admin, company_id):
     assert read_error(other_admin.get(f"/companies/{company_id}/events")) == (404, "notFound")
 
@@ -72,13 +80,13 @@ def test_open_streams_hold_no_connection(admin):
 
 
 def test_stream_survives_a_failed_poll(admin, monkeypatch):
-    read_counters = events_module._read_counters
+    read_counters = events_module._read_authorized_counters
 
     def raise_once(_subscribers):
-        monkeypatch.setattr(events_module, "_read_counters", read_counters)
+        monkeypatch.setattr(events_module, "_read_authorized_counters", read_counters)
         raise OperationalError(None, None, ConnectionError("Injected fault."))
 
-    monkeypatch.setattr(events_module, "_read_counters", raise_once)
+    monkeypatch.setattr(events_module, "_read_authorized_counters", raise_once)
 
     with open_stream(admin) as events:
         assert next(events)[0] == "counter"

@@ -1,6 +1,7 @@
 """The event stream. One poller reads the counters for all the streams of a process."""
 
 import asyncio
+import time
 from collections.abc import AsyncIterator, Collection
 from contextvars import Context
 from dataclasses import dataclass, field
@@ -8,7 +9,7 @@ from typing import NamedTuple
 from uuid import UUID
 
 import structlog
-from sqlalchemy import LargeBinary, bindparam, func, select
+from sqlalchemy import LargeBinary, Uuid, bindparam, func, select
 from sqlalchemy import any_ as any_of
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.exc import SQLAlchemyError
@@ -20,8 +21,13 @@ from ronda.database import get_engine
 from ronda.members.models import Membership
 
 POLL_INTERVAL_SECONDS = 0.2
+# A sign-out changes no counter, so every subscriber is also authorized again at this interval.
+AUTHORIZATION_INTERVAL_SECONDS = 2
 HEARTBEAT_INTERVAL_SECONDS = 15
 
+_SELECT_COUNTERS = select(Company.id, Company.change_counter).where(
+    Company.id == any_of(bindparam("company_ids", type_=ARRAY(Uuid)))
+)
 # Without MATERIALIZED, stale statistics let the planner repeat this search for each membership.
 _VALID_TOKENS = (
     select(SessionToken.token_hash, SessionToken.user_id)
@@ -51,16 +57,23 @@ class Subscriber(NamedTuple):
 class _Subscription:
     subscriber: Subscriber
     change_counter: int | None = 0
-    """Null once the subscriber's session or membership has ended."""
+    """None once the subscriber's session or membership has ended."""
     has_changed: asyncio.Event = field(default_factory=asyncio.Event)
 
 
-def _read_counters(subscribers: Collection[Subscriber]) -> dict[Subscriber, int]:
+def _read_counters(company_ids: Collection[UUID]) -> dict[UUID, int]:
+    with get_engine().begin() as connection:
+        return dict(connection.execute(_SELECT_COUNTERS, {"company_ids": list(company_ids)}).all())
+
+
+def _read_authorized_counters(subscribers: Collection[Subscriber]) -> dict[Subscriber, int]:
     """Return the company's counter for each subscriber that is still authorized."""
     parameters = {"token_hashes": [subscriber.token_hash for subscriber in subscribers]}
     with get_engine().begin() as connection:
         rows = connection.execute(_SELECT_AUTHORIZED_COUNTERS, parameters)
-        return {Subscriber(row.token_hash, row.id): row.change_counter for row in rows}
+        return {
+            Subscriber(token_hash, company_id): counter for token_hash, company_id, counter in rows
+        }
 
 
 class CounterPoller:
@@ -69,6 +82,7 @@ class CounterPoller:
     def __init__(self) -> None:
         self._subscriptions: set[_Subscription] = set()
         self._task: asyncio.Task[None] | None = None
+        self._next_authorization_time = 0.0
 
     async def generate_events(self, subscriber: Subscriber) -> AsyncIterator[ServerSentEvent]:
         """Yield each new counter value, and heartbeats, for as long as `subscriber` has access."""
@@ -97,14 +111,31 @@ class CounterPoller:
             await asyncio.sleep(POLL_INTERVAL_SECONDS)
 
     async def _poll_counters(self) -> None:
-        subscriptions = list(self._subscriptions)
+        """Send a counter only to a subscriber that the same statement has authorized."""
+        subscriptions = await self._find_due_subscriptions()
+        if not subscriptions:
+            return
         subscribers = {subscription.subscriber for subscription in subscriptions}
-        counters = await asyncio.to_thread(_read_counters, subscribers)
+        counters = await asyncio.to_thread(_read_authorized_counters, subscribers)
         for subscription in subscriptions:
             change_counter = counters.get(subscription.subscriber)
             if change_counter != subscription.change_counter:
                 subscription.change_counter = change_counter
                 subscription.has_changed.set()
+
+    async def _find_due_subscriptions(self) -> list[_Subscription]:
+        """Return those whose company has changed, or all once per authorization interval."""
+        subscriptions = list(self._subscriptions)
+        if time.monotonic() >= self._next_authorization_time:
+            self._next_authorization_time = time.monotonic() + AUTHORIZATION_INTERVAL_SECONDS
+            return subscriptions
+        company_ids = {subscription.subscriber.company_id for subscription in subscriptions}
+        counters = await asyncio.to_thread(_read_counters, company_ids)
+        return [
+            subscription
+            for subscription in subscriptions
+            if subscription.change_counter != counters.get(subscription.subscriber.company_id)
+        ]
 
 
 async def _wait_for_event(subscription: _Subscription) -> str:
