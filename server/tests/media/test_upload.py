@@ -188,3 +188,13 @@ def test_note_photo_is_reported_on_its_follow_up(admin, field_user, add_note_pho
 
     [follow_up] = admin.pull_page(cursor)["followUps"]
     assert follow_up["receivedMediaIds"] == [str(photo["id"])]
+
+
+def test_arrival_of_a_logo_resends_the_company(admin):
+    media_id = uuid4()
+    admin.apply_operation("company.edit", {"changes": {"logoMediaId": media_id}})
+    cursor = create_replica(admin).cursor
+
+    upload_media(admin, media_id, create_image(image_format="PNG"))
+
+    assert admin.pull_page(cursor)["company"]["logoMediaId"] == str(media_id)
