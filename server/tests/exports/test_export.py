@@ -48,7 +48,8 @@ def publish_fields(admin, *fields, **overrides):
 
 
 def test_sheets_have_a_frozen_header_with_filters_in_the_users_language(admin, field_user, form):
-    submit_visit(field_user, form)
+    content = build_content({"rails": "pass"}, instances=[build_instance(1)])
+    submit_visit(field_user, form, content=content)
 
     workbook = export_workbook(admin, language="es")
 
@@ -70,6 +71,12 @@ def test_repeat_has_a_row_per_instance(admin, field_user, form):
     rows = read_columns(export_workbook(admin)["Items - Site check"], "No.", "Room", "Visit ID")
 
     assert rows == [[1, "Kitchen", str(visit_id)], [2, "Hall", str(visit_id)]]
+
+
+def test_repeat_without_instances_has_no_sheet(admin, field_user, form):
+    submit_visit(field_user, form)
+
+    assert export_workbook(admin).sheetnames == ["Visits", "Site check", "Follow-ups"]
 
 
 def test_follow_ups_of_every_batch_are_listed(manager, field_user, form, monkeypatch):

@@ -1,5 +1,5 @@
+import tempfile
 from io import BytesIO
-from tempfile import TemporaryFile
 
 import pytest
 from openpyxl import load_workbook
@@ -16,7 +16,7 @@ ROW_BATCHES = [[(0, [f"{index:0100}"])] for index in range(5000)]
 
 @pytest.fixture
 def output():
-    with TemporaryFile() as file:
+    with tempfile.TemporaryFile() as file:
         yield file
 
 
@@ -44,6 +44,16 @@ def test_failure_of_the_subprocess_is_raised_with_its_cause(output):
 
     with pytest.raises(RuntimeError, match="IndexError"):
         write_workbook_in_subprocess(TABLES, [[row_of_unknown_table], *ROW_BATCHES], output)
+
+
+def test_omitted_table_leaves_no_temporary_file(output, tmp_path, monkeypatch):
+    monkeypatch.setattr(tempfile, "tempdir", str(tmp_path))
+    empty_table = Table("Rooms", [Column("Room", width=14)], is_omitted_if_empty=True)
+
+    write_workbook([*TABLES, empty_table], [], output)
+
+    assert load_workbook(output).sheetnames == ["Visits"]
+    assert list(tmp_path.iterdir()) == []
 
 
 def test_canceled_export_leaves_no_temporary_file(output, tmp_path, monkeypatch):

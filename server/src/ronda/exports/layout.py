@@ -26,7 +26,7 @@ from ronda.visits.content import VisitContent
 _SUBJECT_COLUMNS = {
     "submittedAt": 19,
     "author": 18,
-    "customerId": 24,
+    "customerId": 32,
     "siteId": 24,
     "workOrder": 14,
 }
@@ -206,7 +206,7 @@ class ExportLayout:
                 *answer_columns[step_id].columns,
                 *self._translate_columns({"notes": 44}),
             ]
-            table_index = self._add_table(table_title, columns)
+            table_index = self._add_table(table_title, columns, is_omitted_if_empty=True)
             tables[step_id] = _AnswerTable(table_index, answer_columns[step_id])
         return tables
 
@@ -214,11 +214,13 @@ class ExportLayout:
         title = EXPORT_TEXTS.translate_text(title_key, self._language)
         return self._add_table(title, self._translate_columns(widths))
 
-    def _add_table(self, title: str, columns: list[Column]) -> int:
+    def _add_table(
+        self, title: str, columns: list[Column], *, is_omitted_if_empty: bool = False
+    ) -> int:
         """Return the new table's index."""
         subject_columns = self._translate_columns(_SUBJECT_COLUMNS)
         all_columns = [*subject_columns, *columns, *self._translate_columns(_ID_COLUMN)]
-        self.tables.append(Table(title, all_columns))
+        self.tables.append(Table(title, all_columns, is_omitted_if_empty))
         return len(self.tables) - 1
 
     def _translate_columns(self, widths: dict[str, int]) -> list[Column]:

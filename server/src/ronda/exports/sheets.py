@@ -36,6 +36,7 @@ class Column(NamedTuple):
 class Table(NamedTuple):
     title: str
     columns: Sequence[Column]
+    is_omitted_if_empty: bool = False
 
 
 # The index of a table, and a value for each of its columns.
@@ -47,6 +48,8 @@ def write_workbook(tables: Sequence[Table], rows: Iterable[Row], output: IO[byte
     writers = [_SheetWriter(workbook, table) for table in tables]
     for table_index, values in rows:
         writers[table_index].append_row(values)
+    for writer in writers:
+        writer.finish_table()
     workbook.save(output)
 
 
@@ -68,12 +71,14 @@ class _SheetWriter:
 
     def __init__(self, workbook: Workbook, table: Table) -> None:
         self._workbook = workbook
-        self._title, self._columns = table
-        self._start_sheet()
+        self._table = table
+        self._create_sheet()
 
     def append_row(self, values: Sequence[object]) -> None:
         if self._row_count == MAX_ROW:
-            self._start_sheet()
+            self._create_sheet()
+        if self._row_count == 0:
+            self._write_header()
         self._row_count += 1
         self._sheet.append(
             [
@@ -85,14 +90,28 @@ class _SheetWriter:
             ]
         )
 
-    def _start_sheet(self) -> None:
-        self._sheet: Any = self._workbook.create_sheet(_choose_title(self._workbook, self._title))
+    def finish_table(self) -> None:
+        if self._row_count > 0:
+            return
+        if self._table.is_omitted_if_empty:
+            self._workbook.remove(self._sheet)
+        else:
+            self._write_header()
+
+    def _create_sheet(self) -> None:
+        """A sheet gets its temporary file with its first row, so until then it can be removed."""
+        title = _choose_title(self._workbook, self._table.title)
+        self._sheet: Any = self._workbook.create_sheet(title)
+        self._row_count = 0
+
+    def _write_header(self) -> None:
+        columns = self._table.columns
         self._sheet.freeze_panes = "A2"
-        self._sheet.auto_filter.ref = f"A1:{get_column_letter(len(self._columns))}1"
+        self._sheet.auto_filter.ref = f"A1:{get_column_letter(len(columns))}1"
         self._sheet.row_dimensions[1].height = HEADER_HEIGHT_POINTS
-        for number, column in enumerate(self._columns, start=1):
+        for number, column in enumerate(columns, start=1):
             self._sheet.column_dimensions[get_column_letter(number)].width = column.width
-        self._sheet.append([self._build_header_cell(column.heading) for column in self._columns])
+        self._sheet.append([self._build_header_cell(column.heading) for column in columns])
         self._row_count = 1
 
     def _build_text_cell(self, text: str) -> Cell:
