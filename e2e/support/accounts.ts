@@ -105,8 +105,9 @@ export function applyOperation<Type extends Operation['type']>(
 
 export async function createCompany(
   name = 'Sample Builders',
+  creator?: User,
 ): Promise<Company> {
-  const admin = await createUser('Morgan Hale');
+  const admin = creator ?? (await createUser('Morgan Hale'));
   const id = randomUUID();
   await admin.client.createCompany({
     id,

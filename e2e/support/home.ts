@@ -31,7 +31,7 @@ export function getVisitCards(phone: Phone, text: string) {
 }
 
 /** Picks the customer or site called `name`, or adds it if there is none. */
-async function chooseOrAddName(
+export async function chooseOrAddName(
   phone: Phone,
   kind: 'customer' | 'site',
   name: string,
