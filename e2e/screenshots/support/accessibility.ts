@@ -16,6 +16,9 @@ const AXE_OPTIONS: axe.RunOptions = {
   rules: {'label-content-name-mismatch': {enabled: true}},
 };
 
+/** Text that a user drew on a photo is part of the picture, not the label of its button. */
+const HIDE_MARKUP_TEXT = 'svg text {display: none}';
+
 const CONTROL_SELECTOR =
   'input, textarea, [role=button], [role=tab], [role=radio], [role=checkbox], [role=switch]';
 
@@ -23,7 +26,8 @@ async function findAxeViolations(page: Page): Promise<string[]> {
   if (await page.evaluate(() => !('axe' in window))) {
     await page.addScriptTag({content: axe.source});
   }
-  return page.evaluate(async options => {
+  const style = await page.addStyleTag({content: HIDE_MARKUP_TEXT});
+  const descriptions = await page.evaluate(async options => {
     const dialogs = document.querySelectorAll('[aria-modal=true]');
     const {violations} = await window.axe.run(
       dialogs[dialogs.length - 1] ?? document,
@@ -35,6 +39,8 @@ async function findAxeViolations(page: Page): Promise<string[]> {
       ),
     );
   }, AXE_OPTIONS);
+  await style.evaluate((element: Element) => element.remove());
+  return descriptions;
 }
 
 function findSmallControls(page: Page): Promise<string[]> {
