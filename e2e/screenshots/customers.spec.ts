@@ -95,8 +95,8 @@ test('a customer and a site that are added twice', async ({
   await walk.pressControl(customers.sites.add);
   await phone.getField(customers.fields.siteName).fill('Maple Ct');
   await phone.updateDevice({gps: 'denied'});
-  await walk.openScreen(
-    customers.location.useCurrent,
+  await walk.pressControl(customers.location.useCurrent);
+  await walk.inspectScreenAt(
     'add-site-location-denied',
     customers.location.unavailable,
   );

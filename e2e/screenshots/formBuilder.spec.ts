@@ -78,6 +78,11 @@ test('the next version of a published form', async ({startWalk, language}) => {
   await walk.openScreen(condition.title, 'condition');
   await walk.openScreen(condition.source, 'condition-source');
   await walk.pressControl(getLabel(findField(form, 'work'), language), 'radio');
+  await walk.inspectScreenAt(
+    'condition-incomplete',
+    formBuilder.rule.chooseAnswers,
+  );
+  await walk.pressControl('{{answer}}', 'checkbox');
   await walk.inspectScreen('condition-rule');
   await walk.pressControl(common.apply);
   await walk.openScreen(common.done, 'editor');
@@ -115,8 +120,7 @@ test('the next version of a published form', async ({startWalk, language}) => {
     templateKey: 'measure',
     definition: {...measureForm.definition, titleEn: 'Floor measure'},
   });
-  await walk.scrollToText(formBuilder.conflict.title);
-  await walk.inspectScreen('editor-conflict');
+  await walk.inspectScreenAt('editor-conflict', formBuilder.conflict.title);
 });
 
 test('a blank form, deleted again', async ({startWalk, language}) => {
@@ -140,19 +144,19 @@ test('a blank form, deleted again', async ({startWalk, language}) => {
   await fillLabel('Guardrail height');
   await walk.pressControl(field.badResult, 'switch');
   await phone.getField(formBuilder.rule.limit).fill('3 ft 3 in');
-  await walk.inspectScreen('question-measure');
+  await walk.inspectScreenAt('question-measure', formBuilder.rule.badSentence);
   await walk.pressControl(common.done);
   await walk.pressControl(editor.addField);
   await walk.pressControl(types.multipleChoice, 'radio');
   await fillLabel('Roof types');
   await walk.pressControl(options.add);
   await phone.page.keyboard.insertText('Shingle\nMetal');
-  await walk.inspectScreen('question-options');
+  await walk.inspectScreenAt('question-options', options.add);
   await walk.pressControl(common.done);
   await walk.pressControl(step.edit);
   await walk.pressControl(step.repeat, 'switch');
-  await walk.inspectScreen('step-repeating', step.minCount);
-  await walk.pressControl(common.done);
+  await walk.inspectScreenAt('step-repeating', step.minCount);
+  await walk.openScreen(common.done, 'editor-errors');
 
   await walk.pressControl(common.moreOptions);
   await walk.openScreen(

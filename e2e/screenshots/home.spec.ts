@@ -146,8 +146,7 @@ test('a return to a customer with a next step', async ({
   await chooseOrAddName(walk.phone, 'customer', LONG_NAMES.customer, language);
   await walk.visitOverlay(common.site, 'choose-site');
   await chooseOrAddName(walk.phone, 'site', 'Building C', language);
-  await walk.scrollToText(followUps.openAtSite_one);
-  await walk.inspectScreen('setup-open-work');
+  await walk.inspectScreenAt('setup-open-work', followUps.openAtSite_one);
   await walk.openScreen(followUps.openAtSite_one, 'site-follow-ups');
 });
 

@@ -54,5 +54,5 @@ test('the members and settings of a company', async ({startWalk, language}) => {
     mimeType: 'image/png',
     buffer: await walk.phone.getButton(common.save).screenshot(),
   });
-  await walk.inspectScreen('logo', companySettings.logo.change);
+  await walk.inspectScreenAt('logo', companySettings.logo.change);
 });

@@ -14,7 +14,11 @@ test('the dashboard and the follow-ups of a manager', async ({
   const {common, dashboard, filters, followUps, reports} = walk.texts;
   await walk.waitForText(dashboard.live);
   await walk.inspectScreen('dashboard', dashboard.mostFailed);
-  await walk.openScreen(dashboard.mostFailed, 'dashboard-most-failed');
+  await walk.pressControl(dashboard.mostFailed);
+  await walk.inspectScreenAt(
+    'dashboard-most-failed',
+    dashboard.failureCount_other,
+  );
   await walk.visitOverlay(dashboard.week, 'week');
   await walk.visitOverlay(filters.crew, 'filter-crew');
   await walk.visitOverlay(filters.form, 'filter-form');
@@ -39,11 +43,8 @@ test('the dashboard and the follow-ups of a manager', async ({
   await phone
     .getField(followUps.thread.write)
     .fill('Checked it again this morning with the superintendent.');
-  await walk.openScreen(
-    followUps.thread.send,
-    'follow-up-note-offline',
-    common.waitingToSend,
-  );
+  await walk.pressControl(followUps.thread.send);
+  await walk.inspectScreenAt('follow-up-note-offline', common.waitingToSend);
   await phone.pressButton(
     new RegExp(`^(${followUps.dueDate}|${followUps.pastDue})`),
   );
@@ -54,8 +55,7 @@ test('the dashboard and the follow-ups of a manager', async ({
   await walk.pressControl(followUps.states.closed, 'radio');
   await walk.inspectScreen('follow-ups-closed');
   await phone.getText(followUps.states.closed).nth(1).click();
-  await walk.scrollToText(followUps.events.closed);
-  await walk.inspectScreen('follow-up-thread');
+  await walk.inspectScreenAt('follow-up-thread', followUps.events.closed);
 });
 
 test('the six tabs of an owner who also logs visits', async ({

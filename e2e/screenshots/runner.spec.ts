@@ -1,5 +1,6 @@
 import {getFormTitle, getLabel} from '../../src/forms/labels';
 import {buildForm, ROOM_REPEAT} from '../../src/forms/testing/buildForm';
+import {NANOMETERS_PER_UNIT} from '../../src/forms/units';
 import {
   createCompany,
   createFieldUser,
@@ -157,12 +158,18 @@ test('the pickers of a custom form, and a save that fails', async ({
   await walk.inspectScreen('choose-several');
   await walk.pressControl(common.done);
   await walk.visitOverlay(getQuestion('Arrival'), 'choose-time');
-  await phone.getField(getQuestion('Height')).fill('12 6');
+  await phone.getField(getQuestion('Height')).fill(`12'6'`);
   await runner.pressKeys(texts.runner.keypad.hide);
-  await walk.inspectScreen('ambiguous-length');
+  await walk.inspectScreenAt(
+    'ambiguous-length',
+    texts.runner.question.whichReading,
+  );
 
   await phone.updateDevice({isDatabaseFull: true});
-  await runner.enterValue(findField(form, 'Height'), 2400);
+  await runner.enterValue(
+    findField(form, 'Height'),
+    8 * NANOMETERS_PER_UNIT.ft,
+  );
   await walk.inspectScreen('save-failed', texts.runner.status.notSavedMessage);
   await phone.updateDevice({isDatabaseFull: false});
   await walk.pressControl(common.retry);

@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {buildAnswerKey} from '../../src/forms/answerKeys';
 import {getFormTitle, getLabel} from '../../src/forms/labels';
 import {buildAnswerPhoto} from '../../src/forms/testing/buildForm';
+import {NANOMETERS_PER_UNIT} from '../../src/forms/units';
 import {
   applyOperation,
   createCompany,
@@ -30,11 +31,11 @@ test('a visit and its report, as an admin', async ({startWalk, language}) => {
   await walk.pressControl(runner.review.bad, 'checkbox');
   await walk.openScreen(runner.badResults_one, 'answers');
   await phone.openTab(new RegExp(`^${visits.tabs.photos}`));
-  await walk.inspectScreen('photos');
+  await walk.inspectScreenAt('photos', visits.tabs.history);
   await walk.openScreen(photos.photoOf, 'photo-viewer');
   await walk.pressControl(common.close);
   await phone.openTab(visits.tabs.files);
-  await walk.inspectScreen('files-empty');
+  await walk.inspectScreenAt('files-empty', walk.texts.attachments.limits);
 
   await walk.openScreen(reports.sharePdf, 'share-pdf');
   await walk.visitScreen(reports.preview, 'pdf-viewer', reports.viewer.page);
@@ -86,8 +87,7 @@ test('a visit with conflicting edits, as its author', async ({
   await walk.pressControl(getFormTitle(form.definition, language));
 
   await walk.phone.openTab(visits.tabs.photos);
-  await walk.scrollToText(visits.photos.emptyTitle);
-  await walk.inspectScreen('photos-empty');
+  await walk.inspectScreenAt('photos-empty', visits.photos.emptyTitle);
   await walk.phone.updateDevice({isOnline: false});
   await walk.phone.openTab(visits.tabs.files);
   const name = 'Signed change order for the third floor.pdf';
@@ -96,7 +96,7 @@ test('a visit with conflicting edits, as its author', async ({
     mimeType: 'application/pdf',
     buffer: Buffer.from('%PDF-1.7 truncated'),
   });
-  await walk.inspectScreen('files', name);
+  await walk.inspectScreenAt('files', name);
   await walk.visitScreen(
     name,
     'pdf-unreadable',
@@ -165,8 +165,7 @@ test('the reports sent to a customer', async ({startWalk, language}) => {
     reports.deliveries.notReceived,
   );
   await phone.openTab(visits.tabs.history);
-  await walk.scrollToText(reports.deliveries.title);
-  await walk.inspectScreen('report-deliveries');
+  await walk.inspectScreenAt('report-deliveries', reports.deliveries.title);
   await stopInterception(phone);
 });
 
@@ -189,8 +188,8 @@ test('the rooms of a measure, whose photo has not arrived', async ({
       answers: {
         trades: {value: ['flooring']},
         [buildKey('roomName')]: {value: 'Kitchen'},
-        [buildKey('roomLength')]: {value: 4343.4},
-        [buildKey('roomWidth')]: {value: 2743.2},
+        [buildKey('roomLength')]: {value: 14.25 * NANOMETERS_PER_UNIT.ft},
+        [buildKey('roomWidth')]: {value: 9 * NANOMETERS_PER_UNIT.ft},
       },
       photos: [buildAnswerPhoto(buildKey('roomPhotos'), randomUUID())],
     },
@@ -199,8 +198,10 @@ test('the rooms of a measure, whose photo has not arrived', async ({
   const {common, reports} = walk.texts;
   await walk.phone.openTab(common.tabs.Visits);
   await walk.openScreen(getFormTitle(form.definition, language), 'measure');
-  await walk.scrollToText(getLabel(findField(form, 'roomLength'), language));
-  await walk.inspectScreen('measure-room');
+  await walk.inspectScreenAt(
+    'measure-room',
+    getLabel(findField(form, 'roomLength'), language),
+  );
   await walk.openScreen(
     reports.sharePdf,
     'share-pdf-missing-photo',

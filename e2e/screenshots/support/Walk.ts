@@ -23,7 +23,10 @@ export class Walk {
   constructor(
     readonly phone: Phone,
     readonly language: Language,
-    private readonly runInspector: (screenName: string) => Promise<void>,
+    private readonly runInspector: (
+      screenName: string,
+      scrollTarget?: Locator,
+    ) => Promise<void>,
   ) {
     this.runner = new Runner(phone, language);
     this.texts = this.runner.texts;
@@ -40,6 +43,13 @@ export class Walk {
     await waitForStableScreen(this.phone.page);
     await expect(this.getSkeletons()).toHaveCount(0);
     await this.runInspector(screenName);
+  }
+
+  /** Inspects the screen scrolled to `text`, which a small display shows only further down. */
+  async inspectScreenAt(screenName: string, text: string): Promise<void> {
+    await this.waitForText(text);
+    await waitForStableScreen(this.phone.page);
+    await this.runInspector(screenName, this.findText(text));
   }
 
   async inspectLoadingScreen(screenName: string): Promise<void> {
@@ -83,16 +93,7 @@ export class Walk {
   }
 
   async waitForText(text: string): Promise<void> {
-    await expect(
-      this.phone.getText(buildTextPattern(text)).first(),
-    ).toBeVisible();
-  }
-
-  async scrollToText(text: string): Promise<void> {
-    await this.phone
-      .getText(buildTextPattern(text))
-      .first()
-      .evaluate(element => element.scrollIntoView({block: 'center'}));
+    await expect(this.findText(text)).toBeVisible();
   }
 
   /** Presses the first control of the top sheet or screen that is named `label` or shows it. */
@@ -141,6 +142,10 @@ export class Walk {
   async closeOverlay(): Promise<void> {
     await expect(this.phone.getRole('dialog').last()).toBeVisible();
     await this.phone.page.keyboard.press('Escape');
+  }
+
+  private findText(text: string): Locator {
+    return this.phone.getText(buildTextPattern(text)).first();
   }
 
   private getSkeletons(): Locator {

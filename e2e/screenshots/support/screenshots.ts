@@ -1,5 +1,5 @@
 import path from 'node:path';
-import {expect} from '@playwright/test';
+import {expect, type Locator} from '@playwright/test';
 import {PROJECT_DIRECTORY} from '../../../dev/stack/processes';
 import type {Phone} from '../../support/Phone';
 import {waitForStableScreen} from './stableScreen';
@@ -39,6 +39,7 @@ function findBrokenWords(): string[] {
 export async function captureScreenshots(
   phone: Phone,
   screenPath: string,
+  scrollTarget?: Locator,
 ): Promise<void> {
   const {page} = phone;
   for (const {name, fontScale, ...viewport} of DISPLAYS) {
@@ -46,6 +47,12 @@ export async function captureScreenshots(
     await phone.updateDevice({fontScale});
     await page.setViewportSize(viewport);
     await waitForStableScreen(page);
+    if (scrollTarget) {
+      await scrollTarget.evaluate(element =>
+        element.scrollIntoView({block: 'center'}),
+      );
+      await waitForStableScreen(page);
+    }
     await page.screenshot({
       path: path.join(OUTPUT_DIRECTORY, filePath),
       style: PHONE_STYLE,

@@ -32,8 +32,12 @@ export const test = phoneTest.extend<WalkOptions & Fixtures>({
     const directory = path.join(language, path.basename(file, '.spec.ts'));
     await provideFixture(async user => {
       const phone = await openPhone(user);
-      return new Walk(phone, language, screenName =>
-        INSPECTORS[inspection](phone, path.join(directory, screenName)),
+      return new Walk(phone, language, (screenName, scrollTarget) =>
+        INSPECTORS[inspection](
+          phone,
+          path.join(directory, screenName),
+          scrollTarget,
+        ),
       );
     });
   },

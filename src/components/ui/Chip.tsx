@@ -42,7 +42,12 @@ export function Chip({
       haptic="selection"
       onPress={() => onPress()}
       style={[styles.touchArea, isDisabled && surfaces.disabled]}>
-      <Row style={[styles.chip, isSelected && surfaces.selected]}>
+      <Row
+        style={[
+          styles.chip,
+          hasDropdown && styles.dropdown,
+          isSelected && surfaces.selected,
+        ]}>
         {icon && <Icon name={icon} size={16} color={color} />}
         {!isLabelHidden && (
           <Text variant="chip" color={color}>
@@ -74,4 +79,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     boxShadow: shadows.control,
   },
+  dropdown: {gap: spacing.xs, paddingRight: spacing.sm},
 });

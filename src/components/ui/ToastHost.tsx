@@ -44,7 +44,7 @@ function ToastMessage({
       <Row
         accessible
         role={tone === 'error' ? 'alert' : 'status'}
-        style={styles.message}>
+        style={[styles.message, onUndo && styles.messageBeforeUndo]}>
         <Icon name={TONE_ICONS[tone]} color={colors.textOnAccent} />
         <Text color={colors.textOnAccent}>{message}</Text>
       </Row>
@@ -96,6 +96,7 @@ const styles = StyleSheet.create({
   },
   error: {backgroundColor: colors.danger},
   message: {flex: 1, padding: spacing.lg, pointerEvents: 'none'},
+  messageBeforeUndo: {paddingRight: 0},
   undo: {
     minHeight: sizes.touch,
     justifyContent: 'center',

@@ -7,9 +7,10 @@ function addBreaksToWord(word: string): string {
   if (atIndex <= 0 || word.length <= MAX_UNBROKEN_LENGTH) {
     return word;
   }
+  // A line that ended with a dot would read as the end of a sentence.
   const localPart = word
     .slice(0, atIndex)
-    .replace(/[._]/g, `$&${ZERO_WIDTH_SPACE}`);
+    .replace(/[._]/g, `${ZERO_WIDTH_SPACE}$&`);
   return `${localPart}${ZERO_WIDTH_SPACE}${word.slice(atIndex)}`;
 }
 

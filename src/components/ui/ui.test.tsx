@@ -203,7 +203,7 @@ describe('text', () => {
 
     expect(
       screen.getByText(
-        'Sent to dana.\u200bkim.\u200baccounting\u200b@example.com',
+        'Sent to dana\u200b.kim\u200b.accounting\u200b@example.com',
       ),
     ).toBeOnTheScreen();
   });

@@ -1,5 +1,6 @@
 import {memo, type ReactElement, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import type {VisitListItem} from '../../database/visits/queries';
 import {evaluateVisit} from '../../forms/evaluateVisit';
 import {formatAnswer} from '../../forms/formatAnswer';
@@ -84,13 +85,15 @@ function VisitCardContent({
       <Row gap="md">
         <IconTile icon={definition.icon} tone={definition.tone} />
         <Column gap="xxs" isFlexible>
-          <Text variant="card">{getFormTitle(definition, language)}</Text>
+          <Row justify="space-between">
+            <Text variant="card">{getFormTitle(definition, language)}</Text>
+            {hasRoomForPill && <View>{resultPill}</View>}
+          </Row>
           <Text variant="caption">
             {joinLabels(authorName, formatVisitTime(visit.submittedAt))}
           </Text>
           {!hasRoomForPill && <Row>{resultPill}</Row>}
         </Column>
-        {hasRoomForPill && resultPill}
       </Row>
       {details.length > 0 && (
         <>

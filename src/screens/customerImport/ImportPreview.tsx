@@ -1,12 +1,13 @@
-import type {ReactElement} from 'react';
+import {Fragment, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Banner,
   Card,
+  Divider,
   Heading,
   IconTile,
-  LabeledValues,
   Row,
+  Text,
 } from '../../components/ui';
 import {joinLabels} from '../../forms/labels';
 import {useFormatters} from '../../i18n';
@@ -24,6 +25,11 @@ export function ImportPreview({fileName, result}: Props): ReactElement {
   const {formatNumber} = useFormatters();
   const {errors, warnings, ignoredColumns} = result;
   const isValid = errors.length === 0;
+  const counts = [
+    ['newCustomers', result.addedCustomerCount],
+    ['newSites', result.addedSiteCount],
+    ['existingCustomers', result.existingCustomerCount],
+  ] as const;
 
   function describeIssues(issues: RowIssue[]): string {
     const lines = issues
@@ -44,30 +50,21 @@ export function ImportPreview({fileName, result}: Props): ReactElement {
 
   return (
     <>
-      <Card gap="lg">
+      <Card>
         <Row gap="md">
           <IconTile icon="fileSpreadsheet" tone={isValid ? 'green' : 'red'} />
           <Heading title={fileName} />
         </Row>
-        {isValid && (
-          <LabeledValues
-            isLarge
-            items={[
-              {
-                label: t('customerImport.newCustomers'),
-                value: formatNumber(result.addedCustomerCount),
-              },
-              {
-                label: t('customerImport.newSites'),
-                value: formatNumber(result.addedSiteCount),
-              },
-              {
-                label: t('customerImport.existingCustomers'),
-                value: formatNumber(result.existingCustomerCount),
-              },
-            ]}
-          />
-        )}
+        {isValid &&
+          counts.map(([key, count]) => (
+            <Fragment key={key}>
+              <Divider />
+              <Row accessible justify="space-between">
+                <Text>{t(`customerImport.${key}`)}</Text>
+                <Text variant="section">{formatNumber(count)}</Text>
+              </Row>
+            </Fragment>
+          ))}
       </Card>
       {!isValid && (
         <Banner

@@ -53,6 +53,6 @@ export function FeedToolbar({filters}: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: {marginVertical: -spacing.xs},
+  row: {rowGap: 0, marginVertical: -spacing.xs},
   export: {flexGrow: 1, flexBasis: sizes.touch},
 });

@@ -31,7 +31,12 @@ function LanguageTab({value, label}: Option<Language>): ReactElement {
   const {t, language} = useOutlineWording();
   const dispatch = useAppDispatch();
   const count = useAppSelector(state => countMissingTranslations(state, value));
-  const isNarrow = useScaledWidth() < MIN_WIDTH_FOR_WORDS;
+  const isMissingInBoth = useAppSelector(state =>
+    LANGUAGE_OPTIONS.every(
+      option => countMissingTranslations(state, option.value) > 0,
+    ),
+  );
+  const isCrowded = useScaledWidth() < MIN_WIDTH_FOR_WORDS || isMissingInBoth;
   return (
     <Chip
       role="tab"
@@ -42,7 +47,7 @@ function LanguageTab({value, label}: Option<Language>): ReactElement {
           <Pill
             tone="amber"
             label={
-              isNarrow
+              isCrowded
                 ? String(count)
                 : t('formBuilder.editor.missingCount', {count})
             }
