@@ -20,6 +20,9 @@ from typing_extensions import TypeAliasType
 MAX_NAME_LENGTH = 200
 MAX_SHORT_TEXT_LENGTH = 500
 MAX_LONG_TEXT_LENGTH = 10_000
+# Wide enough for a wrong clock, and narrow enough that correcting one never overflows.
+MIN_DEVICE_TIME = datetime(1900, 1, 1, tzinfo=UTC)
+MAX_DEVICE_TIME = datetime(3000, 1, 1, tzinfo=UTC)
 
 _UNSTORABLE_CHARACTERS = re.compile("[\x00\ud800-\udfff]")
 
@@ -58,7 +61,4 @@ EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]
 RevisionNumber = Annotated[int, Field(ge=0, le=1_000_000)]
-# Wide enough for a wrong clock, and narrow enough that correcting one never overflows.
-DeviceTime = Annotated[
-    AwareDatetime, Field(ge=datetime(1900, 1, 1, tzinfo=UTC), le=datetime(3000, 1, 1, tzinfo=UTC))
-]
+DeviceTime = Annotated[AwareDatetime, Field(ge=MIN_DEVICE_TIME, le=MAX_DEVICE_TIME)]

@@ -33,11 +33,8 @@ def test_customer_edits_merge_per_value(field_user, manager):
     )
 
     customer = pull_records(manager, "customers")[customer_id]
-    assert (customer["name"], customer["contactName"], customer["revision"]) == (
-        "Tuesday",
-        "Rosa",
-        3,
-    )
+    assert (customer["name"], customer["contactName"]) == ("Tuesday", "Rosa")
+    assert customer["revision"] == 3
 
 
 def test_site_edit_changes_only_the_given_values(field_user):
@@ -123,10 +120,9 @@ def test_sites_of_different_customers_cannot_be_merged(manager):
 def test_field_user_cannot_merge(field_user):
     payload = {"sourceId": create_customer(field_user), "targetId": create_customer(field_user)}
 
-    assert read_failure(field_user.push_operation("customer.merge", payload)) == (
-        "refused",
-        "forbidden",
-    )
+    result = field_user.push_operation("customer.merge", payload)
+
+    assert read_failure(result) == ("refused", "forbidden")
 
 
 def test_viewer_cannot_create_a_customer(viewer):

@@ -34,7 +34,9 @@ def test_stream_sends_the_current_counter_and_each_change(viewer, field_user, fo
         assert next(events) == ("counter", result["changeCounter"])
 
 
-def test_stream_sends_heartbeats_and_nothing_of_another_company(admin, other_admin, monkeypatch):
+def test_stream_sends_only_heartbeats_while_another_company_changes(
+    admin, other_admin, monkeypatch
+):
     monkeypatch.setattr(events_module, "HEARTBEAT_INTERVAL_SECONDS", 0.5)
 
     with open_stream(admin) as events:

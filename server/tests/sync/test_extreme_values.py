@@ -1,6 +1,6 @@
-"""Generated requests name no stored record, so these tests take bad values into the handlers.
+"""Puts extreme values into valid operations, since generated requests never reach a handler.
 
-A push answers 200 even when a handler crashes, and the phone would retry that operation for ever.
+A push answers 200 even when a handler raises, and the phone would retry that operation forever.
 """
 
 import json

@@ -83,10 +83,8 @@ def test_answer_that_turns_good_adds_a_note_and_closes_nothing(field_user, visit
     edit_visit(field_user, visit_id, build_change("value", "rails", "pass"))
 
     [follow_up] = replica.pull_page()["followUps"]
-    assert (follow_up["state"], list_thread(follow_up)) == (
-        "open",
-        [("answerTurnedGood", None, True)],
-    )
+    assert follow_up["state"] == "open"
+    assert list_thread(follow_up) == [("answerTurnedGood", None, True)]
 
 
 def test_answer_that_turns_bad_again_reopens_the_follow_up(field_user, manager, visit_id):
@@ -143,10 +141,9 @@ def test_earlier_state_change_that_arrives_later_is_not_applied(field_user, mana
 
 
 def test_note_waits_for_its_visit(field_user):
-    assert read_failure(push_note(field_user, uuid4(), "Repaired")) == (
-        "retry",
-        "missingDependency",
-    )
+    result = push_note(field_user, uuid4(), "Repaired")
+
+    assert read_failure(result) == ("retry", "missingDependency")
 
 
 def test_note_is_kept_when_the_edit_that_opened_its_follow_up_lost(field_user, manager, form):
@@ -211,10 +208,9 @@ def test_member_who_cannot_see_a_follow_up_cannot_change_it(request, visit_id, c
 def test_field_user_cannot_assign(field_user, coworker, visit_id):
     payload = build_follow_up_edit(visit_id, {"assigneeId": coworker.user_id})
 
-    assert read_failure(field_user.push_operation("followUp.edit", payload)) == (
-        "refused",
-        "forbidden",
-    )
+    result = field_user.push_operation("followUp.edit", payload)
+
+    assert read_failure(result) == ("refused", "forbidden")
 
 
 @pytest.mark.parametrize("assignee_name", ["viewer", "other_admin"])

@@ -13,7 +13,9 @@ from ronda.visits.editable_values import EditableValues
 from tests.support.records import build_content
 
 START_TIME = datetime(2027, 1, 4, tzinfo=UTC)
-UNTIMED = settings(deadline=None, database=None, suppress_health_check=[HealthCheck.too_slow])
+WITHOUT_DEADLINE = settings(
+    deadline=None, database=None, suppress_health_check=[HealthCheck.too_slow]
+)
 
 
 class Edit(NamedTuple):
@@ -26,7 +28,7 @@ KEYS = strategies.sampled_from(["a", "b", "c"])
 VALUES = strategies.integers(1, 3)
 
 
-def generate_edits(values):
+def build_edits_strategy(values):
     edit = strategies.builds(
         Edit, strategies.dictionaries(KEYS, values, min_size=1), strategies.integers(0, 1000)
     )
@@ -68,8 +70,8 @@ def overwrite_by_time(edits):
     return overwrite_in_order(edit.values for edit in sorted(edits, key=lambda edit: edit.minute))
 
 
-@UNTIMED
-@given(generate_edits(VALUES))
+@WITHOUT_DEADLINE
+@given(build_edits_strategy(VALUES))
 def test_concurrent_edits_converge_on_the_latest_in_any_arrival_order(edits):
     visit = MergedVisit()
 
@@ -79,8 +81,8 @@ def test_concurrent_edits_converge_on_the_latest_in_any_arrival_order(edits):
     assert visit.get_answers() == overwrite_by_time(edits)
 
 
-@UNTIMED
-@given(generate_edits(VALUES | strategies.none()))
+@WITHOUT_DEADLINE
+@given(build_edits_strategy(VALUES | strategies.none()))
 def test_edit_of_the_current_revision_applies_whatever_its_time(edits):
     visit = MergedVisit()
 
@@ -91,8 +93,8 @@ def test_edit_of_the_current_revision_applies_whatever_its_time(edits):
     assert not any(entry.conflicting_user_id for entry in visit.entries)
 
 
-@UNTIMED
-@given(generate_edits(VALUES | strategies.none()))
+@WITHOUT_DEADLINE
+@given(build_edits_strategy(VALUES | strategies.none()))
 def test_edits_of_one_device_apply_in_queue_order_whatever_their_time(edits):
     visit = MergedVisit()
 
@@ -102,8 +104,8 @@ def test_edits_of_one_device_apply_in_queue_order_whatever_their_time(edits):
     assert visit.get_answers() == overwrite_in_order(edit.values for edit in edits)
 
 
-@UNTIMED
-@given(generate_edits(VALUES), strategies.data())
+@WITHOUT_DEADLINE
+@given(build_edits_strategy(VALUES), strategies.data())
 def test_edits_resent_after_a_restore_converge_whatever_their_base(edits, data):
     visit = MergedVisit()
 
@@ -116,8 +118,8 @@ def test_edits_resent_after_a_restore_converge_whatever_their_base(edits, data):
     assert visit.get_answers() == overwrite_by_time(edits)
 
 
-@UNTIMED
-@given(generate_edits(VALUES | strategies.none()), strategies.data())
+@WITHOUT_DEADLINE
+@given(build_edits_strategy(VALUES | strategies.none()), strategies.data())
 def test_history_holds_every_value_and_reproduces_the_answers(edits, data):
     visit = MergedVisit()
 

@@ -33,10 +33,9 @@ def test_one_of_two_simultaneous_publishes_conflicts(admin, form):
 def test_published_version_cannot_be_overwritten(admin, form):
     payload = build_publish_payload(formId=form.id, formVersionId=form.version_id, baseVersion=1)
 
-    assert read_failure(admin.push_operation("form.publish", payload)) == (
-        "refused",
-        "versionConflict",
-    )
+    result = admin.push_operation("form.publish", payload)
+
+    assert read_failure(result) == ("refused", "versionConflict")
 
 
 def test_definition_without_steps_is_refused(admin):
@@ -62,10 +61,13 @@ def test_archiving_reaches_the_crew(admin, field_user, form):
     assert [row["isArchived"] for row in replica.pull_page()["forms"]] == [True]
 
 
-def test_manager_cannot_publish_or_archive(manager, form):
-    results = [
-        manager.push_operation("form.publish", build_publish_payload()),
-        manager.push_operation("form.archive", {"formId": form.id, "isArchived": True}),
-    ]
+def test_manager_cannot_publish(manager):
+    result = manager.push_operation("form.publish", build_publish_payload())
 
-    assert list(map(read_failure, results)) == [("refused", "forbidden")] * 2
+    assert read_failure(result) == ("refused", "forbidden")
+
+
+def test_manager_cannot_archive(manager, form):
+    result = manager.push_operation("form.archive", {"formId": form.id, "isArchived": True})
+
+    assert read_failure(result) == ("refused", "forbidden")

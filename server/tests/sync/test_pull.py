@@ -3,6 +3,7 @@ from uuid import UUID
 import pytest
 
 from ronda.sync import pull
+from ronda.sync.schemas import MAX_BATCH_SIZE
 from tests.support.clients import read_error
 from tests.support.records import (
     build_change,
@@ -25,8 +26,8 @@ def submit_visits(client, form, visit_count, **overrides):
         for index in range(visit_count)
     ]
     operations = [client.build_operation("visit.submit", payload) for payload in payloads]
-    for index in range(0, visit_count, 50):
-        client.push_operations(operations[index : index + 50])
+    for index in range(0, visit_count, MAX_BATCH_SIZE):
+        client.push_operations(operations[index : index + MAX_BATCH_SIZE])
     return [payload["visitId"] for payload in payloads]
 
 
@@ -57,12 +58,8 @@ def test_later_pull_brings_only_what_changed(admin, field_user, form):
     [page] = replica.pull_all_pages()
 
     assert list_visit_ids([page]) == [visit_id]
-    assert (page["isReset"], page["company"], page["members"], page["forms"]) == (
-        False,
-        None,
-        [],
-        [],
-    )
+    assert not page["isReset"]
+    assert (page["company"], page["members"], page["forms"]) == (None, [], [])
 
 
 def test_first_pull_brings_visits_newest_first(admin, field_user, form):

@@ -55,7 +55,7 @@ def test_push_of_an_ended_session_changes_nothing(admin, manager):
 def test_push_on_a_lost_connection_fails_once_and_then_applies(field_user, form):
     operation = build_submission(field_user, form)
     with open_transaction() as session:
-        # Holding this connection leaves the server with others, whose cursors this push fills.
+        # While this connection is held, the server caches its cursors on another.
         session.connection()
         submit_visit(field_user, form)
         terminate_other_connections(session)
@@ -67,7 +67,7 @@ def test_push_on_a_lost_connection_fails_once_and_then_applies(field_user, form)
     assert list(map(read_failure, results)) == [("applied", None)]
 
 
-def test_lost_reply_and_two_simultaneous_retries_leave_one_visit(
+def test_lost_response_and_two_simultaneous_retries_leave_one_visit(
     field_user, manager, form, mailbox
 ):
     operation = build_submission(field_user, form, content=build_content({"rails": "fail"}))
@@ -97,7 +97,7 @@ def test_simultaneous_first_attempts_apply_a_batch_once(field_user, form):
     assert pull_visit(field_user, visit_id)["revision"] == 3
 
 
-def test_double_tap_on_submit_leaves_one_visit(field_user, manager, form, mailbox):
+def test_second_operation_for_one_visit_is_a_duplicate(field_user, manager, form, mailbox):
     payload = build_visit_payload(form, content=build_content({"rails": "fail"}))
 
     field_user.apply_operation("visit.submit", payload)
@@ -142,10 +142,8 @@ def test_failed_operation_does_not_stop_the_batch(field_user, form, overrides, e
         expected_failure,
         ("applied", None),
     ]
-    assert {visit["workOrder"] for visit in pull_records(field_user, "visits").values()} == {
-        "A",
-        "C",
-    }
+    visits = pull_records(field_user, "visits").values()
+    assert {visit["workOrder"] for visit in visits} == {"A", "C"}
 
 
 def test_unknown_operation_type_is_refused(admin):
@@ -175,6 +173,24 @@ def test_server_fault_rolls_back_only_its_operation(field_user, form, monkeypatc
 
     assert list(map(read_failure, results)) == [("retry", "serverError"), ("applied", None)]
     assert pull_records(field_user, "customers") == {}
+
+
+def test_connection_lost_inside_a_batch_acknowledges_nothing(field_user, form, monkeypatch):
+    handle_submission = HANDLERS["visit.submit"]
+
+    def disconnect_then_submit(**arguments):
+        with open_transaction() as session:
+            terminate_other_connections(session)
+        handle_submission(**arguments)
+
+    operation = build_submission(field_user, form)
+    with monkeypatch.context() as fault:
+        fault.setitem(HANDLERS, "visit.submit", disconnect_then_submit)
+        response = field_user.post_operations([operation])
+    field_user.push_operations([operation])
+
+    assert read_error(response) == (503, "serverError")
+    assert list(pull_records(field_user, "visits")) == [operation["payload"]["visitId"]]
 
 
 def test_operation_applies_once_its_dependency_has_arrived(field_user, form):

@@ -26,7 +26,7 @@ def visit_id(field_user, form):
     return submit_visit(field_user, form, content=build_content(notes={"rails": "original"}))
 
 
-def change_note(text):
+def build_note_change(text):
     return build_change("note", "rails", text)
 
 
@@ -47,7 +47,7 @@ def push_edit(client, visit_id, *changes):
 
 
 def test_edit_creates_a_revision_with_old_and_new_values(field_user, visit_id):
-    edit_visit(field_user, visit_id, change_note("corrected"))
+    edit_visit(field_user, visit_id, build_note_change("corrected"))
 
     visit = pull_visit(field_user, visit_id)
     assert (visit["revision"], get_note(visit)) == (2, "corrected")
@@ -55,14 +55,14 @@ def test_edit_creates_a_revision_with_old_and_new_values(field_user, visit_id):
 
 
 def test_edit_that_changes_nothing_creates_no_revision(field_user, visit_id):
-    edit_visit(field_user, visit_id, change_note("original"))
+    edit_visit(field_user, visit_id, build_note_change("original"))
 
     assert pull_visit(field_user, visit_id)["revision"] == 1
 
 
 def test_concurrent_edits_of_different_values_both_survive(field_user, manager, visit_id):
     edit_visit(manager, visit_id, build_change("header", "workOrder", "WO-7"))
-    edit_visit(field_user, visit_id, change_note("offline"), editedAt=get_past_time(days=1))
+    edit_visit(field_user, visit_id, build_note_change("offline"), editedAt=get_past_time(days=1))
 
     visit = pull_visit(manager, visit_id)
     assert (visit["workOrder"], get_note(visit)) == ("WO-7", "offline")
@@ -70,15 +70,15 @@ def test_concurrent_edits_of_different_values_both_survive(field_user, manager, 
 
 def test_value_and_note_of_one_answer_merge_separately(field_user, manager, visit_id):
     edit_visit(manager, visit_id, build_change("value", "rails", "fail"))
-    edit_visit(field_user, visit_id, change_note("offline"), editedAt=get_past_time(days=1))
+    edit_visit(field_user, visit_id, build_note_change("offline"), editedAt=get_past_time(days=1))
 
     answer = pull_visit(manager, visit_id)["content"]["answers"]["rails"]
     assert answer == {"value": "fail", "note": "offline"}
 
 
 def test_earlier_edit_that_arrives_later_stays_in_history(field_user, manager, visit_id):
-    edit_visit(manager, visit_id, change_note("Tuesday"))
-    edit_visit(field_user, visit_id, change_note("Monday"), editedAt=get_past_time(days=1))
+    edit_visit(manager, visit_id, build_note_change("Tuesday"))
+    edit_visit(field_user, visit_id, build_note_change("Monday"), editedAt=get_past_time(days=1))
 
     visit = pull_visit(field_user, visit_id)
     assert get_note(visit) == "Tuesday"
@@ -88,12 +88,14 @@ def test_earlier_edit_that_arrives_later_stays_in_history(field_user, manager, v
 
 def test_fast_clock_does_not_defeat_a_later_edit(field_user, manager, visit_id):
     device_time = get_current_time() + timedelta(days=2)
-    payload = build_edit_payload([change_note("crew")], visitId=visit_id, editedAt=device_time)
+    payload = build_edit_payload(
+        [build_note_change("crew")], visitId=visit_id, editedAt=device_time
+    )
     field_user.push_operations(
         [field_user.build_operation("visit.edit", payload)], sentAt=device_time
     )
 
-    edit_visit(manager, visit_id, change_note("office"))
+    edit_visit(manager, visit_id, build_note_change("office"))
 
     visit = pull_visit(manager, visit_id)
     assert list_history(visit) == [("original", "crew", True), ("crew", "office", True)]
@@ -106,8 +108,10 @@ def test_simultaneous_edits_leave_the_later_value_and_both_in_history(field_user
 
     for visit_id in visit_ids:
         run_concurrently(
-            partial(edit_visit, field_user, visit_id, change_note("crew"), editedAt=earlier_time),
-            partial(edit_visit, manager, visit_id, change_note("office")),
+            partial(
+                edit_visit, field_user, visit_id, build_note_change("crew"), editedAt=earlier_time
+            ),
+            partial(edit_visit, manager, visit_id, build_note_change("office")),
         )
 
     visits = pull_records(manager, "visits").values()
@@ -171,7 +175,7 @@ def test_completing_a_visit_clears_its_flag(field_user, form):
 
 @pytest.mark.parametrize("client_name", ["viewer", "coworker"])
 def test_only_the_author_and_the_office_can_edit(request, visit_id, client_name):
-    result = push_edit(request.getfixturevalue(client_name), visit_id, change_note("other"))
+    result = push_edit(request.getfixturevalue(client_name), visit_id, build_note_change("other"))
 
     assert read_failure(result) == ("refused", "forbidden")
 
@@ -179,7 +183,7 @@ def test_only_the_author_and_the_office_can_edit(request, visit_id, client_name)
 def test_author_who_became_a_viewer_cannot_edit(admin, field_user, visit_id):
     set_role(admin, field_user, "viewer")
 
-    result = push_edit(field_user, visit_id, change_note("other"))
+    result = push_edit(field_user, visit_id, build_note_change("other"))
 
     assert read_failure(result) == ("refused", "forbidden")
 

@@ -49,7 +49,7 @@ class BatchStart(NamedTuple):
     is_access_stale: bool
     """Another write committed between the reading of `access` and the lock."""
     change_counter: int
-    new_operation_ids: set[UUID]
+    new_operation_ids: Sequence[UUID]
     """The operations that are not replays."""
 
 
@@ -74,5 +74,5 @@ def begin_batch(
         access=build_access(row, company_id=company_id),
         is_access_stale=row["change_counter"] != row["snapshot_counter"] + 1,
         change_counter=row["change_counter"],
-        new_operation_ids=set(row["new_operation_ids"] or ()),
+        new_operation_ids=row["new_operation_ids"] or [],
     )

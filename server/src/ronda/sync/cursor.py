@@ -1,13 +1,12 @@
 """The pull cursor. It holds positions only: what a caller may see never depends on it."""
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
-from datetime import UTC, datetime
 from typing import Annotated
 from uuid import UUID
 
 from pydantic import BaseModel, Field
 
-from ronda.schemas import DeviceTime
+from ronda.schemas import MAX_DEVICE_TIME, DeviceTime
 
 MAX_UUID = UUID(int=2**128 - 1)
 
@@ -27,7 +26,7 @@ class Backfill(BaseModel):
     """A pass, newest first, over the visits that have not changed since `max_counter`."""
 
     max_counter: _Counter
-    last_submitted_at: DeviceTime = datetime(3000, 1, 1, tzinfo=UTC)
+    last_submitted_at: DeviceTime = MAX_DEVICE_TIME
     last_id: UUID = MAX_UUID
 
 

@@ -9,8 +9,7 @@ from typing import NamedTuple
 from uuid import UUID
 
 import structlog
-from sqlalchemy import LargeBinary, Uuid, bindparam, func, select
-from sqlalchemy import any_ as any_of
+from sqlalchemy import LargeBinary, Uuid, any_, bindparam, func, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.exc import SQLAlchemyError
 from sse_starlette import ServerSentEvent
@@ -26,13 +25,14 @@ AUTHORIZATION_INTERVAL_SECONDS = 2
 HEARTBEAT_INTERVAL_SECONDS = 15
 
 _SELECT_COUNTERS = select(Company.id, Company.change_counter).where(
-    Company.id == any_of(bindparam("company_ids", type_=ARRAY(Uuid)))
+    Company.id == any_(bindparam("company_ids", type_=ARRAY(Uuid)))
 )
+
 # Without MATERIALIZED, stale statistics let the planner repeat this search for each membership.
 _VALID_TOKENS = (
     select(SessionToken.token_hash, SessionToken.user_id)
     .where(
-        SessionToken.token_hash == any_of(bindparam("token_hashes", type_=ARRAY(LargeBinary))),
+        SessionToken.token_hash == any_(bindparam("token_hashes", type_=ARRAY(LargeBinary))),
         SessionToken.expires_at > func.now(),
     )
     .cte("valid_tokens")

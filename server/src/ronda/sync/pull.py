@@ -52,18 +52,18 @@ class _PageBuilder:
         self._records: dict[str, list[str]] = defaultdict(list)
 
     def add_records(self, source: Source, keyset: Mapping[str, Any]) -> tuple[Any, UUID] | None:
-        """Add the records of `source` that follow `keyset`, and return the last one's position."""
+        """Add the records of `source` that follow `keyset`, and return the keyset of the last."""
         parameters = {**keyset, **self._access_parameters, "byte_budget": self._byte_budget}
         rows = self._connection.execute(source.statement, parameters).all()
-        last_position = None
-        for position, row_id, record in rows:
+        last_keyset = None
+        for sort_value, row_id, record in rows:
             if record is None:
                 break
             self._records[source.page_key].append(record)
             self._byte_budget -= len(record.encode())
-            last_position = (position, row_id)
+            last_keyset = (sort_value, row_id)
         self.is_full = self._byte_budget <= 0 or len(rows) == source.row_limit
-        return last_position
+        return last_keyset
 
     def render_json(self, scalar_values: Mapping[str, object]) -> str:
         properties = {key: f"[{','.join(self._records[key])}]" for key in _PAGE_KEYS}
@@ -117,9 +117,9 @@ def _advance_sweep(
     )
     for source in sources.sweep[sweep.source_index :]:
         if cursor.delivered_counter > 0 or source.is_in_first_sweep:
-            last_position = page.add_records(source, sweep.model_dump())
-            if last_position is not None and page.is_full:
-                sweep.last_counter, sweep.last_id = last_position
+            last_keyset = page.add_records(source, sweep.model_dump())
+            if last_keyset is not None and page.is_full:
+                sweep.last_counter, sweep.last_id = last_keyset
                 cursor.sweep = sweep
                 return
         elif source.page_key == "visits" and cursor.backfill is not None:
@@ -136,8 +136,8 @@ def _advance_sweep(
 
 def _advance_backfill(page: _PageBuilder, backfill: Backfill, source: Source) -> Backfill | None:
     """Fill `page`, and return the remaining backfill, if any."""
-    last_position = page.add_records(source, backfill.model_dump())
-    if last_position is None or not page.is_full:
+    last_keyset = page.add_records(source, backfill.model_dump())
+    if last_keyset is None or not page.is_full:
         return None
-    backfill.last_submitted_at, backfill.last_id = last_position
+    backfill.last_submitted_at, backfill.last_id = last_keyset
     return backfill

@@ -23,6 +23,8 @@ from ronda.sync.handlers import ACCESS_CHANGING_TYPES, HANDLERS, LATE_DELIVERY_T
 from ronda.sync.operations import Operation
 from ronda.sync.schemas import MalformedOperation, OperationResult, PushRequest
 
+_RETRYABLE_CODES = frozenset({"missingDependency", "rateLimited"})
+
 _logger = structlog.get_logger()
 
 
@@ -35,7 +37,7 @@ class _Push:
     received_at: datetime
 
     def commit(self) -> None:
-        # A session that was used has listeners to notify of the commit.
+        # Only the session's own commit sends the tasks that were queued through it.
         if self.session.in_transaction():
             self.session.commit()
         self.connection.commit()
@@ -110,10 +112,11 @@ def _apply_batch(push: _Push, start: BatchStart, operations: Sequence[Operation]
     )
     if start.is_access_stale:
         _reload_access(context)
+    pending_ids = set(start.new_operation_ids)
     for operation in operations:
-        if operation.id not in start.new_operation_ids:
+        if operation.id not in pending_ids:
             continue
-        start.new_operation_ids.remove(operation.id)
+        pending_ids.remove(operation.id)
         context.is_resent = operation.id in push.request.resent_operation_ids
         _apply_operation(context, operation)
         if operation.type in ACCESS_CHANGING_TYPES:
@@ -151,7 +154,7 @@ def _describe_failure(push: _Push, operation: Operation, error: Exception) -> Op
         and operation.id in push.request.resent_operation_ids
         and is_in_replay_period(push.session, received_at=push.received_at)
     )
-    is_retryable = is_awaiting_permission or error.body.code in ("missingDependency", "rateLimited")
+    is_retryable = is_awaiting_permission or error.body.code in _RETRYABLE_CODES
     return _build_failure(operation.id, error.body, is_retryable=is_retryable)
 
 

@@ -13,6 +13,7 @@ from sqlalchemy import (
     Text,
     Uuid,
     and_,
+    any_,
     bindparam,
     case,
     cast,
@@ -21,7 +22,6 @@ from sqlalchemy import (
     select,
     tuple_,
 )
-from sqlalchemy import any_ as any_of
 
 from ronda.companies.models import Company
 from ronda.customers.models import Customer, Site
@@ -48,12 +48,13 @@ _LAST_ID = bindparam("last_id", type_=Uuid)
 
 @dataclass(frozen=True, slots=True)
 class Source:
-    """A keyset query for `(position, id, record)`. The record is null past `byte_budget`."""
+    """A keyset query for `(sort_value, id, record)`. The record is null past `byte_budget`."""
 
     page_key: str
     statement: Executable
     row_limit: int
     is_in_first_sweep: bool = True
+    """False for visits, which the backfill brings, and for removals."""
 
 
 @dataclass(frozen=True, slots=True)
@@ -93,7 +94,7 @@ def build_pull_sources(permissions: frozenset[Permission]) -> PullSources:
 
 def _build_removal_sources(access: AccessParameters) -> list[Source]:
     """Within one cursor scope, only a reassignment takes a record out of a member's view."""
-    was_assignee = access.user_id == any_of(FollowUp.former_assignee_ids)
+    was_assignee = access.user_id == any_(FollowUp.former_assignee_ids)
     had_assigned_follow_up = exists().where(
         FollowUp.company_id == Visit.company_id, FollowUp.visit_id == Visit.id, was_assignee
     )
@@ -119,12 +120,12 @@ def _build_source(
 ) -> Source:
     counter = Company.record_change_counter if model is Company else model.change_counter
     row_limit = MAX_DOCUMENT_ROWS if page_key in ("formVersions", "visits") else MAX_SMALL_ROWS
-    last_position = tuple_(bindparam("last_counter", type_=BigInteger), _LAST_ID)
+    last_keyset = tuple_(bindparam("last_counter", type_=BigInteger), _LAST_ID)
     rows = (
         select(counter, model.id, cast(record, Text).label("record"))
         .where(
             condition,
-            tuple_(counter, model.id) > last_position,
+            tuple_(counter, model.id) > last_keyset,
             counter <= bindparam("target_counter"),
         )
         .order_by(counter, model.id)
@@ -139,12 +140,12 @@ def _build_source(
 
 
 def _build_backfill_source(is_visit_visible: ColumnElement[bool]) -> Source:
-    last_position = tuple_(bindparam("last_submitted_at", type_=DateTime(timezone=True)), _LAST_ID)
+    last_keyset = tuple_(bindparam("last_submitted_at", type_=DateTime(timezone=True)), _LAST_ID)
     rows = (
         select(Visit.submitted_at, Visit.id, cast(records.VISIT_RECORD, Text).label("record"))
         .where(
             is_visit_visible,
-            tuple_(Visit.submitted_at, Visit.id) < last_position,
+            tuple_(Visit.submitted_at, Visit.id) < last_keyset,
             Visit.change_counter <= bindparam("max_counter"),
         )
         .order_by(Visit.submitted_at.desc(), Visit.id.desc())
@@ -155,9 +156,9 @@ def _build_backfill_source(is_visit_visible: ColumnElement[bool]) -> Source:
 
 def _apply_byte_budget(rows: Select[Any, Any, str], *, is_descending: bool) -> Executable:
     """Withhold each record that starts past the budget, so that it never leaves the database."""
-    position, row_id, record = rows.subquery().columns
-    order = [position.desc(), row_id.desc()] if is_descending else [position.asc(), row_id.asc()]
+    sort_value, row_id, record = rows.subquery().columns
+    order = [column.desc() if is_descending else column for column in (sort_value, row_id)]
     byte_count = func.octet_length(record)
     start_offset = func.sum(byte_count).over(order_by=order, rows=(None, 0)) - byte_count
     is_within_budget = start_offset < bindparam("byte_budget", type_=BigInteger)
-    return select(position, row_id, case((is_within_budget, record))).order_by(*order)
+    return select(sort_value, row_id, case((is_within_budget, record))).order_by(*order)
