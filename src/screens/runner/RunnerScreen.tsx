@@ -1,4 +1,4 @@
-import {type ReactElement, useMemo, useState} from 'react';
+import {type ReactElement, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {MissingRecordScreen} from '../../components/lists/MissingRecordScreen';
 import {useDraft} from '../../hooks/useDraft';
@@ -6,6 +6,7 @@ import {useRetainedValue} from '../../hooks/useRetainedValue';
 import type {RootScreenProps} from '../../navigation/routes';
 import {Runner} from './components/Runner';
 import {useDraftSaving} from './hooks/useDraftSaving';
+import type {LengthText} from './hooks/useLengthText';
 import type {QuestionFocus} from './questions';
 import {RunnerContext} from './RunnerContext';
 
@@ -17,8 +18,9 @@ export function RunnerScreen({route}: RootScreenProps<'Runner'>): ReactElement {
   const draft = useRetainedValue(storedDraft ?? undefined);
   const {saveChange, hasSaveFailed} = useDraftSaving(draftId);
   const [focus, setFocus] = useState<QuestionFocus | null>(null);
+  const activeLengthRef = useRef<LengthText>(null);
   const actions = useMemo(
-    () => ({draftId, saveChange, setFocus}),
+    () => ({draftId, saveChange, setFocus, activeLengthRef}),
     [draftId, saveChange],
   );
 

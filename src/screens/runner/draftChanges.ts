@@ -22,6 +22,14 @@ export function changeValue(
   };
 }
 
+/** Drops the text that a value was typed as. Text that gave no value stays. */
+export function clearInputText(key: string): DraftChange {
+  return draft => {
+    const value = draft.content.answers[key]?.value ?? null;
+    return value === null ? {} : changeValue(key, value)(draft);
+  };
+}
+
 export function changeNote(key: string, note: string): DraftChange {
   return draft => ({content: updateAnswer(draft.content, key, {note})});
 }

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {Keyboard, Platform} from 'react-native';
 import {KeyboardController} from 'react-native-keyboard-controller';
 import type {AnswerValue} from '../../../types';
-import {changeValue} from '../draftChanges';
+import {changeValue, clearInputText} from '../draftChanges';
 import type {Question} from '../questions';
 import {useRunnerActions} from '../RunnerContext';
 
@@ -28,10 +28,10 @@ export function useQuestionActions(): QuestionActions {
       closeKeyboards();
       saveChange(changeValue(key, value));
     },
-    openKeypad: ({key, value, typedText}) => {
+    openKeypad: ({key, typedText}) => {
       // Editing resumes from the formatted value that is on screen.
-      if (value !== null && typedText !== undefined) {
-        saveChange(changeValue(key, value));
+      if (typedText !== undefined) {
+        saveChange(clearInputText(key));
       }
       // Android leaves the previous input's keyboard open, on top of the keypad.
       if (Platform.OS === 'android') {

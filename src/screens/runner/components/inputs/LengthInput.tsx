@@ -1,4 +1,4 @@
-import {type ReactElement, useEffect, useRef} from 'react';
+import {type ReactElement, useEffect, useImperativeHandle, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, type TextInput} from 'react-native';
 import {TextField} from '../../../../components/ui';
@@ -6,6 +6,7 @@ import {textVariants} from '../../../../theme';
 import type {LengthUnit} from '../../../../types';
 import {useLengthText} from '../../hooks/useLengthText';
 import {useQuestionActions} from '../../hooks/useQuestionActions';
+import {useRunnerActions} from '../../RunnerContext';
 import type {InputProps} from './inputProps';
 
 const EXAMPLES: Record<LengthUnit, string> = {
@@ -30,12 +31,12 @@ interface Props extends InputProps {
 export function LengthInput({question, frame, unit}: Props): ReactElement {
   const {t} = useTranslation();
   const {openKeypad} = useQuestionActions();
-  const {text, formattedValue, unreadResult, saveText} = useLengthText(
-    question,
-    unit,
-  );
+  const {activeLengthRef} = useRunnerActions();
+  const lengthText = useLengthText(question, unit);
+  const {text, formattedValue, unreadResult, saveText} = lengthText;
   const inputRef = useRef<TextInput>(null);
   const isActive = question.focus?.target === 'keypad';
+  useImperativeHandle(isActive ? activeLengthRef : null, () => lengthText);
 
   // The caret follows the keypad, also after each press of a key.
   useEffect(() => {

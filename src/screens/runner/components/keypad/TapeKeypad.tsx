@@ -5,11 +5,10 @@ import {Button, Column, IconButton, Row} from '../../../../components/ui';
 import {isImperialUnit} from '../../../../forms/units';
 import {colors, spacing} from '../../../../theme';
 import type {LengthUnit} from '../../../../types';
-import {useLengthText} from '../../hooks/useLengthText';
 import {useQuestionActions} from '../../hooks/useQuestionActions';
 import type {Question} from '../../questions';
 import {useRunnerActions} from '../../RunnerContext';
-import {applyTapeKey, type TapeKey} from '../../tapeKeys';
+import type {TapeKey} from '../../tapeKeys';
 import {DetailButtons} from '../questions/DetailButtons';
 import {DigitKeys} from './DigitKeys';
 import {FractionKeys} from './FractionKeys';
@@ -27,9 +26,8 @@ export function TapeKeypad({
   nextQuestion,
 }: Props): ReactElement {
   const {t} = useTranslation();
-  const {setFocus} = useRunnerActions();
+  const {setFocus, activeLengthRef} = useRunnerActions();
   const {openKeypad} = useQuestionActions();
-  const {text, unreadResult, saveText} = useLengthText(question, unit);
   const [showsFractions, setShowsFractions] = useState(false);
   const [isMetricChosen, setIsMetricChosen] = useState<boolean | null>(null);
   const isMetric = isMetricChosen ?? !isImperialUnit(unit);
@@ -38,10 +36,7 @@ export function TapeKeypad({
     setShowsFractions(false);
     // A bare number on the metric keys is not in the feet of its field, nor the reverse.
     const needsUnit = isMetric === isImperialUnit(unit);
-    saveText(
-      applyTapeKey(text, key, question.typedText === undefined),
-      needsUnit,
-    );
+    activeLengthRef.current?.pressKey(key, needsUnit);
   }
 
   function switchUnits(): void {
@@ -50,7 +45,7 @@ export function TapeKeypad({
   }
 
   function finishLength(): void {
-    if (unreadResult) {
+    if (activeLengthRef.current?.unreadResult) {
       setFocus({key: question.key, target: 'keypad', showsError: true});
     } else if (nextQuestion) {
       openKeypad(nextQuestion);
