@@ -49,6 +49,26 @@ test('a killed app reopens on the same step with a half-typed note', async ({
   );
 });
 
+test('a bad answer is selected before its note opens', async ({openPhone}) => {
+  const {phone, runner} = await startOfflineVisit(openPhone, 'vehicleCheck');
+  await runner.openOverview();
+  await phone.pressButton(/^Walk around/);
+  const fail = runner.getQuestion('Tires').getByRole('radio', {name: 'Fail'});
+
+  const firstRender = await fail.evaluate(async (element: HTMLElement) => {
+    element.click();
+    // React commits an urgent update in a microtask, and a transition in a later task.
+    await Promise.resolve();
+    return {
+      checked: element.ariaChecked,
+      noteCount: document.querySelectorAll('textarea').length,
+    };
+  });
+
+  expect(firstRender).toEqual({checked: 'true', noteCount: 0});
+  await expect(phone.getField('Note on Tires')).toBeVisible();
+});
+
 test('an all-pass vehicle check takes at most 20 taps from Home', async ({
   openPhone,
 }) => {

@@ -42,6 +42,7 @@ export function showToast(options: ToastOptions): void {
 }
 
 export function hideToast(): void {
+  visibleToast = null;
   Toast.hide();
 }
 
@@ -51,6 +52,9 @@ export function transferVisibleToast(): void {
   visibleToast = null;
   if (toast) {
     presentToast(toast);
+  } else {
+    // `hideToast` reaches only the topmost host, so the remaining one may still show its toast.
+    Toast.hide();
   }
 }
 

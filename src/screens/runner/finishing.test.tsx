@@ -304,6 +304,19 @@ describe('an edit', () => {
 
     expect(getInput('Remarks')).toHaveDisplayValue('Mopped');
   });
+
+  it('asks before it drops a change that has not rendered yet', async () => {
+    await renderEdit({Footing: 'pass'});
+    await pressButton(/Cleanup/);
+
+    // React renders nothing until the outermost `act` ends.
+    await act(async () => {
+      await fireEvent.changeText(getInput('Remarks'), 'Mopped');
+      await fireEvent.press(screen.getByRole('button', {name: 'Close'}));
+    });
+
+    expect(await screen.findByText('Keep editing')).toBeVisible();
+  });
 });
 
 it('keeps and queues nothing of a try-out', async () => {

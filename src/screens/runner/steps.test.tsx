@@ -155,6 +155,16 @@ describe('Pass the rest', () => {
     expect(getAnswer('Rails', 'Pass')).not.toBeChecked();
   });
 
+  it('drops its Undo when the overview opens another page', async () => {
+    await renderRunner(definition);
+    await pressButton('Pass the rest');
+    await pressButton(/All steps/);
+
+    await pressButton('Review');
+
+    expect(screen.queryByText('Undo')).toBeNull();
+  });
+
   it('is not offered by a form that turns it off', async () => {
     await renderRunner({...definition, allowPassRemaining: false});
 

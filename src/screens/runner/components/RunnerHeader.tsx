@@ -69,5 +69,9 @@ export function RunnerHeader({
 }
 
 const styles = StyleSheet.create({
-  status: {paddingHorizontal: spacing.lg, paddingVertical: spacing.xs},
+  status: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
 });

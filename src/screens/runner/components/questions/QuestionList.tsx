@@ -89,5 +89,5 @@ export function QuestionList({header, groups}: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: {gap: CARD_GAP, paddingTop: spacing.sm},
+  content: {gap: CARD_GAP},
 });

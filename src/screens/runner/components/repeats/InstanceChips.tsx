@@ -111,6 +111,6 @@ function truncateLabel(label: string): string {
 }
 
 const styles = StyleSheet.create({
-  row: {paddingLeft: spacing.lg, paddingTop: spacing.xs},
+  row: {paddingLeft: spacing.lg, paddingBottom: spacing.xs},
   chips: {gap: spacing.sm, paddingRight: spacing.lg},
 });
