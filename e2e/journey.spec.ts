@@ -68,7 +68,6 @@ test('a visit logged with no signal arrives on the open dashboard of a new compa
     await openMoreRow(crewPhone, 'Subscription');
     await crewPhone.pressButton('Start free trial');
     await expect(crewPhone.getButton('Start free trial')).toBeHidden();
-    await crewPhone.pressButton('Back');
     await crewPhone.openTab('Home');
     await expect(getFormTile(crewPhone, 'Safety walk')).toBeVisible();
   });
