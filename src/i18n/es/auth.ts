@@ -20,7 +20,7 @@ export const auth: Translation<typeof english> = {
     title: 'Crear una contraseña',
     emailTitle: 'Le enviaremos un código',
     emailMessage:
-      'Si su empresa pasó sus registros a Ronda, use el correo que les dio. Ahí estarán sus visitas anteriores.',
+      'Si su empresa pasó sus registros a Ronda, use el correo que tiene en esa empresa. Ahí estarán sus visitas anteriores.',
     sendCode: 'Enviar código',
     codeMessage:
       'Si {{email}} tiene una cuenta, le enviamos un código. Sirve por 15 minutos.',
