@@ -1,4 +1,5 @@
 import {screen, within} from '@testing-library/react-native';
+import {buildForm, ROOM_REPEAT} from '../../../forms/testing/buildForm';
 import {buildMember, buildVisit} from '../../../testing/records';
 import {renderApp} from '../../../testing/renderApp';
 import {createSessionWithForm} from '../../../testing/visits';
@@ -11,6 +12,24 @@ import type {
 import type {VisitTab} from '../routes';
 
 export const MANAGER_ID = '55555555-5555-4555-8555-555555555555';
+
+export const ROOMS_FORM = buildForm([
+  {id: 'Rooms', repeat: ROOM_REPEAT, fields: [{id: 'Outlets', type: 'number'}]},
+  {
+    id: 'Summary',
+    fields: [
+      {
+        id: 'AllOutlets',
+        type: 'calculated',
+        calculation: {
+          operator: 'repeatSum',
+          operands: ['Outlets'],
+          stepId: 'Rooms',
+        },
+      },
+    ],
+  },
+]);
 
 type Options = NonNullable<Parameters<typeof createSessionWithForm>[0]> & {
   /** The revisions after the submission. By default the manager made each, just now. */
