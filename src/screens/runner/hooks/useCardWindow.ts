@@ -31,10 +31,9 @@ export function useCardWindow(groups: QuestionGroup[]): CardWindow {
   const [heightsByKey] = useState(() => new Map<string, number>());
   const [visibleIndex, setVisibleIndex] = useState(focusedIndex);
   const [previousFocus, setPreviousFocus] = useState(focus);
-  const mountedCount = useDeferredValue(
-    WINDOW_SIZE,
-    focus ? WINDOW_SIZE : INITIAL_CARD_COUNT,
-  );
+  const deferredCount = useDeferredValue(WINDOW_SIZE, INITIAL_CARD_COUNT);
+  // A scroll to the focused card needs the real heights of the cards above it.
+  const mountedCount = focus ? WINDOW_SIZE : deferredCount;
   const startIndex = getWindowStart(visibleIndex, groups.length);
 
   function isInWindow(index: number): boolean {
