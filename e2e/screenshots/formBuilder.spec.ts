@@ -179,6 +179,8 @@ test('a pasted checklist, with and without signal', async ({
   const {forms, gallery, import: texts, publish} = formBuilder;
   await walk.pressControl(forms.startFromTemplate);
   await walk.pressControl(gallery.import);
+  await phone.getField(texts.paste).fill('Roof:');
+  await walk.visitScreen(texts.read, 'import-no-questions', texts.noQuestions);
   await phone.getField(texts.paste).fill('Roof:\n- Flashing\nGutters:');
   await phone.updateDevice({isOnline: false});
   await walk.inspectScreen('import-offline', texts.needsSignal);

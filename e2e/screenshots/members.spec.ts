@@ -1,10 +1,16 @@
 import {randomUUID} from 'node:crypto';
+import path from 'node:path';
+import {PROJECT_DIRECTORY} from '../../dev/stack/processes';
 import {addEmailBreaks} from '../../src/components/ui/lineBreaks';
 import {applyOperation, createFieldUser, createUser} from '../support/accounts';
 import {createLongNamedCompany} from './support/sampleData';
 import {test} from './support/test';
 
 const INVITED_EMAIL = 'dana.kim.accounting@example.com';
+const LOGO_PATH = path.join(
+  PROJECT_DIRECTORY,
+  'ios/Ronda/Images.xcassets/AppIcon.appiconset/icon.png',
+);
 
 test('the members and settings of a company', async ({startWalk, language}) => {
   const company = await createLongNamedCompany(language);
@@ -17,7 +23,7 @@ test('the members and settings of a company', async ({startWalk, language}) => {
     role: 'manager',
   });
   const walk = await startWalk(company.admin);
-  const {common, companySettings, members} = walk.texts;
+  const {companySettings, members} = walk.texts;
 
   await walk.inspectScreen('dashboard-request', members.requestCount_one);
   await walk.inspectTab('More', 'more-admin');
@@ -49,10 +55,6 @@ test('the members and settings of a company', async ({startWalk, language}) => {
     companySettings.logo.denied,
   );
   await walk.phone.updateDevice({photoLibraryPermission: 'granted'});
-  await walk.chooseFile(companySettings.logo.add, {
-    name: 'logo.png',
-    mimeType: 'image/png',
-    buffer: await walk.phone.getButton(common.save).screenshot(),
-  });
+  await walk.chooseFile(companySettings.logo.add, LOGO_PATH);
   await walk.inspectScreenAt('logo', companySettings.logo.change);
 });

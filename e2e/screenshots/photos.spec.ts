@@ -84,6 +84,9 @@ test('the camera and the photos of a punch list', async ({
   await walk.pressControl(photos.select);
   await walk.pressControl(photos.photoNumber, 'checkbox');
   await walk.inspectScreen('all-photos-selected');
+  await phone.getRole('checkbox').nth(1).click();
+  await phone.getRole('checkbox').nth(2).click();
+  await walk.openScreen(common.delete, 'all-photos-empty', photos.emptyTitle);
 });
 
 test('a photo that cannot be processed', async ({startWalk, language}) => {

@@ -169,7 +169,7 @@ test('the reports sent to a customer', async ({startWalk, language}) => {
   await stopInterception(phone);
 });
 
-test('the rooms of a measure, whose photo has not arrived', async ({
+test('the rooms of a measure, whose photo and file have not arrived', async ({
   startWalk,
   language,
 }) => {
@@ -192,10 +192,20 @@ test('the rooms of a measure, whose photo has not arrived', async ({
         [buildKey('roomWidth')]: {value: 9 * NANOMETERS_PER_UNIT.ft},
       },
       photos: [buildAnswerPhoto(buildKey('roomPhotos'), randomUUID())],
+      attachments: [
+        {
+          id: randomUUID(),
+          fieldId: null,
+          instanceId: null,
+          fileName: 'Floor plan.pdf',
+          sha256: '0'.repeat(64),
+          sizeBytes: 240_000,
+        },
+      ],
     },
   });
   const walk = await startWalk(author);
-  const {common, reports} = walk.texts;
+  const {common, reports, visits} = walk.texts;
   await walk.phone.openTab(common.tabs.Visits);
   await walk.openScreen(getFormTitle(form.definition, language), 'measure');
   await walk.inspectScreenAt(
@@ -206,5 +216,12 @@ test('the rooms of a measure, whose photo has not arrived', async ({
     reports.sharePdf,
     'share-pdf-missing-photo',
     reports.missingPhotos_one,
+  );
+  await walk.closeOverlay();
+  await walk.pressControl(`${visits.tabs.files} 1`, 'tab');
+  await walk.openScreen(
+    'Floor plan.pdf',
+    'pdf-not-arrived',
+    reports.viewer.notReceivedTitle,
   );
 });

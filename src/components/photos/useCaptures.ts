@@ -11,6 +11,17 @@ function skipSubscription(): () => void {
   return () => {};
 }
 
+function isInScope(
+  capture: QueuedCapture,
+  holderId: string,
+  answerKey: string | null,
+): boolean {
+  return (
+    capture.holderId === holderId &&
+    (answerKey === null || getScopeAnswerKey(capture.target) === answerKey)
+  );
+}
+
 /** Returns the shots of `scope` that are not photos yet. Other scopes cause no render. */
 export function useCaptures(scope: PhotoScope): QueuedCapture[] {
   const {captures} = useSession().media.captureQueue;
@@ -22,12 +33,7 @@ export function useCaptures(scope: PhotoScope): QueuedCapture[] {
     return () => {
       const matches = captures
         .get()
-        .filter(
-          capture =>
-            capture.holderId === holderId &&
-            (answerKey === null ||
-              getScopeAnswerKey(capture.target) === answerKey),
-        );
+        .filter(capture => isInScope(capture, holderId, answerKey));
       snapshot = shallowEqual(snapshot, matches) ? snapshot : matches;
       return snapshot;
     };
@@ -40,4 +46,18 @@ export function useCaptures(scope: PhotoScope): QueuedCapture[] {
 
 export function useCaptureCount(draftId: string): number {
   return useCaptures({draftId}).length;
+}
+
+/** Whether a shot of `scope` failed to become a photo. A shot that succeeds causes no render. */
+export function useHasBlockedCapture(scope: PhotoScope): boolean {
+  const {captures} = useSession().media.captureQueue;
+  return useSyncExternalStore(captures.subscribe, () =>
+    captures
+      .get()
+      .some(
+        capture =>
+          capture.error &&
+          isInScope(capture, getHolderId(scope), getScopeAnswerKey(scope)),
+      ),
+  );
 }

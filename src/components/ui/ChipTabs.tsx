@@ -6,7 +6,7 @@ import type {ChoiceProps} from './option';
 import {useScaledWidth} from './useScaledWidth';
 
 /** Below this scaled width, four tabs do not fit one line. */
-const MIN_WIDTH_FOR_ONE_LINE = 380;
+const MIN_WIDTH_FOR_ONE_LINE = 340;
 
 interface Props<Value> extends ChoiceProps<Value> {
   /** Fills the width, with two tabs a line in a narrow window. */

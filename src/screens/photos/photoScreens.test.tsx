@@ -101,6 +101,17 @@ it('lets the user delete a shot that can never be processed', async () => {
   await waitFor(async () => expect(await listUserFiles(phone)).toEqual([]));
 });
 
+it('shows a shot that cannot be processed on a question without photos', async () => {
+  phone.services.images.resizeImage.mockRejectedValue(new Error('Corrupt'));
+  await addShot(phone, {...phone.target, fieldId: 'remarks'});
+
+  await renderApp(phone, 'Runner', {draftId: phone.draftId});
+
+  expect(
+    await screen.findByRole('button', {name: 'This photo isn’t ready yet'}),
+  ).toBeOnTheScreen();
+});
+
 it('says that a photo never seen needs signal', async () => {
   const photo = buildPhoto({source: 'library'});
 
