@@ -4,6 +4,7 @@ import {
   createCompany,
   createFieldUser,
   publishForm,
+  publishTemplate,
 } from '../support/accounts';
 import {startVisit} from '../support/home';
 import {createCustomerSite} from '../support/visits';
@@ -121,7 +122,7 @@ test('a visit for another company, while the server is down', async ({
 }) => {
   const company = await createCompany();
   const otherCompany = await createLongNamedCompany(language);
-  await publishForm(company, DEFINITION);
+  await publishTemplate(company, 'vehicleCheck');
   await publishForm(otherCompany, DEFINITION);
   const user = await createFieldUser(company, language);
   await addMember(otherCompany, user, 'field');
