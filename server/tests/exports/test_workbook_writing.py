@@ -11,7 +11,7 @@ from ronda.jobs.context import JobCanceledError
 
 TABLES = [Table("Visits", [Column("Work order", width=14)])]
 # Together these exceed a pipe's buffer.
-ROW_BATCHES = [[(0, [f"{index:0100}"])] for index in range(5000)]
+ROWS = [(0, [f"{index:0100}"]) for index in range(5001)]
 
 
 @pytest.fixture
@@ -33,17 +33,17 @@ def test_full_sheet_continues_on_another(monkeypatch):
 
 
 def test_subprocess_writes_every_row_in_order(output):
-    write_workbook_in_subprocess(TABLES, ROW_BATCHES, output)
+    write_workbook_in_subprocess(TABLES, ROWS, output)
 
     _header, *rows = load_workbook(output)["Visits"].values
-    assert rows == [tuple(values) for ((_, values),) in ROW_BATCHES]
+    assert rows == [tuple(values) for _, values in ROWS]
 
 
 def test_failure_of_the_subprocess_is_raised_with_its_cause(output):
     row_of_unknown_table = (1, ["WO-1"])
 
     with pytest.raises(RuntimeError, match="IndexError"):
-        write_workbook_in_subprocess(TABLES, [[row_of_unknown_table], *ROW_BATCHES], output)
+        write_workbook_in_subprocess(TABLES, [row_of_unknown_table, *ROWS], output)
 
 
 def test_omitted_table_leaves_no_temporary_file(output, tmp_path, monkeypatch):
@@ -59,11 +59,11 @@ def test_omitted_table_leaves_no_temporary_file(output, tmp_path, monkeypatch):
 def test_canceled_export_leaves_no_temporary_file(output, tmp_path, monkeypatch):
     monkeypatch.setenv("TMPDIR", str(tmp_path))
 
-    def generate_batches_then_cancel():
-        yield from ROW_BATCHES
+    def generate_rows_then_cancel():
+        yield from ROWS
         raise JobCanceledError
 
     with pytest.raises(JobCanceledError):
-        write_workbook_in_subprocess(TABLES, generate_batches_then_cancel(), output)
+        write_workbook_in_subprocess(TABLES, generate_rows_then_cancel(), output)
 
     assert list(tmp_path.iterdir()) == []

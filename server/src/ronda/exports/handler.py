@@ -64,12 +64,12 @@ def _write_workbook(
         visit_count = sum(visit_counts.values())
         layout = ExportLayout(visit_counts, language=request.language, time_zone=time_zone)
 
-        def build_row_batches() -> Iterator[list[Row]]:
+        def generate_rows() -> Iterator[Row]:
             for index, row in enumerate(stream_visits(session, context.access, condition)):
                 context.report_progress(index / visit_count)
-                yield layout.build_rows(*row)
+                yield from layout.build_rows(*row)
 
-        write_workbook_in_subprocess(layout.tables, build_row_batches(), output)
+        write_workbook_in_subprocess(layout.tables, generate_rows(), output)
     return visit_count
 
 

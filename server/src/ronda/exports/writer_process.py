@@ -8,15 +8,18 @@ import pickle
 import sys
 from collections.abc import Iterable, Iterator, Sequence
 from contextlib import suppress
-from itertools import chain
+from itertools import islice
 from subprocess import PIPE, Popen
 from typing import IO
 
 from ronda.exports.sheets import Row, Table, write_workbook
 
+# With fewer, the processes would take turns on one core instead of running side by side.
+ROWS_PER_MESSAGE = 500
+
 
 def write_workbook_in_subprocess(
-    tables: Sequence[Table], row_batches: Iterable[Sequence[Row]], output: IO[bytes]
+    tables: Sequence[Table], rows: Iterable[Row], output: IO[bytes]
 ) -> None:
     """Like `write_workbook`. `output` must have a file descriptor."""
     command = [sys.executable, "-P", "-m", __name__]
@@ -24,8 +27,8 @@ def write_workbook_in_subprocess(
         assert process.stdin is not None
         # The pipe breaks only when the child has failed, which its exit status then reports.
         with suppress(BrokenPipeError):
-            for message in chain([tables], row_batches):
-                pickle.dump(message, process.stdin)
+            pickle.dump(tables, process.stdin)
+            _send_rows(iter(rows), process.stdin)
         _, error_output = process.communicate()
     if process.returncode != 0:
         raise RuntimeError(
@@ -34,11 +37,19 @@ def write_workbook_in_subprocess(
         )
 
 
-def _read_rows(pipe: IO[bytes]) -> Iterator[Row]:
+def _send_rows(rows: Iterator[Row], pipe: IO[bytes]) -> None:
+    while message := list(islice(rows, ROWS_PER_MESSAGE)):
+        pipe.write(pickle.dumps(message))
+        pipe.flush()
+
+
+def _receive_rows(pipe: IO[bytes]) -> Iterator[Row]:
     with suppress(EOFError):
         while True:
             yield from pickle.load(pipe)
 
 
 if __name__ == "__main__":
-    write_workbook(pickle.load(sys.stdin.buffer), _read_rows(sys.stdin.buffer), sys.stdout.buffer)
+    write_workbook(
+        pickle.load(sys.stdin.buffer), _receive_rows(sys.stdin.buffer), sys.stdout.buffer
+    )
