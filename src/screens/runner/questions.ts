@@ -6,6 +6,7 @@ import type {
 } from '../../forms/evaluationTypes';
 import {listFields} from '../../forms/fields';
 import type {
+  AnswerValue,
   Attachment,
   FormDefinition,
   FormStep,
@@ -97,6 +98,10 @@ export function groupQuestions(questions: Question[]): QuestionGroup[] {
 
 export function isMeasurement({field}: Question): boolean {
   return field.type === 'measure' || field.type === 'calculated';
+}
+
+export function listSelectedIds(value: AnswerValue): string[] {
+  return [value ?? []].flat().map(String);
 }
 
 /** True while Next or Review points at a question that still blocks them. */

@@ -2,12 +2,10 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {FieldFrame, type IconName, Row} from '../../../../components/ui';
-import {isBadValue} from '../../../../forms/rules';
 import {colors, spacing, tones} from '../../../../theme';
 import type {BinaryField} from '../../../../types';
-import {useOptimisticInput} from '../../hooks/useOptimisticInput';
-import {useQuestionActions} from '../../hooks/useQuestionActions';
-import {AnswerButton, CHARACTER_WIDTH} from './AnswerButton';
+import {CHARACTER_WIDTH} from './AnswerButton';
+import {AnswerButtons} from './AnswerButtons';
 import type {InputProps} from './inputProps';
 
 /** Keeps short answers equally wide. */
@@ -36,17 +34,12 @@ interface Props extends InputProps {
   field: BinaryField;
 }
 
-/** Pass or fail, yes or no. A tap on the chosen answer clears it. */
+/** Pass or fail, yes or no. */
 export function BinaryInput({question, frame, field}: Props): ReactElement {
   const {t} = useTranslation();
-  const {selectValue} = useQuestionActions();
-  const [selectedValue, changeSelection] = useOptimisticInput(
-    question.value,
-    value => selectValue(question, value),
-  );
   const {fontScale} = useWindowDimensions();
   const options =
-    field.allowNotApplicable || selectedValue === NOT_APPLICABLE.value
+    field.allowNotApplicable || question.value === NOT_APPLICABLE.value
       ? [...OPTIONS[field.type], NOT_APPLICABLE]
       : OPTIONS[field.type];
 
@@ -55,6 +48,15 @@ export function BinaryInput({question, frame, field}: Props): ReactElement {
     return Math.max(MIN_OPTION_WIDTH, textWidth + ICON_AND_PADDING_WIDTH);
   }
 
+  const buttons = options.map(option => {
+    const label = t(`runner.question.${option.value}`);
+    const width =
+      option === NOT_APPLICABLE
+        ? styles.notApplicable
+        : {flexBasis: estimateWidth(label)};
+    return {...option, label, style: [styles.option, width]};
+  });
+
   return (
     <FieldFrame {...frame}>
       <Row
@@ -62,25 +64,7 @@ export function BinaryInput({question, frame, field}: Props): ReactElement {
         aria-label={frame.label}
         align="stretch"
         isWrapping>
-        {options.map(({value, color, icon}) => (
-          <AnswerButton
-            key={value}
-            role="radio"
-            label={t(`runner.question.${value}`)}
-            icon={icon}
-            color={isBadValue(field, value) ? colors.fail : color}
-            isSelected={selectedValue === value}
-            onPress={() =>
-              changeSelection(selectedValue === value ? null : value)
-            }
-            style={[
-              styles.option,
-              value === NOT_APPLICABLE.value
-                ? styles.notApplicable
-                : {flexBasis: estimateWidth(t(`runner.question.${value}`))},
-            ]}
-          />
-        ))}
+        <AnswerButtons question={question} options={buttons} />
       </Row>
     </FieldFrame>
   );

@@ -1,19 +1,13 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {
-  FieldFrame,
-  Row,
-  toggleValue,
-  useScaledWidth,
-} from '../../../../components/ui';
+import {FieldFrame, Row, useScaledWidth} from '../../../../components/ui';
 import {getOptionLabel} from '../../../../forms/labels';
-import {isBadValue} from '../../../../forms/rules';
 import {useLanguage} from '../../../../i18n';
 import {colors} from '../../../../theme';
 import type {ChoiceField} from '../../../../types';
-import {useOptimisticInput} from '../../hooks/useOptimisticInput';
-import {useQuestionActions} from '../../hooks/useQuestionActions';
-import {AnswerButton, CHARACTER_WIDTH} from './AnswerButton';
+import {listSelectedIds} from '../../questions';
+import {CHARACTER_WIDTH} from './AnswerButton';
+import {AnswerButtons} from './AnswerButtons';
 import {ChoicePicker} from './ChoicePicker';
 import type {InputProps} from './inputProps';
 
@@ -24,13 +18,11 @@ const TWO_COLUMN_PADDING = 180;
 
 const MODES = {
   choice: {
-    role: 'radio',
     groupRole: 'radiogroup',
     icon: 'circle',
     selectedIcon: 'circleCheck',
   },
   multipleChoice: {
-    role: 'checkbox',
     groupRole: undefined,
     icon: 'square',
     selectedIcon: 'squareCheck',
@@ -52,13 +44,7 @@ function fitsHalfWidth(label: string, scaledWidth: number): boolean {
 
 export function ChoiceInput({question, frame, field}: Props): ReactElement {
   const language = useLanguage();
-  const {selectValue} = useQuestionActions();
-  const {role, groupRole, icon, selectedIcon} = MODES[field.type];
-  const [selectedValue, changeSelection] = useOptimisticInput(
-    question.value,
-    value => selectValue(question, value),
-  );
-  const selectedIds = [selectedValue ?? []].flat().map(String);
+  const {groupRole, ...icons} = MODES[field.type];
   const options = field.options.map(option => ({
     value: option.id,
     label: getOptionLabel(option, language),
@@ -68,21 +54,13 @@ export function ChoiceInput({question, frame, field}: Props): ReactElement {
     fitsHalfWidth(label, scaledWidth),
   );
 
-  function toggleOption(optionId: string): void {
-    if (field.type === 'choice') {
-      changeSelection(selectedIds.includes(optionId) ? null : optionId);
-    } else {
-      changeSelection(toggleValue(selectedIds, optionId));
-    }
-  }
-
   if (options.length > MAX_INLINE_OPTION_COUNT) {
     return (
       <ChoicePicker
         question={question}
         frame={frame}
         options={options}
-        selectedIds={selectedIds}
+        selectedIds={listSelectedIds(question.value)}
       />
     );
   }
@@ -93,18 +71,15 @@ export function ChoiceInput({question, frame, field}: Props): ReactElement {
         aria-label={groupRole && frame.label}
         align="stretch"
         isWrapping>
-        {options.map(({value, label}) => (
-          <AnswerButton
-            key={value}
-            role={role}
-            label={label}
-            icon={selectedIds.includes(value) ? selectedIcon : icon}
-            color={isBadValue(field, value) ? colors.fail : colors.accent}
-            isSelected={selectedIds.includes(value)}
-            onPress={() => toggleOption(value)}
-            style={hasTwoColumns ? styles.halfWidth : styles.fullWidth}
-          />
-        ))}
+        <AnswerButtons
+          question={question}
+          options={options.map(option => ({
+            ...option,
+            ...icons,
+            color: colors.accent,
+            style: hasTwoColumns ? styles.halfWidth : styles.fullWidth,
+          }))}
+        />
       </Row>
     </FieldFrame>
   );
