@@ -12,10 +12,8 @@ from ronda.media.service import build_original_key
 from ronda.media.storage import write_object
 from ronda.reports.rendering import ResourceFetcher
 from tests.support.clients import read_error, read_json
+from tests.support.definitions import build_definition, build_field, build_step
 from tests.support.jobs import (
-    build_definition,
-    build_field,
-    build_step,
     download_report,
     read_file_name,
     read_pdf_images,
