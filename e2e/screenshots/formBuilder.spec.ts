@@ -121,6 +121,11 @@ test('the next version of a published form', async ({startWalk, language}) => {
     definition: {...measureForm.definition, titleEn: 'Floor measure'},
   });
   await walk.inspectScreenAt('editor-conflict', formBuilder.conflict.title);
+  await walk.pressControl(common.moreOptions);
+  await walk.pressControl(versions.title);
+  await walk.pressControl(versions.current);
+  await walk.pressControl(versions.changes, 'tab');
+  await walk.inspectScreen('version-changes');
 });
 
 test('a blank form, deleted again', async ({startWalk, language}) => {
