@@ -62,7 +62,7 @@ export function LabeledAnswer({label, answer}: Props): ReactElement {
     </Row>
   );
 
-  return INLINE_TYPES.includes(answer.field.type) ? (
+  return answer.value === null || INLINE_TYPES.includes(answer.field.type) ? (
     <Row accessible gap="md" justify="space-between">
       {question}
       {value}
