@@ -61,6 +61,8 @@ export class Backend {
       '--factory',
       '--no-access-log',
       '--timeout-graceful-shutdown=1',
+      // Node keeps an idle socket 4 s. At the default of 5, a busy client reuses a closed one.
+      '--timeout-keep-alive=120',
       `--port=${ports.api}`,
       ...uvicornArgs,
     ]);
